@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { getTimestamp, type EditContext } from '../common/EditContext';
+import { idSchema, timestampSchema } from '../common/fields';
+
+export const changeEntrySchema = z.object({
+  id: idSchema,
+  targetType: z.enum(['io', 'schema', 'plan', 'datasheet', 'logic']),
+  /** ID of the point, schema, page or datasheet section. Absent when the edit concerns the whole list. */
+  targetId: idSchema.optional(),
+  /** ID of the block, link, zone, image or row inside the target. */
+  itemId: idSchema.optional(),
+  text: z.string(),
+  at: timestampSchema,
+});
+export type ChangeEntry = z.infer<typeof changeEntrySchema>;
+
+export function createChangeEntry(context: EditContext, fields: Omit<ChangeEntry, 'id' | 'at'>): ChangeEntry {
+  return { id: context.generateId(), at: getTimestamp(context), ...fields };
+}
+
+/** Formats one field's edit for a change entry: `Terminal: X2:1 → X2:3`. */
+export function describeFieldChange(label: string, oldValue: string, newValue: string): string {
+  return `${label}: ${oldValue || '(empty)'} → ${newValue || '(empty)'}`;
+}
+
+export const CHANGE_TARGET_LABELS: Record<ChangeEntry['targetType'], string> = {
+  io: 'I/O',
+  schema: 'Schema',
+  plan: 'Distribution plan',
+  datasheet: 'Datasheet',
+  logic: 'Logic page',
+};

@@ -1,0 +1,63 @@
+import type { TagDescription } from './records';
+import { createRootNode, type TagNode } from './tagTree';
+import type { TagInfo } from './types';
+
+/** Each described member in the results costs a read to learn its type. */
+const MAX_DESCRIBED_MEMBER_COUNT = 50;
+const TYPED_PATH_PATTERN = /^[\p{L}_][\p{L}\p{N}_:.,/[\]]*[\p{L}\p{N}_\]]$|^\p{L}$/u;
+
+interface SearchEntry {
+  node: TagNode;
+  lowerCasePath: string;
+}
+
+/** Entries outlive one listing page, so that their nodes keep their identity while further pages arrive. */
+const entriesByTag = new WeakMap<TagInfo, SearchEntry>();
+
+export function createSearchIndex(tags: readonly TagInfo[]): SearchEntry[] {
+  return tags.map((tag) => {
+    let entry = entriesByTag.get(tag);
+    if (!entry)
+      entriesByTag.set(tag, (entry = { node: createRootNode(tag), lowerCasePath: tag.path.toLowerCase() }));
+    return entry;
+  });
+}
+
+export interface TagSearchResult {
+  /** The listed tags whose path or description contains every word of the query. */
+  nodes: TagNode[];
+  /** The query itself, if it may be a path that the listing does not contain. */
+  typedPath?: string;
+  /** Members and bits whose description matches. */
+  describedPaths: string[];
+}
+
+/** `descriptionsByPath` is keyed by lower-case path. */
+export function searchTags(
+  index: readonly SearchEntry[],
+  descriptionsByPath: ReadonlyMap<string, TagDescription>,
+  query: string,
+): TagSearchResult {
+  const trimmedQuery = query.trim();
+  if (trimmedQuery === '') return { nodes: index.map(({ node }) => node), describedPaths: [] };
+  const words = trimmedQuery.toLowerCase().split(/\s+/);
+  const containsWords = (text: string) => words.every((word) => text.includes(word));
+
+  const describedMatches = new Map<string, string>();
+  for (const { id, path, description } of descriptionsByPath.values()) {
+    if (!containsWords(id) && containsWords(`${id} ${description.toLowerCase()}`))
+      describedMatches.set(id, path);
+  }
+  const nodes: TagNode[] = [];
+  for (const { node, lowerCasePath } of index) {
+    if (containsWords(lowerCasePath) || describedMatches.delete(lowerCasePath)) nodes.push(node);
+  }
+  const isListed = nodes.some(
+    ({ path }) => path.length === trimmedQuery.length && path.toLowerCase() === words[0],
+  );
+  return {
+    nodes,
+    typedPath: !isListed && TYPED_PATH_PATTERN.test(trimmedQuery) ? trimmedQuery : undefined,
+    describedPaths: [...describedMatches.values()].slice(0, MAX_DESCRIBED_MEMBER_COUNT),
+  };
+}
