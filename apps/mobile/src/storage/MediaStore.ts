@@ -1,0 +1,46 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+
+import type { EditContext } from '../domain/common/EditContext';
+import type { FileStore } from './FileStore';
+import { getCacheDirectory, getMediaDirectory } from './paths';
+
+const MIME_TYPES: Record<string, string> = { jpg: 'image/jpeg', png: 'image/png' };
+
+/** A project's image files. A file is immutable, and records reference it by name. */
+export class MediaStore {
+  constructor(
+    private readonly files: FileStore,
+    private readonly projectDirectory: string,
+    private readonly context: EditContext,
+  ) {}
+
+  getPath(mediaFile: string): string {
+    return `${getMediaDirectory(this.projectDirectory)}/${mediaFile}`;
+  }
+
+  getThumbnailPath(mediaFile: string): string {
+    return `${getCacheDirectory(this.projectDirectory)}/thumbnails/${mediaFile}`;
+  }
+
+  /** Moves a JPEG into the project and returns the name for a record to reference. */
+  addImage(temporaryPath: string): string {
+    const mediaFile = `${this.context.generateId()}.jpg`;
+    this.files.movePath(temporaryPath, this.getPath(mediaFile));
+    return mediaFile;
+  }
+
+  /** Returns undefined if the file is missing. */
+  readDataUri(path: string): string | undefined {
+    if (!this.files.exists(path)) return undefined;
+    return `data:${MIME_TYPES[path.slice(-3)]};base64,${toBase64(this.files.readBytes(path))}`;
+  }
+
+  listStoredFiles(): string[] {
+    return this.files.listDirectory(getMediaDirectory(this.projectDirectory)).map((entry) => entry.name);
+  }
+
+  deleteImage(mediaFile: string): void {
+    this.files.deletePath(this.getThumbnailPath(mediaFile));
+    this.files.deletePath(this.getPath(mediaFile));
+  }
+}

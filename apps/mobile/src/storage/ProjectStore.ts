@@ -1,0 +1,142 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { getTimestamp, type EditContext } from '../domain/common/EditContext';
+import { getErrorMessage } from '../domain/common/format';
+import { countIoStatuses } from '../domain/io/statusCounts';
+import { listMediaFiles, type CollectionName, type Collections } from '../domain/project/collections';
+import { applyTransaction, listEditedCollections, type Transaction } from '../domain/project/transaction';
+import { projectSchema, type Project, type ProjectSummary } from '../domain/project/types';
+import type { FileStore } from './FileStore';
+import { appendJournalEntry, transactionSchema, type JournalEntry } from './journal';
+import { MediaStore } from './MediaStore';
+import { getJournalPath, getProjectDirectory } from './paths';
+import { loadProject, writeCollection, writeSummary } from './projectFiles';
+
+export interface ProjectState extends Collections {
+  readonly project: Project;
+  /** Set while edits exist in memory only. */
+  readonly saveError?: string;
+}
+
+export type ProjectFields = Partial<Omit<Project, 'id' | 'createdAt' | 'updatedAt'>>;
+
+/**
+ * The open project. Each transaction is appended to a journal before `commitTransaction` returns, so the cost
+ * of a save is proportional to the edit. `writeCheckpoint` folds the journal into the collection files.
+ */
+export class ProjectStore {
+  readonly state: StoreApi<ProjectState>;
+  readonly directory: string;
+  readonly media: MediaStore;
+  private sequence: number;
+  private readonly dirtyCollections: Set<CollectionName>;
+  private readonly unsavedEntries: JournalEntry[] = [];
+
+  /** Throws StoredFileError if a file is damaged or has a newer format. */
+  constructor(
+    private readonly files: FileStore,
+    projectId: string,
+    readonly context: EditContext,
+  ) {
+    this.directory = getProjectDirectory(projectId);
+    this.media = new MediaStore(files, this.directory, context);
+    const { project, collections, sequence, dirtyCollections } = loadProject(files, this.directory);
+    this.sequence = sequence;
+    this.dirtyCollections = dirtyCollections;
+    this.state = createStore<ProjectState>(() => ({ project, ...collections }));
+  }
+
+  getState(): ProjectState {
+    return this.state.getState();
+  }
+
+  getSummary(): ProjectSummary {
+    const { project, ioPoints } = this.getState();
+    return { project, ioCounts: countIoStatuses(ioPoints) };
+  }
+
+  /**
+   * Applies and saves a transaction. A failed save sets `saveError` and keeps the edit for the next attempt.
+   * Images that lose their last reference are deleted, unless `retainMedia` keeps them for an undo.
+   * Throws without any effect if a record violates its schema, since such a record could not be loaded again.
+   */
+  commitTransaction(transaction: Transaction, { retainMedia = false } = {}): void {
+    transactionSchema.parse(transaction);
+    const previousState = this.getState();
+    this.sequence += 1;
+    this.unsavedEntries.push({ sequence: this.sequence, transaction });
+    for (const name of listEditedCollections(transaction)) this.dirtyCollections.add(name);
+    this.state.setState({
+      ...applyTransaction(previousState, transaction),
+      ...(transaction.changeEntries && {
+        project: { ...previousState.project, updatedAt: getTimestamp(this.context) },
+      }),
+    });
+    this.runSave(() => {
+      if (transaction.ioPoints || transaction.changeEntries) this.saveSummary();
+      if (!retainMedia) this.deleteUnreferencedMedia([...listMediaFiles(previousState)]);
+    });
+  }
+
+  updateProject(fields: ProjectFields): void {
+    const project = { ...this.getState().project, ...fields, updatedAt: getTimestamp(this.context) };
+    this.state.setState({ project: projectSchema.parse(project) });
+    this.flushEdits();
+  }
+
+  /** Saves whatever exists in memory only. Returns false if that failed. */
+  flushEdits(): boolean {
+    return this.runSave(() => this.saveSummary());
+  }
+
+  /** Rewrites the edited collection files and deletes the journal. Returns false if that failed. */
+  writeCheckpoint(): boolean {
+    return this.runSave(() => {
+      for (const name of this.dirtyCollections) {
+        writeCollection(this.files, this.directory, name, {
+          sequence: this.sequence,
+          records: this.getState()[name],
+        });
+        this.dirtyCollections.delete(name);
+      }
+      this.files.deletePath(getJournalPath(this.directory));
+    });
+  }
+
+  /** Completes what an interrupted run left undone: the summary's counts and the deletion of images. */
+  recoverFiles(): void {
+    this.runSave(() => {
+      if (this.dirtyCollections.has('ioPoints')) this.saveSummary();
+      this.deleteUnreferencedMedia(this.media.listStoredFiles());
+    });
+  }
+
+  private saveSummary(): void {
+    writeSummary(this.files, this.directory, this.getSummary());
+  }
+
+  private deleteUnreferencedMedia(candidateFiles: readonly string[]): void {
+    if (candidateFiles.length === 0) return;
+    const referencedFiles = listMediaFiles(this.getState());
+    for (const file of candidateFiles) if (!referencedFiles.has(file)) this.media.deleteImage(file);
+  }
+
+  /** Appends the unsaved journal entries, then runs `operation`, and records the result in `saveError`. */
+  private runSave(operation: () => void): boolean {
+    try {
+      while (this.unsavedEntries[0]) {
+        appendJournalEntry(this.files, getJournalPath(this.directory), this.unsavedEntries[0]);
+        this.unsavedEntries.shift();
+      }
+      operation();
+      if (this.getState().saveError !== undefined) {
+        this.saveSummary();
+        this.state.setState({ saveError: undefined });
+      }
+      return true;
+    } catch (error) {
+      this.state.setState({ saveError: getErrorMessage(error) });
+      return false;
+    }
+  }
+}

@@ -1,0 +1,44 @@
+import type { CollectionName } from '../domain/project/collections';
+
+export const PROJECTS_DIRECTORY = 'projects';
+export const SETTINGS_PATH = 'settings.json';
+/** Picked files, exports and staged projects. Deleted at every start. */
+export const TEMPORARY_DIRECTORY = 'tmp';
+
+export function getProjectDirectory(projectId: string): string {
+  return `${PROJECTS_DIRECTORY}/${projectId}`;
+}
+
+export function getSummaryPath(projectDirectory: string): string {
+  return `${projectDirectory}/project.json`;
+}
+
+export function getJournalPath(projectDirectory: string): string {
+  return `${projectDirectory}/journal.jsonl`;
+}
+
+export function getCollectionPath(projectDirectory: string, name: CollectionName): string {
+  return `${projectDirectory}/data/${name}.json`;
+}
+
+export function getMediaDirectory(projectDirectory: string): string {
+  return `${projectDirectory}/media`;
+}
+
+export function getLogDirectory(projectDirectory: string): string {
+  return `${projectDirectory}/logs`;
+}
+
+/** Derived files that a backup omits. */
+export function getCacheDirectory(projectDirectory: string): string {
+  return `${projectDirectory}/cache`;
+}
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+/** Replaces the characters that a file system or a file URI does not accept in a name. */
+export function sanitizeFileName(name: string): string {
+  return name.replace(/[^\p{L}\p{N} ._()+=-]+/gu, '_').replace(/^[. ]+/, '_');
+}

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+
+import { countIoStatuses } from '../domain/io/statusCounts';
+import {
+  COLLECTION_NAMES,
+  RECORD_SCHEMAS,
+  type CollectionName,
+  type Collections,
+} from '../domain/project/collections';
+import { applyCollectionEdits } from '../domain/project/transaction';
+import { projectSummarySchema, type Project, type ProjectSummary } from '../domain/project/types';
+import type { FileStore } from './FileStore';
+import { readJournal } from './journal';
+import { getCollectionPath, getJournalPath, getSummaryPath } from './paths';
+import { readVersionedFile, StoredFileError, writeVersionedFile } from './versionedFile';
+
+export interface LoadedProject {
+  project: Project;
+  collections: Collections;
+  /** Sequence number of the last stored transaction. */
+  sequence: number;
+  /** Collections with journal entries that their file does not contain. */
+  dirtyCollections: Set<CollectionName>;
+}
+
+export function readSummary(files: FileStore, directory: string): ProjectSummary {
+  const summary = readVersionedFile(files, getSummaryPath(directory), projectSummarySchema);
+  if (!summary) throw new StoredFileError('damaged', getSummaryPath(directory));
+  return summary;
+}
+
+export function writeSummary(files: FileStore, directory: string, summary: ProjectSummary): void {
+  writeVersionedFile(files, getSummaryPath(directory), summary);
+}
+
+export function writeCollection(
+  files: FileStore,
+  directory: string,
+  name: CollectionName,
+  snapshot: { sequence: number; records: readonly unknown[] },
+): void {
+  writeVersionedFile(files, getCollectionPath(directory, name), snapshot);
+}
+
+function readCollection(files: FileStore, directory: string, name: CollectionName) {
+  const snapshotSchema = z.object({ sequence: z.int(), records: z.array(RECORD_SCHEMAS[name]) });
+  return (
+    readVersionedFile(files, getCollectionPath(directory, name), snapshotSchema) ?? {
+      sequence: 0,
+      records: [],
+    }
+  );
+}
+
+/** Reads the collection files and replays the journal over them. Modifies no file. */
+export function loadProject(files: FileStore, directory: string): LoadedProject {
+  const { project } = readSummary(files, directory);
+  const snapshots = COLLECTION_NAMES.map((name) => ({ name, ...readCollection(files, directory, name) }));
+  const checkpointSequence = Math.max(...snapshots.map((snapshot) => snapshot.sequence));
+  const journalEntries = readJournal(files, getJournalPath(directory), checkpointSequence);
+  const dirtyCollections = new Set<CollectionName>();
+  const collectionEntries = snapshots.map(({ name, sequence, records }) => {
+    const edits = journalEntries.flatMap(
+      (entry) => (entry.sequence > sequence && entry.transaction[name]) || [],
+    );
+    if (edits.length > 0) dirtyCollections.add(name);
+    return [name, applyCollectionEdits(records, edits)];
+  });
+  return {
+    project,
+    collections: Object.fromEntries(collectionEntries) as Collections,
+    sequence: Math.max(checkpointSequence, journalEntries.at(-1)?.sequence ?? 0),
+    dirtyCollections,
+  };
+}
+
+/** Writes the summary and collection files of a project into an empty directory. */
+export function writeProject(
+  files: FileStore,
+  directory: string,
+  project: Project,
+  collections: Partial<Collections>,
+): void {
+  for (const name of COLLECTION_NAMES) {
+    const records = collections[name];
+    if (records?.length) writeCollection(files, directory, name, { sequence: 0, records });
+  }
+  writeSummary(files, directory, { project, ioCounts: countIoStatuses(collections.ioPoints ?? []) });
+}
