@@ -1,0 +1,123 @@
+import { createStore } from 'zustand/vanilla';
+
+import { getErrorMessage } from '../domain/common/format';
+import { createSortedEntries, mergeSortedEntries, type SortEntry } from '../domain/common/naturalSort';
+import type { TagInfo } from '../domain/tags/types';
+import type { ControllerConnection } from './ControllerConnection';
+
+/** Some devices close the connection on a listing request, so retrying on every reconnect would never end. */
+const MAX_AUTOMATIC_ATTEMPT_COUNT = 2;
+
+export interface TagListing {
+  /** In natural order of their paths. */
+  tags: readonly TagInfo[];
+  /** The members of each structure path that has been expanded. */
+  membersByPath: ReadonlyMap<string, readonly TagInfo[]>;
+}
+
+export interface TagCatalogState extends TagListing {
+  /** `cached`: not listed on this connection; `tags` are those of an earlier one, if any. */
+  status: 'cached' | 'loading' | 'ready' | 'error';
+  error?: string;
+}
+
+/** The controller's tag listing. It loads only while something observes it, and again after a download. */
+export class TagCatalog {
+  readonly state = createStore<TagCatalogState>(() => ({
+    status: 'cached',
+    tags: [],
+    membersByPath: new Map(),
+  }));
+  private observerCount = 0;
+  private attemptCount = 0;
+  /** Incremented to discard the results of requests that are still pending. */
+  private generation = 0;
+  private readonly memberRequests = new Map<string, Promise<void>>();
+
+  constructor(private readonly connection: ControllerConnection) {
+    connection.programChanges.subscribe(() => this.reloadTags());
+    connection.state.subscribe(({ client, status }, previousState) => {
+      if (status === 'connecting') this.attemptCount = 0;
+      if (client === previousState.client) return;
+      if (this.attemptCount < MAX_AUTOMATIC_ATTEMPT_COUNT) this.invalidateListing();
+    });
+  }
+
+  /** Keeps the listing current until the returned function is called. */
+  observeTags(): () => void {
+    this.observerCount += 1;
+    void this.loadTags();
+    return () => {
+      this.observerCount -= 1;
+    };
+  }
+
+  reloadTags(): void {
+    this.attemptCount = 0;
+    this.invalidateListing();
+  }
+
+  replaceListing(listing: TagListing): void {
+    this.state.setState(listing);
+    this.reloadTags();
+  }
+
+  /** Loads the members of `path` into `membersByPath`, once per listing. Does nothing while offline. */
+  loadMembers(path: string): Promise<void> {
+    const { client } = this.connection.state.getState();
+    if (!client) return Promise.resolve();
+    const { generation } = this;
+    const request =
+      this.memberRequests.get(path) ??
+      client.listMembers(path).then(
+        (members) => {
+          if (generation !== this.generation) return;
+          this.state.setState(({ membersByPath }) => ({
+            membersByPath: new Map(membersByPath).set(path, members),
+          }));
+        },
+        (error: unknown) => {
+          if (generation !== this.generation) return;
+          this.memberRequests.delete(path);
+          throw error;
+        },
+      );
+    this.memberRequests.set(path, request);
+    return request;
+  }
+
+  private invalidateListing(): void {
+    this.generation += 1;
+    this.memberRequests.clear();
+    this.state.setState({ status: 'cached', error: undefined });
+    void this.loadTags();
+  }
+
+  private async loadTags(): Promise<void> {
+    const { client } = this.connection.state.getState();
+    if (!client || this.observerCount === 0 || this.state.getState().status !== 'cached') return;
+    const { generation } = this;
+    // An earlier listing stays on screen until the new one is complete; without one, pages appear as they arrive.
+    const showsPages = this.state.getState().tags.length === 0;
+    this.attemptCount += 1;
+    this.state.setState({ status: 'loading' });
+    try {
+      // Merging each page as it arrives spreads the cost of sorting over the listing.
+      let entries: SortEntry<TagInfo>[] = [];
+      const getSortedTags = () => entries.map(({ item }) => item);
+      await client.listTags((page) => {
+        entries = mergeSortedEntries(
+          entries,
+          createSortedEntries(page, (tag) => tag.path),
+        );
+        if (showsPages && generation === this.generation) this.state.setState({ tags: getSortedTags() });
+      });
+      if (generation !== this.generation) return;
+      this.attemptCount = 0;
+      this.state.setState({ status: 'ready', tags: getSortedTags() });
+    } catch (error) {
+      if (generation === this.generation)
+        this.state.setState({ status: 'error', error: getErrorMessage(error) });
+    }
+  }
+}

@@ -1,0 +1,218 @@
+import { filter, firstValueFrom, Observable, type Subscriber } from 'rxjs';
+
+import { PENDING_READING } from '../domain/tags/readings';
+import type { TagReading } from '../domain/tags/types';
+import type { ControllerClient, TagReadResult } from './ControllerClient';
+import type { ControllerConnection } from './ControllerConnection';
+
+/** Lets the rows of one render subscribe before their first read is sent. */
+const FIRST_READ_DELAY_MS = 20;
+/** The pause after a cycle, as a fraction of its duration, so that a slow controller is polled less often. */
+const IDLE_RATIO = 0.25;
+/** A reading that is this overdue is no longer presented as live. */
+const STALE_AFTER_MS = 1500;
+
+export interface PollCycle {
+  atMs: number;
+  /** One reading per subscribed path, in order. */
+  readings: readonly TagReading[];
+}
+
+interface PollSubscription {
+  paths: readonly string[];
+  intervalMs: number;
+  dueAtMs: number;
+  subscriber: Subscriber<PollCycle>;
+}
+
+function createReading(result: TagReadResult, readAtMs: number): TagReading {
+  if (!result.error) return { status: 'live', value: result.value, type: result.type, readAtMs };
+  return {
+    status: 'unreadable',
+    readAtMs,
+    reason: result.error.message,
+    isMissing: result.error.details.cause === 'missing',
+  };
+}
+
+/** Merges all subscriptions into non-overlapping read cycles in which each path is read once. */
+export class TagPoller {
+  private readonly subscriptions = new Set<PollSubscription>();
+  private readonly subscriberCounts = new Map<string, number>();
+  private readings = new Map<string, TagReading>();
+  /** The merged paths per combination of due intervals. Reusing an array lets the client reuse its read plan. */
+  private readonly mergedPathsByIntervals = new Map<string, readonly string[]>();
+  private timer?: ReturnType<typeof setTimeout>;
+  private timerDueAtMs = Infinity;
+  private readingClient?: ControllerClient;
+  private idleUntilMs = 0;
+  private lastCycleDurationMs = 0;
+  private lastClockMs = 0;
+
+  constructor(private readonly connection: ControllerConnection) {
+    connection.state.subscribe(({ client }, previousState) => {
+      if (client !== previousState.client) this.restartPolling();
+    });
+  }
+
+  /**
+   * Emits after every cycle that read `paths`, and whenever the readings turn stale. It does not emit on
+   * subscription; `getReading` returns the last known state.
+   */
+  watchTags(paths: readonly string[], intervalMs: number): Observable<PollCycle> {
+    return new Observable((subscriber) => {
+      if (paths.length === 0) return undefined;
+      const subscription = { paths, intervalMs, dueAtMs: 0, subscriber };
+      for (const path of paths) this.expireUnwatchedReading(path);
+      this.subscriptions.add(subscription);
+      this.countSubscribers(paths, 1);
+      this.scheduleCycle(this.readClock() + FIRST_READ_DELAY_MS);
+      return () => {
+        this.subscriptions.delete(subscription);
+        this.countSubscribers(paths, -1);
+      };
+    });
+  }
+
+  /** Resolves with the readings of the next cycle, or with the last known ones while not connected. */
+  async readOnce(paths: readonly string[]): Promise<readonly TagReading[]> {
+    if (paths.length === 0 || !this.connection.state.getState().client)
+      return paths.map((path) => this.getReading(path));
+    const cycles = this.watchTags(paths, STALE_AFTER_MS).pipe(filter(() => !this.readingClient));
+    return (await firstValueFrom(cycles)).readings;
+  }
+
+  getReading(path: string): TagReading {
+    this.expireUnwatchedReading(path);
+    return this.readings.get(path) ?? PENDING_READING;
+  }
+
+  getAllReadings(): ReadonlyMap<string, TagReading> {
+    return this.readings;
+  }
+
+  getSubscriptionCount(): number {
+    return this.subscriptions.size;
+  }
+
+  /** Discards every reading, because the project now refers to another controller or to the simulator. */
+  replaceReadings(readings: Iterable<readonly [string, TagReading]>): void {
+    this.readings = new Map(readings);
+    this.markReadingsStale();
+  }
+
+  /** Marks the readings stale if polling fell behind, as it does while the OS suspends the app. */
+  detectSuspension(): void {
+    const overdueBeforeMs = this.readClock() - STALE_AFTER_MS;
+    if ([...this.subscriptions].some(({ dueAtMs }) => dueAtMs > 0 && dueAtMs < overdueBeforeMs))
+      this.markReadingsStale();
+  }
+
+  /** Returns the wall clock, and resets the schedule if the clock was set back. */
+  private readClock(): number {
+    const timeMs = Date.now();
+    if (timeMs < this.lastClockMs) this.resetSchedule();
+    this.lastClockMs = timeMs;
+    return timeMs;
+  }
+
+  private resetSchedule(): void {
+    this.idleUntilMs = 0;
+    for (const subscription of this.subscriptions) subscription.dueAtMs = 0;
+  }
+
+  private expireUnwatchedReading(path: string): void {
+    const reading = this.readings.get(path);
+    if (reading?.status !== 'live' || this.subscriberCounts.has(path)) return;
+    if (Math.abs(Date.now() - reading.readAtMs) > STALE_AFTER_MS)
+      this.readings.set(path, { ...reading, status: 'stale' });
+  }
+
+  private countSubscribers(paths: readonly string[], delta: number): void {
+    this.mergedPathsByIntervals.clear();
+    for (const path of paths) {
+      const count = (this.subscriberCounts.get(path) ?? 0) + delta;
+      if (count > 0) this.subscriberCounts.set(path, count);
+      else this.subscriberCounts.delete(path);
+    }
+  }
+
+  private restartPolling(): void {
+    clearTimeout(this.timer);
+    this.timerDueAtMs = Infinity;
+    this.readingClient = undefined;
+    this.resetSchedule();
+    this.markReadingsStale();
+    this.scheduleNextCycle();
+  }
+
+  private markReadingsStale(): void {
+    for (const [path, reading] of this.readings) {
+      if (reading.status === 'live') this.readings.set(path, { ...reading, status: 'stale' });
+      else if (reading.status === 'unreadable') this.readings.delete(path);
+    }
+    this.emitCycle([...this.subscriptions], Date.now());
+  }
+
+  private emitCycle(subscriptions: readonly PollSubscription[], atMs: number): void {
+    for (const { paths, subscriber } of subscriptions) {
+      subscriber.next({ atMs, readings: paths.map((path) => this.readings.get(path) ?? PENDING_READING) });
+    }
+  }
+
+  private scheduleNextCycle(): void {
+    let dueAtMs = Infinity;
+    for (const subscription of this.subscriptions) dueAtMs = Math.min(dueAtMs, subscription.dueAtMs);
+    this.scheduleCycle(dueAtMs);
+  }
+
+  private scheduleCycle(dueAtMs: number): void {
+    const { client } = this.connection.state.getState();
+    const startAtMs = Math.max(dueAtMs, this.idleUntilMs);
+    if (!client || this.readingClient || startAtMs >= this.timerDueAtMs) return;
+    clearTimeout(this.timer);
+    this.timerDueAtMs = startAtMs;
+    this.timer = setTimeout(() => void this.runCycle(client), Math.max(0, startAtMs - Date.now()));
+  }
+
+  private mergePaths(dueSubscriptions: readonly PollSubscription[]): readonly string[] {
+    const collectPaths = () => [...new Set(dueSubscriptions.flatMap(({ paths }) => paths))];
+    // A first read covers only some of the subscriptions of its interval, so it must not use the cache.
+    if (dueSubscriptions.some(({ dueAtMs }) => dueAtMs === 0)) return collectPaths();
+    const key = [...new Set(dueSubscriptions.map(({ intervalMs }) => intervalMs))].join();
+    const paths = this.mergedPathsByIntervals.get(key) ?? collectPaths();
+    this.mergedPathsByIntervals.set(key, paths);
+    return paths;
+  }
+
+  private async runCycle(client: ControllerClient): Promise<void> {
+    const startMs = this.readClock();
+    this.timerDueAtMs = Infinity;
+    const dueSubscriptions = [...this.subscriptions].filter(({ dueAtMs }) => dueAtMs <= startMs);
+    if (dueSubscriptions.length === 0) return this.scheduleNextCycle();
+    const paths = this.mergePaths(dueSubscriptions);
+    // Due times are multiples of the interval, so that subscriptions with related intervals share cycles.
+    for (const due of dueSubscriptions)
+      due.dueAtMs = (Math.floor(startMs / due.intervalMs) + 1) * due.intervalMs;
+
+    this.readingClient = client;
+    const watchdog = setTimeout(() => {
+      if (this.readingClient === client) this.markReadingsStale();
+    }, STALE_AFTER_MS + this.lastCycleDurationMs);
+    const results = await client
+      .readTags(paths)
+      .catch((error: unknown) => this.connection.reportTransportFailure(client, error));
+    clearTimeout(watchdog);
+    if (!results || this.readingClient !== client) return;
+
+    const endMs = this.readClock();
+    this.readingClient = undefined;
+    this.lastCycleDurationMs = Math.max(0, endMs - startMs);
+    this.idleUntilMs = endMs + Math.min(this.lastCycleDurationMs * IDLE_RATIO, STALE_AFTER_MS);
+    results.forEach((result, index) =>
+      this.readings.set(paths[index] as string, createReading(result, endMs)),
+    );
+    this.emitCycle(dueSubscriptions, endMs);
+    this.scheduleNextCycle();
+  }
+}

@@ -1,0 +1,1 @@
+export type { SocketFactory, SocketHandlers, SocketOptions, TcpSocket } from '@ferrule/ethernet-ip';

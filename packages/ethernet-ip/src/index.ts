@@ -1,0 +1,2 @@
+export type { SocketFactory, SocketHandlers, SocketOptions, TcpSocket } from './socket';
+export { parseTagPath, type TagPath } from './tagPath';
