@@ -1,0 +1,9 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+
+import { App } from './src/App';
+import { createNativeServices } from './src/native/createNativeServices';
+
+const services = createNativeServices();
+
+registerRootComponent(() => <App services={services} />);

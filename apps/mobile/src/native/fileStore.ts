@@ -1,0 +1,64 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { FileStore } from '../storage/FileStore';
+import { sanitizeFileName, TEMPORARY_DIRECTORY } from '../storage/paths';
+
+function resolveFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function resolveDirectory(path: string): Directory {
+  return new Directory(Paths.document, path);
+}
+
+function prepareDestination(path: string): File {
+  const file = resolveFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function prepareWritableFile(path: string): File {
+  const file = resolveFile(path);
+  if (!file.exists) file.create({ intermediates: true });
+  return file;
+}
+
+export const fileStore: FileStore = {
+  exists: (path) => resolveFile(path).exists || resolveDirectory(path).exists,
+  getByteSize: (path) => resolveFile(path).size,
+  readText: (path) => resolveFile(path).textSync(),
+  readBytes(path, range) {
+    if (!range) return resolveFile(path).bytesSync();
+    const handle = resolveFile(path).open(FileMode.ReadOnly);
+    try {
+      handle.offset = range.offset;
+      return handle.readBytes(range.length);
+    } finally {
+      handle.close();
+    }
+  },
+  writeFile: (path, content) => prepareWritableFile(path).write(content),
+  appendFile: (path, content) => prepareWritableFile(path).write(content, { append: true }),
+  movePath(source, destination) {
+    const destinationFile = prepareDestination(destination);
+    const sourceFile = resolveFile(source);
+    if (sourceFile.exists) sourceFile.moveSync(destinationFile);
+    else resolveDirectory(source).moveSync(resolveDirectory(destination));
+  },
+  copyFile: (source, destination) => resolveFile(source).copySync(prepareDestination(destination)),
+  deletePath: (path) => [resolveFile(path), resolveDirectory(path)].find((entry) => entry.exists)?.delete(),
+  listDirectory(path) {
+    const directory = resolveDirectory(path);
+    if (!directory.exists) return [];
+    return directory.list().map((entry) => ({ name: entry.name, isDirectory: entry instanceof Directory }));
+  },
+  getUri: (path) => resolveFile(path).uri,
+};
+
+/** Moves a file that another module left in the app's cache into the FileStore, and returns its path there. */
+export function adoptCacheFile(uri: string, fileName: string): string {
+  const path = `${TEMPORARY_DIRECTORY}/${randomUUID()}/${sanitizeFileName(fileName)}`;
+  new File(uri).moveSync(prepareDestination(path));
+  return path;
+}
