@@ -1,0 +1,3 @@
+export { LiveViewsLayout as default } from '../../../../screens/root/LiveViewsLayout';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,3 @@
+export { RootLayout as default } from '../screens/root/RootLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

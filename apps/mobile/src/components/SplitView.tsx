@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIDEBAR_WIDTH, spacing } from '../theme';
+
+interface SplitViewProps {
+  sidebar: ReactNode;
+  children: ReactNode;
+}
+
+/** The tablet layout: a list in a fixed-width sidebar, and its detail beside it. Use it in a `fill` Screen. */
+export function SplitView({ sidebar, children }: SplitViewProps) {
+  return (
+    <View style={styles.container}>
+      <View style={styles.sidebar}>{sidebar}</View>
+      <View style={styles.detail}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, flexDirection: 'row', gap: spacing.lg },
+  sidebar: { width: SIDEBAR_WIDTH, gap: spacing.sm },
+  detail: { flex: 1, minWidth: 0, gap: spacing.sm },
+});

@@ -1,0 +1,188 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import type { WriteResult } from '../../controller/performWrite';
+import { joinDetails } from '../../domain/common/format';
+import { formatTagValue } from '../../domain/tags/formatTagValue';
+import { parseTagInput } from '../../domain/tags/parseTagInput';
+import { useConnectionState } from '../../hooks/useConnection';
+import { useServices } from '../../hooks/useRuntime';
+import { useProjectState, useSession } from '../../hooks/useSession';
+import { useTagReading } from '../../hooks/useTagReading';
+import { getWriteBlockReason } from '../../runtime/TagWriter';
+import { spacing } from '../../theme';
+import { Button, ButtonRow } from '../Button';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Notice } from '../Notice';
+import { Sheet } from '../overlay/Sheet';
+import { Text, type TextColor } from '../Text';
+import { MODE_LABELS } from './connectionText';
+import { WriteValueInput } from './WriteValueInput';
+
+/** Write stays disabled this long after the sheet opens, so that a double tap cannot confirm it. */
+const CONFIRMATION_DELAY_MS = 500;
+const POLL_INTERVAL_MS = 250;
+
+export const WRITE_OUTCOMES = {
+  confirmed: { title: 'Written', tone: 'success' },
+  differs: { title: 'Written, but the value differs', tone: 'warning' },
+  refused: { title: 'The controller refused the write', tone: 'error' },
+  unknown: { title: 'The outcome is unknown', tone: 'warning' },
+  blocked: { title: 'Nothing was written', tone: 'error' },
+} as const;
+
+interface WriteSheetProps {
+  path: string;
+  /** A value to confirm, in the syntax of `parseTagInput`. Without it, the user enters the value. */
+  fixedText?: string;
+  onClose: () => void;
+  /** Called once if the write was sent, whatever its outcome. */
+  onSent?: (result: WriteResult) => void;
+}
+
+function ValueColumn({ label, value, color }: { label: string; value: string; color: TextColor }) {
+  return (
+    <View style={styles.valueColumn}>
+      <Text variant="label">{label}</Text>
+      <Text variant={value.length > 7 ? 'bodyStrong' : 'title'} color={color} style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** The confirmation step of every write. One opening sends at most one write. */
+export function WriteSheet({ path, fixedText, onClose, onSent }: WriteSheetProps) {
+  const { writer } = useSession();
+  const { system } = useServices();
+  const connectionState = useConnectionState();
+  const project = useProjectState((state) => state.project);
+  const reading = useTagReading(path, POLL_INTERVAL_MS);
+  const [typedText, setTypedText] = useState(fixedText);
+  const [phase, setPhase] = useState<'opening' | 'ready' | 'sending'>('opening');
+  const [result, setResult] = useState<WriteResult>();
+  useEffect(() => {
+    const timer = setTimeout(() => setPhase('ready'), CONFIRMATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const { client, identity, target } = connectionState;
+  const current = 'value' in reading ? reading : undefined;
+  const text = typedText ?? (current?.type.kind === 'string' ? '' : undefined);
+  const input = current && text !== undefined ? parseTagInput(text, current.type) : undefined;
+  const blockReason =
+    getWriteBlockReason(project, connectionState) ??
+    (reading.status === 'unreadable' ? reading.reason : undefined) ??
+    (fixedText === undefined ? undefined : input?.error);
+  const canWrite =
+    phase === 'ready' && !blockReason && reading.status === 'live' && input?.value !== undefined;
+  const isFinished = result !== undefined && result.outcome !== 'blocked';
+
+  const sendWrite = async () => {
+    if (!client || !current || text === undefined) return;
+    Keyboard.dismiss();
+    setPhase('sending');
+    const writeResult = await writer.writeConfirmedValue({ client, path, type: current.type, text });
+    system.playHaptic(WRITE_OUTCOMES[writeResult.outcome].tone);
+    setResult(writeResult);
+    setPhase('ready');
+    if (writeResult.outcome !== 'blocked') onSent?.(writeResult);
+  };
+
+  const safetyNotice = target?.isSimulator
+    ? {
+        title: 'You are writing to the simulator',
+        message: 'On a plant this reads: You are writing to a live controller',
+      }
+    : {
+        title: 'You are writing to a live controller',
+        message: joinDetails(identity?.productName, target?.ip, identity?.mode && MODE_LABELS[identity.mode]),
+      };
+
+  return (
+    <Sheet
+      label={joinDetails('Write', current?.type.name)}
+      title={path}
+      onClose={phase === 'sending' ? undefined : onClose}
+      footer={
+        isFinished ? (
+          <Button variant="primary" label="Done" onPress={onClose} />
+        ) : (
+          <>
+            {blockReason ? (
+              <Notice tone="error" icon="lock-closed-outline" title="Cannot write" message={blockReason} />
+            ) : (
+              <Notice tone="warning" icon="shield-outline" {...safetyNotice} />
+            )}
+            <ButtonRow>
+              <Button
+                isStretched
+                variant="danger"
+                label="Cancel"
+                disabled={phase === 'sending'}
+                onPress={onClose}
+              />
+              <Button
+                isStretched
+                variant="primary"
+                label="Write"
+                disabled={!canWrite}
+                isBusy={phase === 'sending'}
+                onPress={sendWrite}
+              />
+            </ButtonRow>
+          </>
+        )
+      }
+    >
+      {current && fixedText === undefined && !isFinished && (
+        <WriteValueInput
+          type={current.type}
+          text={text}
+          error={text ? input?.error : undefined}
+          onChangeText={setTypedText}
+        />
+      )}
+      <Card style={styles.comparison}>
+        {isFinished && result.previous ? (
+          <ValueColumn label="Before" value={formatTagValue(result.previous)} color="muted" />
+        ) : (
+          <ValueColumn
+            label={reading.status === 'stale' ? 'Now (stale)' : 'Now'}
+            value={current ? formatTagValue(current) : '–'}
+            color="muted"
+          />
+        )}
+        <Icon name="arrow-forward" />
+        {isFinished ? (
+          <ValueColumn
+            label="Read back"
+            value={result.readBack ? formatTagValue(result.readBack) : '–'}
+            color="main"
+          />
+        ) : (
+          <ValueColumn
+            label="New"
+            value={
+              current && input?.value !== undefined
+                ? formatTagValue({ value: input.value, type: current.type })
+                : '–'
+            }
+            color="main"
+          />
+        )}
+      </Card>
+      {result && <Notice {...WRITE_OUTCOMES[result.outcome]} message={result.detail} />}
+      {result?.outcome === 'unknown' && reading.status === 'live' && (
+        <Text color="secondary">The tag now reads {formatTagValue(reading)}.</Text>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  comparison: { flexDirection: 'row', alignItems: 'center' },
+  valueColumn: { flex: 1, minWidth: 0, alignItems: 'center', gap: spacing.xs },
+  value: { maxWidth: '100%', textAlign: 'center' },
+});

@@ -1,0 +1,109 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import { useServices } from '../../hooks/useRuntime';
+import { useSession } from '../../hooks/useSession';
+import { radius, spacing, useStyles, type Theme } from '../../theme';
+import { EmptyState } from '../EmptyState';
+import { IconButton } from '../IconButton';
+
+const MAX_SCALE = 10;
+const ZOOM_STEP = 1.8;
+const FITTED_VIEWPORT = { x: 0, y: 0, scale: 1 };
+
+/** A full-resolution project image that fills its parent, with pinch, pan and zoom buttons. */
+export function ZoomableImage({ mediaFile, label }: { mediaFile: string; label: string }) {
+  const styles = useStyles(createStyles);
+  const { files } = useServices();
+  const path = useSession().store.media.getPath(mediaFile);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const viewport = useSharedValue(FITTED_VIEWPORT);
+
+  /** The focal point is relative to the centre of the view. */
+  const transformViewport = (
+    factor: number,
+    focalX: number,
+    focalY: number,
+    deltaX: number,
+    deltaY: number,
+  ) => {
+    'worklet';
+    const previous = viewport.get();
+    const scale = clamp(previous.scale * factor, 1, MAX_SCALE);
+    const ratio = scale / previous.scale;
+    const [maxX, maxY] = [(width * (scale - 1)) / 2, (height * (scale - 1)) / 2];
+    viewport.set({
+      scale,
+      x: clamp(focalX + (previous.x - focalX) * ratio + deltaX, -maxX, maxX),
+      y: clamp(focalY + (previous.y - focalY) * ratio + deltaY, -maxY, maxY),
+    });
+  };
+  const gesture = Gesture.Simultaneous(
+    Gesture.Pinch().onChange((event) => {
+      'worklet';
+      if (event.numberOfPointers > 1)
+        transformViewport(event.scaleChange, event.focalX - width / 2, event.focalY - height / 2, 0, 0);
+    }),
+    Gesture.Pan()
+      .averageTouches(true)
+      .onChange((event) => {
+        'worklet';
+        transformViewport(1, 0, 0, event.changeX, event.changeY);
+      }),
+  );
+  const transformStyle = useAnimatedStyle(() => {
+    const { x, y, scale } = viewport.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  if (!files.exists(path))
+    return (
+      <EmptyState icon="image-outline" title="The image file is missing" message="Add the image again." />
+    );
+  return (
+    <View style={styles.container} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <Animated.View style={[StyleSheet.absoluteFill, transformStyle]}>
+            <Image
+              accessibilityLabel={label}
+              source={files.getUri(path)}
+              contentFit="contain"
+              cachePolicy="none"
+              allowDownscaling={false}
+              style={styles.image}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <View style={styles.controls}>
+        <IconButton
+          icon="remove"
+          label="Zoom out"
+          onPress={() => transformViewport(1 / ZOOM_STEP, 0, 0, 0, 0)}
+        />
+        <IconButton icon="scan-outline" label="Fit to screen" onPress={() => viewport.set(FITTED_VIEWPORT)} />
+        <IconButton icon="add" label="Zoom in" onPress={() => transformViewport(ZOOM_STEP, 0, 0, 0, 0)} />
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    container: { flex: 1, overflow: 'hidden' },
+    image: { flex: 1, pointerEvents: 'none' },
+    controls: {
+      position: 'absolute',
+      right: spacing.md,
+      bottom: spacing.md,
+      flexDirection: 'row',
+      borderRadius: radius.md,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.card,
+    },
+  });

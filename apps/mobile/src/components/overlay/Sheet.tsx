@@ -1,0 +1,155 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { radius, spacing, useStyles, type Theme } from '../../theme';
+import { Button, ButtonRow } from '../Button';
+import { IconButton } from '../IconButton';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import { Portal } from './Portal';
+
+interface SheetProps {
+  /** The uppercase line above the title. */
+  label?: string;
+  title: string;
+  /** Called for the close button, the backdrop and Android's back button. Omit it to disable all three. */
+  onClose?: () => void;
+  /** Asks before closing, so that typed text is not lost. */
+  isDirty?: boolean;
+  /** `fill` gives the sheet its maximum height and leaves scrolling to a list inside it; `fullscreen` is for images. */
+  layout?: 'scroll' | 'fill' | 'fullscreen';
+  /** Stays visible above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', footer, children }: SheetProps) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const offsetY = useSharedValue<number>(spacing.xxl);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  useEffect(() => offsetY.set(withTiming(0, { duration: 140 })), [offsetY]);
+
+  const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose?.());
+  const handleBackPress = useEffectEvent(() => {
+    requestClose();
+    return true;
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <Pressable accessible={false} tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={requestClose}
+        style={[
+          styles.sheet,
+          layout !== 'scroll' && styles.fill,
+          layout === 'fullscreen' && [styles.fullscreen, { marginTop: insets.top + spacing.md }],
+          { marginBottom: Math.max(insets.bottom, spacing.md) },
+          slideStyle,
+        ]}
+      >
+        <View style={styles.handle} />
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            {label ? <Text variant="label">{label}</Text> : null}
+            <Text role="heading" variant="sheetTitle" numberOfLines={3}>
+              {title}
+            </Text>
+          </View>
+          {onClose && <IconButton icon="close" color="muted" label="Close" onPress={requestClose} />}
+        </View>
+        {layout !== 'scroll' ? <View style={[styles.fill, styles.body]}>{children}</View> : null}
+        {layout === 'scroll' && children ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+        ) : null}
+        {isConfirmingDiscard ? (
+          <Notice tone="warning" title="Discard what you entered?">
+            <ButtonRow>
+              <Button isStretched variant="danger" label="Discard" onPress={() => onClose?.()} />
+              <Button isStretched label="Keep editing" onPress={() => setIsConfirmingDiscard(false)} />
+            </ButtonRow>
+          </Notice>
+        ) : (
+          footer
+        )}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A floating bottom sheet. It is open while it is mounted and its screen is visible. */
+export function Sheet(props: SheetProps) {
+  if (!useIsScreenVisible()) return null;
+  return (
+    <Portal>
+      <SheetContent {...props} />
+    </Portal>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    backdrop: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      paddingHorizontal: spacing.md,
+      backgroundColor: colors.backdrop,
+      overflow: 'hidden',
+    },
+    sheet: {
+      width: '100%',
+      maxWidth: 560,
+      maxHeight: '82%',
+      gap: spacing.md,
+      padding: spacing.lg,
+      paddingTop: spacing.sm,
+      borderRadius: radius.sheet,
+      borderCurve: 'continuous',
+      borderWidth: 1,
+      borderColor: colors.hairline,
+      backgroundColor: colors.sheet,
+    },
+    fill: { flex: 1 },
+    fullscreen: { maxWidth: '100%', maxHeight: '100%' },
+    handle: {
+      alignSelf: 'center',
+      width: 38,
+      height: 4,
+      marginBottom: -spacing.sm,
+      borderRadius: radius.pill,
+      backgroundColor: colors.border,
+    },
+    header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+    titles: { flex: 1, gap: 2 },
+    scrollView: { flexGrow: 0 },
+    body: { gap: spacing.md },
+  });

@@ -1,0 +1,103 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { getErrorMessage } from '../../domain/common/format';
+import { createSearchIndex, searchTags } from '../../domain/tags/searchTags';
+import { createRootNode, flattenTagTree, needsMembers, type TagNode } from '../../domain/tags/tagTree';
+import type { TagInfo } from '../../domain/tags/types';
+import { useProjectState, useSession } from '../../hooks/useSession';
+import { UNRESOLVED_TYPE, useResolvedTags } from './useResolvedTags';
+
+const PINNED_KEY_PREFIX = 'pinned\n';
+
+export function isPinnedRoot({ key, depth }: TagNode): boolean {
+  return depth === 0 && key.startsWith(PINNED_KEY_PREFIX);
+}
+
+/** The visible rows of the tag tree: pinned tags, then a typed path, the listed tags and described members. */
+export function useTagTree(query: string, showsPinnedOnly = false) {
+  const { catalog } = useSession();
+  const { tags, membersByPath, status, error } = useStore(catalog.state);
+  const descriptions = useProjectState((state) => state.tagDescriptions);
+  const pinnedTags = useProjectState((state) => state.pinnedTags);
+  const [expandedNodes, setExpandedNodes] = useState<readonly TagNode[]>([]);
+  const [memberError, setMemberError] = useState<string>();
+  useEffect(() => catalog.observeTags(), [catalog]);
+  useEffect(() => {
+    for (const { path } of expandedNodes.filter(needsMembers)) {
+      catalog
+        .loadMembers(path)
+        .catch((loadError: unknown) => setMemberError(`${path}: ${getErrorMessage(loadError)}`));
+    }
+  }, [catalog, expandedNodes, status]);
+
+  const index = useMemo(() => createSearchIndex(tags), [tags]);
+  const descriptionsByPath = useMemo(
+    () => new Map(descriptions.map((entry) => [entry.id, entry])),
+    [descriptions],
+  );
+  const { nodes, typedPath, describedPaths } = useMemo(
+    () => searchTags(index, descriptionsByPath, query),
+    [index, descriptionsByPath, query],
+  );
+  const listedPinnedTags = useMemo(() => {
+    const pinnedPaths = new Set(pinnedTags.map(({ id }) => id));
+    const isPinned = (tag: TagInfo) => pinnedPaths.has(tag.path);
+    return pinnedPaths.size === 0
+      ? []
+      : [tags, ...membersByPath.values()].flatMap((list) => list.filter(isPinned));
+  }, [pinnedTags, tags, membersByPath]);
+
+  const isSearching = query.trim() !== '';
+  const unlistedTags = useResolvedTags(
+    isSearching
+      ? [...(typedPath ? [typedPath] : []), ...describedPaths]
+      : pinnedTags.map(({ id }) => id).filter((path) => !listedPinnedTags.some((tag) => tag.path === path)),
+  );
+
+  let roots: readonly TagNode[];
+  if (isSearching) {
+    const unlistedNodes = unlistedTags.map((tag) => createRootNode(tag));
+    // A search word is offered as a path only if the controller has such a tag, or if nothing else matches.
+    const typedNodes = unlistedNodes.filter(
+      ({ path, type }) =>
+        path === typedPath && (type !== UNRESOLVED_TYPE || nodes.length + describedPaths.length === 0),
+    );
+    roots = typedNodes.concat(
+      nodes,
+      unlistedNodes.filter(({ path }) => path !== typedPath),
+    );
+  } else {
+    const knownTags = [...listedPinnedTags, ...unlistedTags];
+    const pinnedNodes = pinnedTags
+      .flatMap(({ id }) => knownTags.find(({ path }) => path === id) ?? [])
+      .map((tag) => createRootNode({ ...tag, name: tag.path }, PINNED_KEY_PREFIX));
+    roots = showsPinnedOnly ? pinnedNodes : pinnedNodes.concat(nodes);
+  }
+
+  const expandedKeys = new Set(expandedNodes.map(({ key }) => key));
+  const toggleNode = (node: TagNode) => {
+    setMemberError(undefined);
+    setExpandedNodes((current) =>
+      current.some(({ key }) => key === node.key)
+        ? current.filter(({ key }) => key !== node.key)
+        : [...current, node],
+    );
+  };
+
+  return {
+    rows: flattenTagTree(roots, expandedKeys, membersByPath),
+    tagCount: tags.length,
+    status,
+    error: memberError ?? error,
+    expandedKeys,
+    toggleNode,
+    reloadTags: () => {
+      setMemberError(undefined);
+      catalog.reloadTags();
+    },
+    getDescription: (path: string) => descriptionsByPath.get(path.toLowerCase())?.description,
+  };
+}
+
+export type TagTree = ReturnType<typeof useTagTree>;

@@ -1,0 +1,142 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { getIoStatusColor, IoStatusBar } from '../../components/IoStatusBar';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatCount } from '../../domain/common/format';
+import { getStatusPercentage, getTotalCount } from '../../domain/io/statusCounts';
+import { IO_STATUS_LABELS, IO_STATUSES, type IoStatusCounts } from '../../domain/io/types';
+import type { ProjectSummary } from '../../domain/project/types';
+import { radius, spacing, useStyles, useTheme, type Theme } from '../../theme';
+
+interface ProjectTileProps {
+  summary: ProjectSummary;
+  isOpen: boolean;
+  onOpen: () => void;
+  onShowMenu: () => void;
+  onDelete: () => void;
+}
+
+function StatusLegend({ counts }: { counts: IoStatusCounts }) {
+  const theme = useTheme();
+  const styles = useStyles(createStyles);
+  return IO_STATUSES.map((status) => {
+    const isProblem = status === 'problem' && counts.problem > 0;
+    return (
+      <View key={status} style={styles.legendRow}>
+        <View style={[styles.legendMarker, { backgroundColor: getIoStatusColor(theme, status) }]} />
+        <Text variant="caption" color={isProblem ? 'error' : 'muted'} style={styles.legendLabel}>
+          {IO_STATUS_LABELS[status]}{' '}
+        </Text>
+        <Text variant="captionStrong">{getStatusPercentage(counts, status)} %</Text>
+      </View>
+    );
+  });
+}
+
+export function ProjectTile({
+  summary: { project, ioCounts },
+  isOpen,
+  onOpen,
+  onShowMenu,
+  onDelete,
+}: ProjectTileProps) {
+  const styles = useStyles(createStyles);
+  // A pointer that ends a swipe over the tile also produces a press.
+  const isSwipedRef = useRef(false);
+  const totalCount = getTotalCount(ioCounts);
+  return (
+    <Swipeable
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
+      containerStyle={styles.container}
+      renderRightActions={(_progress, _translation, swipeable) => (
+        <Touchable
+          aria-label={`Delete ${project.name}`}
+          style={styles.deleteAction}
+          onPress={() => {
+            swipeable.close();
+            onDelete();
+          }}
+        >
+          <Icon name="trash-outline" color="error" />
+          <Text variant="captionStrong" color="error">
+            Delete
+          </Text>
+        </Touchable>
+      )}
+    >
+      <View style={[styles.tile, isOpen && styles.openTile]}>
+        <Touchable
+          aria-label={`Open ${project.name}`}
+          onPress={() => !isSwipedRef.current && onOpen()}
+          onLongPress={() => undefined}
+          delayLongPress={350}
+          style={styles.content}
+        >
+          <View>
+            <Text variant="headline" numberOfLines={3} style={styles.name}>
+              {project.name}
+            </Text>
+            <Text variant="caption">
+              {project.useSimulator ? 'Simulator' : (project.controllerIp ?? 'No controller')}
+            </Text>
+          </View>
+          {totalCount === 0 ? (
+            <Text variant="caption">No I/Os</Text>
+          ) : (
+            <>
+              <IoStatusBar counts={ioCounts} />
+              <View>
+                <StatusLegend counts={ioCounts} />
+              </View>
+              <Text variant="caption" color={ioCounts.problem > 0 ? 'error' : 'muted'}>
+                {ioCounts.problem > 0
+                  ? formatCount(ioCounts.problem, 'problem')
+                  : formatCount(totalCount, 'I/O')}
+              </Text>
+            </>
+          )}
+        </Touchable>
+        <View style={styles.menuButton}>
+          <IconButton
+            icon="ellipsis-vertical"
+            color="muted"
+            label={`More for ${project.name}`}
+            onPress={onShowMenu}
+          />
+        </View>
+      </View>
+    </Swipeable>
+  );
+}
+
+const createStyles = ({ colors, tones }: Theme) =>
+  StyleSheet.create({
+    container: { borderRadius: radius.lg },
+    tile: {
+      borderRadius: radius.lg,
+      borderWidth: 1,
+      borderColor: colors.hairline,
+      backgroundColor: colors.card,
+    },
+    openTile: { borderColor: colors.accent },
+    content: { minHeight: 178, gap: spacing.sm, padding: spacing.md },
+    name: { marginRight: spacing.lg },
+    menuButton: { position: 'absolute', top: -2, right: -spacing.sm },
+    legendRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    legendMarker: { width: 8, height: 8, borderRadius: radius.pill },
+    legendLabel: { flex: 1 },
+    deleteAction: {
+      width: 84,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xs,
+      backgroundColor: tones.error.fill,
+    },
+  });

@@ -1,0 +1,110 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { useStore } from 'zustand';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { HeroButton } from '../../components/HeroButton';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { runAction, showMenu } from '../../components/overlay/dialogs';
+import { Screen } from '../../components/Screen';
+import type { Project } from '../../domain/project/types';
+import { useRuntime } from '../../hooks/useRuntime';
+import { spacing } from '../../theme';
+import { ProjectTile } from './ProjectTile';
+import { useProjectActions } from './useProjectActions';
+
+const TILE_TARGET_WIDTH = 230;
+
+export function ProjectsScreen() {
+  const { projects } = useRuntime();
+  const { summaries, unreadableProjects, session } = useStore(projects.state);
+  const actions = useProjectActions();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const columnCount = Math.max(2, Math.floor(useWindowDimensions().width / TILE_TARGET_WIDTH));
+  const openProjectId = session?.store.getState().project.id;
+  const isEmpty = summaries.length + unreadableProjects.length === 0;
+
+  const showProjectMenu = (project: Project) => {
+    const projectIds = projects.state.getState().summaries.map((summary) => summary.project.id);
+    const index = projectIds.indexOf(project.id);
+    const moveProject = (offset: number) => {
+      projectIds.splice(index + offset, 0, ...projectIds.splice(index, 1));
+      projects.reorderProjects(projectIds);
+    };
+    const items = actions.createMenuItems(project);
+    showMenu(project.name, [
+      items.rename,
+      index > 0 && { label: 'Move earlier', icon: 'arrow-up', onSelect: () => moveProject(-1) },
+      index < projectIds.length - 1 && {
+        label: 'Move later',
+        icon: 'arrow-down',
+        onSelect: () => moveProject(1),
+      },
+      items.delete,
+    ]);
+  };
+
+  return (
+    <Screen
+      title="Projects"
+      layout={isEmpty ? 'scroll' : 'canvas'}
+      actions={<IconButton icon="add" label="New project" onPress={actions.createProject} />}
+    >
+      {isEmpty ? (
+        <EmptyState
+          icon="grid-outline"
+          title="No projects yet"
+          message="A project holds one machine: its controller, I/O list, faults and drawings."
+        >
+          <HeroButton isPrimary icon="add" title="Create a project" onPress={actions.createProject} />
+        </EmptyState>
+      ) : (
+        <Animated.ScrollView
+          ref={scrollRef}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.content}
+        >
+          {unreadableProjects.map(({ id, reason }) => (
+            <Notice key={id} tone="error" title="A project cannot be read" message={reason}>
+              <Button
+                label="Delete its files"
+                onPress={() => actions.deleteProject({ id, name: 'Unreadable project' })}
+              />
+            </Notice>
+          ))}
+          <Sortable.Grid
+            columns={columnCount}
+            rowGap={spacing.md}
+            columnGap={spacing.md}
+            dragActivationDelay={350}
+            activeItemScale={1.04}
+            scrollableRef={scrollRef}
+            itemEntering={null}
+            itemExiting={null}
+            data={[...summaries]}
+            keyExtractor={({ project }) => project.id}
+            onDragEnd={({ indexToKey }) =>
+              runAction('The order could not be saved', () => projects.reorderProjects(indexToKey))
+            }
+            renderItem={({ item }) => (
+              <ProjectTile
+                summary={item}
+                isOpen={item.project.id === openProjectId}
+                onOpen={() => actions.openProject(item.project.id)}
+                onShowMenu={() => showProjectMenu(item.project)}
+                onDelete={() => actions.deleteProject(item.project)}
+              />
+            )}
+          />
+        </Animated.ScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

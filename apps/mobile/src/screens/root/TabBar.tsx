@@ -1,0 +1,62 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { spacing, useStyles, type Theme } from '../../theme';
+
+export const TABS = [
+  { routeName: '(projects)', title: 'Projects', icon: 'grid' },
+  { routeName: 'live', title: 'Live', icon: 'pulse' },
+  { routeName: 'schemas', title: 'Schemas', icon: 'git-network' },
+  { routeName: 'settings', title: 'Settings', icon: 'settings' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles(createStyles);
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ routeName, title, icon }) => {
+        const route = state.routes.find(({ name }) => name === routeName);
+        const isSelected = route === state.routes[state.index];
+        const color = isSelected ? 'main' : 'muted';
+        const selectTab = () => {
+          // A stack listens for this event and returns to its first screen when its tab is already selected.
+          navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+          if (!isSelected) navigation.navigate(routeName);
+        };
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={selectTab}
+            style={styles.tab}
+          >
+            <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
+            <Text
+              variant={isSelected ? 'captionStrong' : 'caption'}
+              color={color}
+              maxFontSizeMultiplier={1.3}
+            >
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    bar: {
+      flexDirection: 'row',
+      justifyContent: 'center',
+      borderTopWidth: 1,
+      borderColor: colors.hairline,
+      backgroundColor: colors.bar,
+    },
+    tab: { flex: 1, maxWidth: 160, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  });
