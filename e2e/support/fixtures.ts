@@ -1,0 +1,47 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { AppDriver } from './AppDriver';
+import { startWebServer } from './startWebServer';
+
+interface TestFixtures {
+  app: AppDriver;
+  /** Console errors, uncaught errors and requests to other origins. A test fails unless this ends empty. */
+  pageErrors: string[];
+}
+
+export const test = baseTest.extend<TestFixtures, { origin: string }>({
+  origin: [
+    // Playwright requires a destructuring pattern as the first parameter.
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const server = await startWebServer();
+      await provide(server.origin);
+      server.close();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ origin }, provide) => provide(origin),
+  pageErrors: [
+    async ({ page, origin }, provide) => {
+      const errors: string[] = [];
+      page.on(
+        'console',
+        (message) => message.type() === 'error' && errors.push(`${message.text()} ${message.location().url}`),
+      );
+      page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+      page.on(
+        'request',
+        (request) =>
+          request.url().startsWith('http') &&
+          !request.url().startsWith(origin) &&
+          errors.push(`Request to ${request.url()}`),
+      );
+      await provide(errors);
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+  app: ({ page }, provide) => provide(new AppDriver(page)),
+});
+
+export { expect };
