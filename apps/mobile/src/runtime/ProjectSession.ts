@@ -11,6 +11,7 @@ import type { Project } from '../domain/project/types';
 import type { Services } from '../services';
 import type { ProjectStore } from '../storage/ProjectStore';
 import type { SettingsStore } from '../storage/SettingsStore';
+import { AlarmMonitor } from './AlarmMonitor';
 import type { BackgroundExecution } from './BackgroundExecution';
 import { TagCacheSynchronizer } from './TagCacheSynchronizer';
 import { TagWriter } from './TagWriter';
@@ -35,6 +36,7 @@ export class ProjectSession {
   readonly poller: TagPoller;
   readonly catalog: TagCatalog;
   readonly writer: TagWriter;
+  readonly alarms: AlarmMonitor;
   private readonly tagCache: TagCacheSynchronizer;
   private readonly unsubscribeFromLifecycle: () => void;
 
@@ -55,6 +57,7 @@ export class ProjectSession {
     this.catalog = new TagCatalog(this.connection);
     this.writer = new TagWriter(this.connection, store);
     this.tagCache = new TagCacheSynchronizer(dependencies.services.files, this);
+    this.alarms = new AlarmMonitor(store, this.poller, dependencies.services.system);
     this.unsubscribeFromLifecycle = dependencies.lifecycle.subscribe(({ isForeground }) => {
       if (!isForeground) return;
       this.poller.detectSuspension();
@@ -83,6 +86,7 @@ export class ProjectSession {
 
   close(): void {
     this.unsubscribeFromLifecycle();
+    this.alarms.stopMonitoring();
     this.connection.disconnect();
     this.flushToDisk();
   }

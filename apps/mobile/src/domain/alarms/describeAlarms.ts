@@ -1,0 +1,51 @@
+import { formatDuration, joinDetails } from '../common/format';
+import { isHighLevel, listConditions, type AlarmCondition } from './alarmRules';
+import { LIMIT_LABELS, type AlarmDefinitionFields, type AlarmEvent, type AlarmLevel } from './types';
+
+function formatComparison({ level, limit }: { level: AlarmLevel; limit: number }): string {
+  return `${level === 'digital' ? '=' : isHighLevel(level) ? '≥' : '≤'} ${limit}`;
+}
+
+/** "= 1", or "L ≤ 10 · H ≥ 80". */
+export function describeConditions(definition: AlarmDefinitionFields): string {
+  return joinDetails(
+    ...listConditions(definition).map((condition) =>
+      condition.level === 'digital'
+        ? formatComparison(condition)
+        : `${condition.level.toUpperCase()} ${formatComparison(condition)}`,
+    ),
+  );
+}
+
+/** "Raises at ≥ 80, clears below 78". */
+export function describeHysteresis(condition: AlarmCondition): string {
+  return `Raises at ${formatComparison(condition)}, clears ${isHighLevel(condition.level) ? 'below' : 'above'} ${condition.clearLimit}`;
+}
+
+/** "High: 81.4 ≥ 80", or the value alone for a digital alarm. */
+export function describeCause(event: AlarmEvent): string {
+  if (event.level === 'digital') return event.valueText;
+  return `${LIMIT_LABELS[event.level]}: ${event.valueText} ${formatComparison(event)}`;
+}
+
+/** Undefined while the event is uncleared, and if the clock was set back during it. */
+export function getDurationMs({ raisedAt, clearedAt }: AlarmEvent): number | undefined {
+  return clearedAt && clearedAt >= raisedAt ? Date.parse(clearedAt) - Date.parse(raisedAt) : undefined;
+}
+
+/** States the duration as a bound where the start or the end was not observed. Empty while uncleared. */
+export function describeDuration(event: AlarmEvent): string {
+  if (event.state !== 'cleared') return '';
+  const durationMs = getDurationMs(event);
+  const { isRaisedAfterGap, isClearedAfterGap, isWithdrawn } = event;
+  if (durationMs === undefined || isWithdrawn || (isRaisedAfterGap && isClearedAfterGap))
+    return 'an unknown time';
+  return `${isRaisedAfterGap ? 'at least ' : isClearedAfterGap ? 'at most ' : ''}${formatDuration(durationMs)}`;
+}
+
+/** `isMonitored` matters for an uncleared event only, whose stored state may be out of date. */
+export function describeState(event: AlarmEvent, isMonitored: boolean): string {
+  if (event.state !== 'cleared')
+    return `${event.ackAt ? 'Acknowledged' : 'Active'}, ${isMonitored ? (event.ackAt ? 'still active' : 'not acknowledged') : 'not monitored'}`;
+  return `${event.isWithdrawn ? 'Ended by an edit' : 'Cleared'}${event.ackAt ? '' : ', not acknowledged'}`;
+}
