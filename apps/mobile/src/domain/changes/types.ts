@@ -10,10 +10,13 @@ export const changeEntrySchema = z.object({
   targetId: idSchema.optional(),
   /** ID of the block, link, zone, image or row inside the target. */
   itemId: idSchema.optional(),
+  /** IDs of the I/O points whose result the edit changed or that it deleted. A merge compares these. */
+  resultPointIds: z.array(idSchema).optional(),
   text: z.string(),
   at: timestampSchema,
 });
 export type ChangeEntry = z.infer<typeof changeEntrySchema>;
+export type ChangeTarget = Pick<ChangeEntry, 'targetType' | 'targetId' | 'itemId'>;
 
 export function createChangeEntry(context: EditContext, fields: Omit<ChangeEntry, 'id' | 'at'>): ChangeEntry {
   return { id: context.generateId(), at: getTimestamp(context), ...fields };

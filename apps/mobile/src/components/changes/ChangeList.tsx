@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+
+import { hasTarget } from '../../domain/changes/changeTargets';
+import { filterChanges, type ChangeFilter } from '../../domain/changes/filterChanges';
+import { CHANGE_TARGET_LABELS, type ChangeEntry } from '../../domain/changes/types';
+import { formatDateTime, formatInteger, joinDetails } from '../../domain/common/format';
+import { useProjectState } from '../../hooks/useSession';
+import { RowGroup } from '../Card';
+import { GroupedList } from '../GroupedList';
+import { showToast } from '../overlay/Toast';
+import { Pill } from '../Pill';
+import { Row } from '../Row';
+import { openTarget } from './openTarget';
+
+type ChangeScope = Omit<ChangeFilter, 'query'>;
+
+interface ChangeRowProps {
+  entry: ChangeEntry;
+  /** Without it, the row is not a link. */
+  onJump?: (entry: ChangeEntry) => void;
+}
+
+function ChangeRow({ entry, onJump }: ChangeRowProps) {
+  const isDeleted = useProjectState((state) => !hasTarget(state, entry));
+  const jumpToTarget = () => {
+    if (isDeleted) showToast('This item has been deleted.');
+    else onJump?.(entry);
+  };
+  return (
+    <Row
+      title={entry.text}
+      subtitle={joinDetails(formatDateTime(entry.at), CHANGE_TARGET_LABELS[entry.targetType])}
+      hasChevron={onJump && !isDeleted}
+      trailing={isDeleted && <Pill label="Deleted" />}
+      onPress={onJump && jumpToTarget}
+    />
+  );
+}
+
+export function openChangeLog({ targetType, targetId }: ChangeScope): void {
+  router.push({
+    pathname: '/project/changes',
+    params: { ...(targetType && { targetType }), ...(targetId && { targetId }) },
+  });
+}
+
+interface ChangeListProps {
+  /** Oldest first, as stored. */
+  entries: readonly ChangeEntry[];
+  /** Replaces the navigation to the entry's target. It is not called for a deleted target. */
+  onJump?: (entry: ChangeEntry) => void;
+}
+
+/** A virtualized list of change entries with jump links, newest first. It fills its parent. */
+export function ChangeList({ entries, onJump = openTarget }: ChangeListProps) {
+  return (
+    <GroupedList
+      data={[...entries].reverse()}
+      keyExtractor={(entry) => entry.id}
+      renderRow={(entry) => <ChangeRow entry={entry} onJump={onJump} />}
+    />
+  );
+}
+
+interface RecentChangesProps extends ChangeScope {
+  maxRowCount?: number;
+}
+
+/**
+ * The latest entries and a link to the rest, for use inside a scrolling column. With a `targetId` the rows are
+ * not links, because they are shown beside their target.
+ */
+export function RecentChanges({ targetType, targetId, maxRowCount = 5 }: RecentChangesProps) {
+  const allEntries = useProjectState((state) => state.changeEntries);
+  const entries = filterChanges(allEntries, { targetType, targetId });
+  return (
+    <RowGroup>
+      {entries.length === 0 && <Row title="No changes yet" color="muted" />}
+      {entries
+        .slice(-maxRowCount)
+        .reverse()
+        .map((entry) => (
+          <ChangeRow key={entry.id} entry={entry} onJump={targetId ? undefined : openTarget} />
+        ))}
+      {entries.length > maxRowCount && (
+        <Row
+          hasChevron
+          title={`Show all ${formatInteger(entries.length)} changes`}
+          onPress={() => openChangeLog({ targetType, targetId })}
+        />
+      )}
+    </RowGroup>
+  );
+}

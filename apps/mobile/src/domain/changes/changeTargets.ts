@@ -1,0 +1,32 @@
+import type { Collections } from '../project/collections';
+import type { ChangeTarget } from './types';
+
+type RecordList = readonly { id: string }[];
+
+/** Record lists are immutable, so the IDs of each are indexed once. */
+const idsByList = new WeakMap<RecordList, ReadonlySet<string>>();
+
+function hasRecord(records: RecordList, id: string): boolean {
+  const ids = idsByList.get(records) ?? new Set(records.map((record) => record.id));
+  idsByList.set(records, ids);
+  return ids.has(id);
+}
+
+const TARGET_COLLECTIONS = { io: 'ioPoints', plan: 'planPages', logic: 'logicPages' } as const;
+
+/** False if the target, or the block, link, zone, image or row inside it, has been deleted. */
+export function hasTarget(collections: Collections, { targetType, targetId, itemId }: ChangeTarget): boolean {
+  if (targetId === undefined) return true;
+  const hasItem = (...itemLists: RecordList[]) =>
+    itemId === undefined || itemLists.some((items) => hasRecord(items, itemId));
+  switch (targetType) {
+    case 'schema': {
+      const schema = collections.schemas.find(({ id }) => id === targetId);
+      return schema !== undefined && hasItem(schema.blocks, schema.links, schema.zones, schema.images);
+    }
+    case 'datasheet':
+      return hasItem(collections.datasheetSections.find(({ id }) => id === targetId)?.rows ?? []);
+    default:
+      return hasRecord(collections[TARGET_COLLECTIONS[targetType]], targetId);
+  }
+}
