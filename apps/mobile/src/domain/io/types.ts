@@ -5,6 +5,13 @@ import { idSchema, mediaFileSchema, timestampSchema } from '../common/fields';
 export const IO_KINDS = ['DI', 'DO', 'AI', 'AO'] as const;
 export type IoKind = (typeof IO_KINDS)[number];
 
+export const IO_KIND_LABELS: Record<IoKind, string> = {
+  DI: 'Digital input',
+  DO: 'Digital output',
+  AI: 'Analog input',
+  AO: 'Analog output',
+};
+
 /** In display order. */
 export const IO_STATUSES = ['checked', 'open', 'na', 'problem'] as const;
 export type IoStatus = (typeof IO_STATUSES)[number];

@@ -1,0 +1,31 @@
+import type { IoPoint } from '../../domain/io/types';
+import { RowGroup } from '../Card';
+import { Row } from '../Row';
+import { Text } from '../Text';
+import { IoPointPhoto } from './IoPointPhoto';
+
+interface IoPointSummaryProps {
+  point: IoPoint;
+}
+
+/** The read-only documentation of a point, for the body of a Sheet. */
+export function IoPointSummary({ point }: IoPointSummaryProps) {
+  return (
+    <>
+      {point.description ? <Text color="secondary">{point.description}</Text> : null}
+      <RowGroup>
+        <Row title="Tag" value={point.tag} />
+        {point.address ? <Row title="Address" value={point.address} /> : null}
+        <Row title="Terminal" value={point.terminal || '–'} />
+        <Row title="Cable" value={point.cable || '–'} />
+        {point.plantCode ? <Row title="Plant code" value={point.plantCode} /> : null}
+        {point.note ? <Row title="Note" subtitle={point.note} /> : null}
+      </RowGroup>
+      {point.photoFile ? (
+        <IoPointPhoto tag={point.tag} photoFile={point.photoFile} />
+      ) : (
+        <Text variant="caption">This point has no photo.</Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,130 @@
+import type { ChangeEntry } from '../domain/changes/types';
+import { formatDateTime, joinDetails } from '../domain/common/format';
+import { describeCheckSource } from '../domain/io/checkRecord';
+import { sortPoints, type IoSortField } from '../domain/io/sortPoints';
+import type { CheckRecord, IoPoint } from '../domain/io/types';
+import { buildChangeLogSection } from './changeLogSection';
+import { buildStatisticsSections, createStatusCell } from './ioReportStatistics';
+import type { ReportCell, ReportContent, ReportSection } from './types';
+
+interface IoReportInput {
+  points: readonly IoPoint[];
+  /** Entries of other target types are omitted. */
+  changeEntries: readonly ChangeEntry[];
+  /** Data URIs by point ID. */
+  photos?: ReadonlyMap<string, string>;
+  sortField?: IoSortField;
+  /** Describes the filter if `points` is a subset of the project's list. */
+  scope?: string;
+}
+
+const POINT_COLUMNS = [
+  { header: 'Tag', weight: 20 },
+  { header: 'Kind', weight: 6 },
+  { header: 'Address', weight: 22 },
+  { header: 'Description', weight: 31 },
+  { header: 'Terminal', weight: 11 },
+  { header: 'Cable', weight: 10 },
+  { header: 'Plant code', weight: 13 },
+  { header: 'Status', weight: 9 },
+  { header: 'Checked at, by', weight: 21 },
+  { header: 'Source, values seen', weight: 25 },
+];
+
+const PROBLEM_COLUMNS = [
+  { header: 'Tag', weight: 20 },
+  { header: 'Address', weight: 22 },
+  { header: 'Description', weight: 31 },
+  { header: 'Terminal', weight: 11 },
+  { header: 'Plant code', weight: 13 },
+  { header: 'Note', weight: 50 },
+  { header: 'Found at, by', weight: 21 },
+];
+
+function joinLines(firstLine: string, secondLine: string): string {
+  return firstLine && secondLine ? `${firstLine}\n${secondLine}` : firstLine || secondLine;
+}
+
+function describeChecker(check: CheckRecord | undefined): string {
+  return check ? joinLines(formatDateTime(check.at), check.checker) : '';
+}
+
+function createSourceCell(check: CheckRecord | undefined): ReportCell {
+  if (!check) return '';
+  if (check.source === 'simulator')
+    return { text: joinLines('SIMULATOR', check.observedValues), tone: 'warning' };
+  return joinLines(describeCheckSource(check), check.observedValues);
+}
+
+function buildPointSection(points: readonly IoPoint[]): ReportSection {
+  const rows = points.map((point) => [
+    point.tag,
+    point.kind,
+    point.address,
+    // The note of a problem is printed under the open problems.
+    joinLines(point.description, point.note && point.status !== 'problem' ? `Note: ${point.note}` : ''),
+    point.terminal,
+    point.cable,
+    point.plantCode,
+    createStatusCell(point.status),
+    describeChecker(point.check),
+    createSourceCell(point.check),
+  ]);
+  return {
+    title: 'I/O points',
+    startsNewPage: true,
+    blocks: [{ type: 'table', columns: POINT_COLUMNS, rows, emptyText: 'No I/Os.' }],
+  };
+}
+
+function buildProblemSection(points: readonly IoPoint[]): ReportSection {
+  const rows = points
+    .filter(({ status }) => status === 'problem')
+    .map((point) => [
+      point.tag,
+      point.address,
+      point.description,
+      point.terminal,
+      point.plantCode,
+      point.note,
+      point.check?.source === 'simulator'
+        ? { text: `${describeChecker(point.check)}\nSIMULATOR`, tone: 'warning' as const }
+        : describeChecker(point.check),
+    ]);
+  return {
+    title: 'Open problems',
+    blocks: [{ type: 'table', columns: PROBLEM_COLUMNS, rows, emptyText: 'No open problems.' }],
+  };
+}
+
+function buildPhotoSections(
+  points: readonly IoPoint[],
+  photos: ReadonlyMap<string, string>,
+): ReportSection[] {
+  const images = points.flatMap(({ id, tag, terminal, cable }) => {
+    const dataUri = photos.get(id);
+    return dataUri ? { dataUri, caption: joinDetails(tag, terminal, cable) } : [];
+  });
+  return images.length > 0 ? [{ title: 'Photos', blocks: [{ type: 'images', images, columnCount: 4 }] }] : [];
+}
+
+export function buildIoReport({
+  points,
+  changeEntries,
+  photos,
+  sortField = 'tag',
+  scope,
+}: IoReportInput): ReportContent {
+  const sortedPoints = sortPoints(points, sortField);
+  return {
+    title: 'I/O report',
+    sections: [
+      ...buildStatisticsSections(points, scope),
+      buildPointSection(sortedPoints),
+      buildProblemSection(sortedPoints),
+      ...(photos ? buildPhotoSections(sortedPoints, photos) : []),
+      buildChangeLogSection(changeEntries.filter(({ targetType }) => targetType === 'io')),
+      { title: 'Signatures', blocks: [{ type: 'signatures', roles: ['Checked by', 'Accepted by'] }] },
+    ],
+  };
+}
