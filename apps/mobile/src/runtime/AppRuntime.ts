@@ -15,6 +15,7 @@ export class AppRuntime {
   readonly lifecycle = createStore(() => ({ isForeground: true }));
   /** Sockets are reachable through `accessPolicy` only. */
   readonly services: Omit<Services, 'sockets'>;
+  readonly supportsWifiBinding: boolean;
   readonly context: EditContext;
   readonly crashLog: CrashLog;
   readonly settings: SettingsStore;
@@ -25,6 +26,7 @@ export class AppRuntime {
 
   constructor({ sockets, ...services }: Services) {
     this.services = services;
+    this.supportsWifiBinding = sockets.supportsWifiBinding;
     this.context = { generateId: () => services.system.generateId(), getTimeMs: () => Date.now() };
     this.crashLog = new CrashLog(services.files, this.context);
     services.system.addUncaughtErrorListener((error) => this.crashLog.recordError(error));

@@ -2,7 +2,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 
 import type { EditContext } from '../domain/common/EditContext';
 import type { FileStore } from './FileStore';
-import { getCacheDirectory, getMediaDirectory } from './paths';
+import { getMediaDirectory, getThumbnailDirectory } from './paths';
 
 const MIME_TYPES: Record<string, string> = { jpg: 'image/jpeg', png: 'image/png' };
 
@@ -19,7 +19,7 @@ export class MediaStore {
   }
 
   getThumbnailPath(mediaFile: string): string {
-    return `${getCacheDirectory(this.projectDirectory)}/thumbnails/${mediaFile}`;
+    return `${getThumbnailDirectory(this.projectDirectory)}/${mediaFile}`;
   }
 
   /** Moves a JPEG into the project and returns the name for a record to reference. */

@@ -34,6 +34,10 @@ export function getCacheDirectory(projectDirectory: string): string {
   return `${projectDirectory}/cache`;
 }
 
+export function getThumbnailDirectory(projectDirectory: string): string {
+  return `${getCacheDirectory(projectDirectory)}/thumbnails`;
+}
+
 export function getFileName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
