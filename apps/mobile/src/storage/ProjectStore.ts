@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { annotateResultChanges } from '../domain/changes/ioResults';
 import { getTimestamp, type EditContext } from '../domain/common/EditContext';
 import { getErrorMessage } from '../domain/common/format';
 import { countIoStatuses } from '../domain/io/statusCounts';
@@ -60,9 +61,10 @@ export class ProjectStore {
    * Images that lose their last reference are deleted, unless `retainMedia` keeps them for an undo.
    * Throws without any effect if a record violates its schema, since such a record could not be loaded again.
    */
-  commitTransaction(transaction: Transaction, { retainMedia = false } = {}): void {
-    transactionSchema.parse(transaction);
+  commitTransaction(requestedTransaction: Transaction, { retainMedia = false } = {}): void {
     const previousState = this.getState();
+    const transaction = annotateResultChanges(previousState.ioPoints, requestedTransaction);
+    transactionSchema.parse(transaction);
     this.sequence += 1;
     this.unsavedEntries.push({ sequence: this.sequence, transaction });
     for (const name of listEditedCollections(transaction)) this.dirtyCollections.add(name);
