@@ -58,3 +58,26 @@ export const networkSchemaSchema = z.object({
   images: z.array(schemaImageSchema),
 });
 export type NetworkSchema = z.infer<typeof networkSchemaSchema>;
+
+export const BLOCK_TYPE_LABELS: Record<BlockType, string> = {
+  switch: 'Switch',
+  plc: 'PLC',
+  splice: 'Splice box',
+  custom: 'Custom',
+};
+
+export const MEDIUM_LABELS: Record<Link['medium'], string> = { copper: 'Copper', fibre: 'Fibre' };
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** One end of a link. Ports are numbered from 1. */
+export interface PortReference {
+  blockId: string;
+  port: number;
+}
+
+/** The part of a schema that determines its routes. */
+export type Topology = Pick<NetworkSchema, 'blocks' | 'links'>;
