@@ -1,10 +1,13 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { startSimController, type SimController } from '../../dev/SimController/SimController';
 import { AppDriver } from './AppDriver';
 import { startWebServer } from './startWebServer';
 
 interface TestFixtures {
   app: AppDriver;
+  /** A SimController on a free loopback port, started only for a test that names this fixture. */
+  controller: SimController;
   /** Console errors, uncaught errors and requests to other origins. A test fails unless this ends empty. */
   pageErrors: string[];
 }
@@ -42,6 +45,12 @@ export const test = baseTest.extend<TestFixtures, { origin: string }>({
     { auto: true },
   ],
   app: ({ page }, provide) => provide(new AppDriver(page)),
+  // eslint-disable-next-line no-empty-pattern
+  controller: async ({}, provide) => {
+    const controller = await startSimController();
+    await provide(controller);
+    await controller.close();
+  },
 });
 
 export { expect };

@@ -62,12 +62,25 @@ function describeTag(path: string, { name, dataType, dimensions, isReadOnly }: T
 export class TagMemory {
   private readonly definitionsByKey = new Map<string, TagDefinition>();
   private readonly values: Container = Object.create(null);
+  private definitionRevision = 0;
 
   /** A program tag is named `Program:Main.Name`. Replaces an existing tag of that name. */
   defineTag(definition: TagDefinition): void {
     const key = definition.name.toLowerCase();
     this.definitionsByKey.set(key, definition);
     this.values[key] = createDefaultValue(definition);
+    this.definitionRevision += 1;
+  }
+
+  deleteTag(name: string): void {
+    this.definitionsByKey.delete(name.toLowerCase());
+    delete this.values[name.toLowerCase()];
+    this.definitionRevision += 1;
+  }
+
+  /** Increases whenever a tag is defined or deleted. */
+  getDefinitionRevision(): number {
+    return this.definitionRevision;
   }
 
   listDefinitions(): TagDefinition[] {

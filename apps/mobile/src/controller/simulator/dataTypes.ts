@@ -32,11 +32,16 @@ export function createTagDefinition(
   return { name, dataType, dimensions, isReadOnly };
 }
 
-export function defineStructure(name: string, members: Record<string, DataType>): DataType {
+export function defineStructure(
+  name: string,
+  members: Record<string, DataType | [elementType: DataType, length: number]>,
+): DataType {
   return {
     type: { kind: 'structure', name },
-    members: Object.entries(members).map(([memberName, dataType]) =>
-      createTagDefinition(memberName, dataType),
+    members: Object.entries(members).map(([memberName, member]) =>
+      Array.isArray(member)
+        ? createTagDefinition(memberName, member[0], { dimensions: [member[1]] })
+        : createTagDefinition(memberName, member),
     ),
   };
 }

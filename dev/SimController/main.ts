@@ -1,0 +1,35 @@
+import { parseArgs } from 'node:util';
+
+import { getErrorMessage } from '../../apps/mobile/src/domain/common/format';
+import { LOOPBACK_HOST } from '../bridge/listenOnLoopback';
+import { startSimController } from './SimController';
+
+/** Keeps every symbol instance ID within 16 bits. */
+const MAX_TAG_COUNT = 50_000;
+
+function parseIntegerOption(name: string, text: string, max: number): number {
+  if (!/^\d+$/.test(text) || Number(text) > max)
+    throw new Error(`--${name} must be an integer from 0 to ${max}, received "${text}"`);
+  return Number(text);
+}
+
+async function runSimController(): Promise<void> {
+  const { values } = parseArgs({
+    options: {
+      port: { type: 'string', default: '44818' },
+      'tag-count': { type: 'string', default: '0' },
+      'latency-ms': { type: 'string', default: '0' },
+    },
+  });
+  const controller = await startSimController({
+    port: parseIntegerOption('port', values.port, 65_535),
+    tagCount: parseIntegerOption('tag-count', values['tag-count'], MAX_TAG_COUNT),
+    latencyMs: parseIntegerOption('latency-ms', values['latency-ms'], 60_000),
+  });
+  console.log(`SimController is listening on ${LOOPBACK_HOST}:${controller.port}`);
+}
+
+runSimController().catch((error: unknown) => {
+  console.error(getErrorMessage(error));
+  process.exitCode = 1;
+});
