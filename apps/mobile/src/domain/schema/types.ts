@@ -5,6 +5,8 @@ import { colourSchema, idSchema, mediaFileSchema, rectangleSchema } from '../com
 export const MAX_BLOCK_COUNT = 2000;
 export const MAX_LINK_COUNT = 5000;
 export const MAX_PORT_COUNT = 64;
+/** Bounds block positions to where floating point still resolves the gaps between routes. */
+export const MAX_COORDINATE = 1e9;
 
 export const BLOCK_TYPES = ['switch', 'plc', 'splice', 'custom'] as const;
 export type BlockType = (typeof BLOCK_TYPES)[number];
@@ -17,8 +19,8 @@ const blockSchema = z.object({
   type: z.enum(BLOCK_TYPES),
   name: z.string(),
   ports: z.int().min(1).max(MAX_PORT_COUNT),
-  x: z.number(),
-  y: z.number(),
+  x: z.number().min(-MAX_COORDINATE).max(MAX_COORDINATE),
+  y: z.number().min(-MAX_COORDINATE).max(MAX_COORDINATE),
   colour: colourSchema,
   groupId: idSchema.optional(),
   hostname: z.string(),
