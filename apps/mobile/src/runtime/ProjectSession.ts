@@ -15,6 +15,7 @@ import { AlarmMonitor } from './AlarmMonitor';
 import type { BackgroundExecution } from './BackgroundExecution';
 import { TagCacheSynchronizer } from './TagCacheSynchronizer';
 import { TagWriter } from './TagWriter';
+import { TrendRecorder } from './TrendRecorder';
 
 export interface SessionDependencies {
   services: Omit<Services, 'sockets'>;
@@ -37,6 +38,7 @@ export class ProjectSession {
   readonly catalog: TagCatalog;
   readonly writer: TagWriter;
   readonly alarms: AlarmMonitor;
+  readonly trends: TrendRecorder;
   private readonly tagCache: TagCacheSynchronizer;
   private readonly unsubscribeFromLifecycle: () => void;
 
@@ -58,6 +60,12 @@ export class ProjectSession {
     this.writer = new TagWriter(this.connection, store);
     this.tagCache = new TagCacheSynchronizer(dependencies.services.files, this);
     this.alarms = new AlarmMonitor(store, this.poller, dependencies.services.system);
+    this.trends = new TrendRecorder({
+      ...dependencies,
+      store,
+      connection: this.connection,
+      poller: this.poller,
+    });
     this.unsubscribeFromLifecycle = dependencies.lifecycle.subscribe(({ isForeground }) => {
       if (!isForeground) return;
       this.poller.detectSuspension();
@@ -75,11 +83,12 @@ export class ProjectSession {
 
   /** Returns what the user would interrupt by closing the project, if anything. */
   getCloseWarning(): string | undefined {
-    return undefined;
+    return this.trends.getCloseWarning();
   }
 
   /** Called when the app leaves the foreground. */
   flushToDisk(): void {
+    this.trends.flushLog();
     this.store.writeCheckpoint();
     this.tagCache.saveCache();
   }
@@ -87,6 +96,7 @@ export class ProjectSession {
   close(): void {
     this.unsubscribeFromLifecycle();
     this.alarms.stopMonitoring();
+    this.trends.stopRecording();
     this.connection.disconnect();
     this.flushToDisk();
   }
