@@ -20,6 +20,8 @@ export function openTarget({ targetType, targetId, itemId }: ChangeTarget): void
         pathname: '/project/datasheet',
         params: targetId ? { sectionId: targetId, ...itemParams } : {},
       });
+    case 'faults':
+      return router.push('/project/faults');
     default:
       return router.push(LIST_PATHS[targetType] + idSegment);
   }

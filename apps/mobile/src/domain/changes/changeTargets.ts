@@ -12,7 +12,12 @@ function hasRecord(records: RecordList, id: string): boolean {
   return ids.has(id);
 }
 
-const TARGET_COLLECTIONS = { io: 'ioPoints', plan: 'planPages', logic: 'logicPages' } as const;
+const TARGET_COLLECTIONS = {
+  io: 'ioPoints',
+  plan: 'planPages',
+  logic: 'logicPages',
+  faults: 'alarmDefinitions',
+} as const;
 
 /** False if the target, or the block, link, zone, image or row inside it, has been deleted. */
 export function hasTarget(collections: Collections, { targetType, targetId, itemId }: ChangeTarget): boolean {

@@ -5,7 +5,7 @@ import { idSchema, timestampSchema } from '../common/fields';
 
 export const changeEntrySchema = z.object({
   id: idSchema,
-  targetType: z.enum(['io', 'schema', 'plan', 'datasheet', 'logic']),
+  targetType: z.enum(['io', 'schema', 'plan', 'datasheet', 'logic', 'faults']),
   /** ID of the point, schema, page or datasheet section. Absent when the edit concerns the whole list. */
   targetId: idSchema.optional(),
   /** ID of the block, link, zone, image or row inside the target. */
@@ -33,4 +33,5 @@ export const CHANGE_TARGET_LABELS: Record<ChangeEntry['targetType'], string> = {
   plan: 'Distribution plan',
   datasheet: 'Datasheet',
   logic: 'Logic page',
+  faults: 'Fault list',
 };
