@@ -1,3 +1,4 @@
+import { DATASHEET_SECTION_NAMES } from '../documents/datasheet';
 import type { Collections } from '../project/collections';
 import type { ChangeTarget } from './types';
 
@@ -33,5 +34,28 @@ export function hasTarget(collections: Collections, { targetType, targetId, item
       return hasItem(collections.datasheetSections.find(({ id }) => id === targetId)?.rows ?? []);
     default:
       return hasRecord(collections[TARGET_COLLECTIONS[targetType]], targetId);
+  }
+}
+
+/** Returns undefined if the target has been deleted. */
+export function getTargetName(
+  collections: Collections,
+  targetType: ChangeTarget['targetType'],
+  targetId: string,
+): string | undefined {
+  const isTarget = ({ id }: { id: string }) => id === targetId;
+  switch (targetType) {
+    case 'io':
+      return collections.ioPoints.find(isTarget)?.tag;
+    case 'faults':
+      return collections.alarmDefinitions.find(isTarget)?.text;
+    case 'schema':
+      return collections.schemas.find(isTarget)?.name;
+    case 'datasheet': {
+      const section = collections.datasheetSections.find(isTarget);
+      return section && DATASHEET_SECTION_NAMES[section.id];
+    }
+    default:
+      return collections[TARGET_COLLECTIONS[targetType]].find(isTarget)?.name;
   }
 }

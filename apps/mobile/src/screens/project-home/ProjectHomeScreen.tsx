@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button, ButtonRow } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Card, Section } from '../../components/Card';
+import { RecentChanges } from '../../components/changes/ChangeList';
 import { HeroButton } from '../../components/HeroButton';
 import { IconButton } from '../../components/IconButton';
 import { IoStatusBar } from '../../components/IoStatusBar';
@@ -18,11 +19,17 @@ import { countIoStatuses } from '../../domain/io/statusCounts';
 import { useConnectionState } from '../../hooks/useConnection';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useProjectState } from '../../hooks/useSession';
+import { useBackupActions } from '../backup/useBackupActions';
 import { useProjectActions } from '../projects/useProjectActions';
+import { QuickLinks } from './QuickLinks';
 import { SectionList } from './SectionList';
+import { StatusBreakdown } from './StatusBreakdown';
+import { useQuickLinkActions } from './useQuickLinkActions';
+import { useReportMenu } from './useReportMenu';
 
 function IoProgressCard() {
   const points = useProjectState((state) => state.ioPoints);
+  const isTablet = useIsTablet();
   const counts = countIoStatuses(points);
   return (
     <Card>
@@ -35,6 +42,7 @@ function IoProgressCard() {
               counts.problem > 0 && formatCount(counts.problem, 'problem'),
             )}
       </Text>
+      {isTablet && points.length > 0 && <StatusBreakdown counts={counts} />}
       <ButtonRow>
         {points.length === 0 ? (
           <Button
@@ -61,8 +69,20 @@ export function ProjectHomeScreen() {
   const { client, target } = useConnectionState();
   const isTablet = useIsTablet();
   const actions = useProjectActions();
+  const backupActions = useBackupActions();
+  const { showManageMenu } = useQuickLinkActions();
+  const showReportMenu = useReportMenu();
   const [isConnecting, setIsConnecting] = useState(false);
   const openLiveTags = () => router.navigate('/live');
+  const showProjectMenu = () => {
+    const items = actions.createMenuItems(project);
+    showMenu(project.name, [
+      items.rename,
+      { label: 'Quick links', icon: 'bookmark-outline', onSelect: showManageMenu },
+      ...backupActions.createMenuItems(project),
+      items.delete,
+    ]);
+  };
 
   const overview = (
     <>
@@ -74,6 +94,7 @@ export function ProjectHomeScreen() {
         onPress={client ? openLiveTags : () => setIsConnecting(true)}
       />
       <IoProgressCard />
+      <QuickLinks />
     </>
   );
 
@@ -83,11 +104,10 @@ export function ProjectHomeScreen() {
       backHref="/"
       layout="fill"
       actions={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label="Project menu"
-          onPress={() => showMenu(project.name, Object.values(actions.createMenuItems(project)))}
-        />
+        <>
+          <IconButton icon="print-outline" label="Print reports" onPress={showReportMenu} />
+          <IconButton icon="ellipsis-horizontal" label="Project menu" onPress={showProjectMenu} />
+        </>
       }
       footer={target && <ConnectionStrip />}
     >
@@ -99,7 +119,12 @@ export function ProjectHomeScreen() {
             </ScrollColumn>
           }
         >
-          <ScrollColumn>{overview}</ScrollColumn>
+          <ScrollColumn>
+            {overview}
+            <Section title="Latest changes">
+              <RecentChanges />
+            </Section>
+          </ScrollColumn>
         </SplitView>
       ) : (
         <ScrollColumn>

@@ -16,6 +16,10 @@ import { radius, spacing, useStyles, useTheme, type Theme } from '../../theme';
 interface ProjectTileProps {
   summary: ProjectSummary;
   isOpen: boolean;
+  /** The largest content height in the tile's row. */
+  minHeight: number;
+  /** Receives the height that the content needs. */
+  onMeasure: (height: number) => void;
   onOpen: () => void;
   onShowMenu: () => void;
   onDelete: () => void;
@@ -41,6 +45,8 @@ function StatusLegend({ counts }: { counts: IoStatusCounts }) {
 export function ProjectTile({
   summary: { project, ioCounts },
   isOpen,
+  minHeight,
+  onMeasure,
   onOpen,
   onShowMenu,
   onDelete,
@@ -77,31 +83,36 @@ export function ProjectTile({
           onPress={() => !isSwipedRef.current && onOpen()}
           onLongPress={() => undefined}
           delayLongPress={350}
-          style={styles.content}
+          style={{ minHeight }}
         >
-          <View>
-            <Text variant="headline" numberOfLines={3} style={styles.name}>
-              {project.name}
-            </Text>
-            <Text variant="caption">
-              {project.useSimulator ? 'Simulator' : (project.controllerIp ?? 'No controller')}
-            </Text>
-          </View>
-          {totalCount === 0 ? (
-            <Text variant="caption">No I/Os</Text>
-          ) : (
-            <>
-              <IoStatusBar counts={ioCounts} />
-              <View>
-                <StatusLegend counts={ioCounts} />
-              </View>
-              <Text variant="caption" color={ioCounts.problem > 0 ? 'error' : 'muted'}>
-                {ioCounts.problem > 0
-                  ? formatCount(ioCounts.problem, 'problem')
-                  : formatCount(totalCount, 'I/O')}
+          <View
+            style={styles.content}
+            onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onMeasure(layout.height)}
+          >
+            <View>
+              <Text variant="headline" numberOfLines={3} style={styles.name}>
+                {project.name}
               </Text>
-            </>
-          )}
+              <Text variant="caption">
+                {project.useSimulator ? 'Simulator' : (project.controllerIp ?? 'No controller')}
+              </Text>
+            </View>
+            {totalCount === 0 ? (
+              <Text variant="caption">No I/Os</Text>
+            ) : (
+              <>
+                <IoStatusBar counts={ioCounts} />
+                <View>
+                  <StatusLegend counts={ioCounts} />
+                </View>
+                <Text variant="caption" color={ioCounts.problem > 0 ? 'error' : 'muted'}>
+                  {ioCounts.problem > 0
+                    ? formatCount(ioCounts.problem, 'problem')
+                    : formatCount(totalCount, 'I/O')}
+                </Text>
+              </>
+            )}
+          </View>
         </Touchable>
         <View style={styles.menuButton}>
           <IconButton

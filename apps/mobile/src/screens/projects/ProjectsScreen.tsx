@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -13,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import type { Project } from '../../domain/project/types';
 import { useRuntime } from '../../hooks/useRuntime';
 import { spacing } from '../../theme';
+import { useBackupActions } from '../backup/useBackupActions';
 import { ProjectTile } from './ProjectTile';
 import { useProjectActions } from './useProjectActions';
 
@@ -22,10 +24,18 @@ export function ProjectsScreen() {
   const { projects } = useRuntime();
   const { summaries, unreadableProjects, session } = useStore(projects.state);
   const actions = useProjectActions();
+  const backupActions = useBackupActions();
+  const [contentHeights, setContentHeights] = useState<Record<string, number>>({});
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const columnCount = Math.max(2, Math.floor(useWindowDimensions().width / TILE_TARGET_WIDTH));
   const openProjectId = session?.store.getState().project.id;
   const isEmpty = summaries.length + unreadableProjects.length === 0;
+
+  const getRowHeight = (tileIndex: number) => {
+    const rowStartIndex = tileIndex - (tileIndex % columnCount);
+    const rowSummaries = summaries.slice(rowStartIndex, rowStartIndex + columnCount);
+    return Math.max(0, ...rowSummaries.map(({ project }) => contentHeights[project.id] ?? 0));
+  };
 
   const showProjectMenu = (project: Project) => {
     const projectIds = projects.state.getState().summaries.map((summary) => summary.project.id);
@@ -37,6 +47,7 @@ export function ProjectsScreen() {
     const items = actions.createMenuItems(project);
     showMenu(project.name, [
       items.rename,
+      ...backupActions.createMenuItems(project),
       index > 0 && { label: 'Move earlier', icon: 'arrow-up', onSelect: () => moveProject(-1) },
       index < projectIds.length - 1 && {
         label: 'Move later',
@@ -51,7 +62,12 @@ export function ProjectsScreen() {
     <Screen
       title="Projects"
       layout={isEmpty ? 'scroll' : 'canvas'}
-      actions={<IconButton icon="add" label="New project" onPress={actions.createProject} />}
+      actions={
+        <>
+          <IconButton icon="download-outline" label="Import project" onPress={backupActions.importBackup} />
+          <IconButton icon="add" label="New project" onPress={actions.createProject} />
+        </>
+      }
     >
       {isEmpty ? (
         <EmptyState
@@ -60,6 +76,7 @@ export function ProjectsScreen() {
           message="A project holds one machine: its controller, I/O list, faults and drawings."
         >
           <HeroButton isPrimary icon="add" title="Create a project" onPress={actions.createProject} />
+          <HeroButton icon="download-outline" title="Import a backup" onPress={backupActions.importBackup} />
         </EmptyState>
       ) : (
         <Animated.ScrollView
@@ -89,10 +106,16 @@ export function ProjectsScreen() {
             onDragEnd={({ indexToKey }) =>
               runAction('The order could not be saved', () => projects.reorderProjects(indexToKey))
             }
-            renderItem={({ item }) => (
+            renderItem={({ item, index }) => (
               <ProjectTile
                 summary={item}
                 isOpen={item.project.id === openProjectId}
+                minHeight={getRowHeight(index)}
+                onMeasure={(height) =>
+                  setContentHeights((heights) =>
+                    heights[item.project.id] === height ? heights : { ...heights, [item.project.id]: height },
+                  )
+                }
                 onOpen={() => actions.openProject(item.project.id)}
                 onShowMenu={() => showProjectMenu(item.project)}
                 onDelete={() => actions.deleteProject(item.project)}

@@ -39,13 +39,16 @@ export function useProjectActions() {
     if (await switchProject(projectId)) router.navigate('/project');
   };
 
-  /** Resolves with true if the licence allows another project, after offering to delete the sample project. */
-  const requestProjectCapacity = async () => {
+  /**
+   * Resolves with true if the licence allows another project, after offering to delete the sample project unless
+   * that is `retainedProjectId`.
+   */
+  const requestProjectCapacity = async ({ retainedProjectId }: { retainedProjectId?: string } = {}) => {
     if (projects.canAddProject()) return true;
     const { summaries } = projects.state.getState();
     const sample =
       summaries.length === 1 ? summaries.find(({ project }) => project.isSample)?.project : undefined;
-    if (!sample) {
+    if (!sample || sample.id === retainedProjectId) {
       await offerActivation('projectLimit');
       return false;
     }

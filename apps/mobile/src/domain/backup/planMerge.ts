@@ -1,0 +1,133 @@
+import { areResultsEqual, replaceResult } from '../changes/ioResults';
+import type { ChangeEntry } from '../changes/types';
+import type { IoPoint } from '../io/types';
+import type { Collections } from '../project/collections';
+
+/** `local` is this device, `incoming` the backup. */
+export type MergeSide = 'local' | 'incoming';
+type MergeInput = Pick<Collections, 'ioPoints' | 'changeEntries'>;
+
+export interface PointVersion {
+  point: IoPoint;
+  /** The latest entry that changed the point's result and that the other side lacks. */
+  unsharedChange?: ChangeEntry;
+  changedAt: string;
+}
+
+export interface MergeConflict extends Record<MergeSide, PointVersion> {
+  defaultSide: MergeSide;
+}
+
+export interface MergePlan {
+  /** Local points with the result that only the backup changed. */
+  updatedPoints: IoPoint[];
+  /** Points that were created on the other device. */
+  addedPoints: IoPoint[];
+  /** Points whose result the user must see before the merge. */
+  conflicts: MergeConflict[];
+  /** Number of points in the backup that were deleted on this device. They stay deleted. */
+  deletedPointCount: number;
+  /** The backup's entries about the merged results. Storing them marks those changes as seen. */
+  incomingEntries: ChangeEntry[];
+}
+
+function listUnshared<Item extends { id: string }>(
+  items: readonly Item[],
+  otherItems: readonly Item[],
+): Item[] {
+  const otherIds = new Set(otherItems.map(({ id }) => id));
+  return items.filter(({ id }) => !otherIds.has(id));
+}
+
+/** A key that several points share maps to undefined. */
+function indexByTagAndAddress(points: readonly IoPoint[]): Map<string, IoPoint | undefined> {
+  const pointsByKey = new Map<string, IoPoint | undefined>();
+  for (const point of points) {
+    const key = `${point.tag}\n${point.address}`.toLowerCase();
+    pointsByKey.set(key, pointsByKey.has(key) ? undefined : point);
+  }
+  return pointsByKey;
+}
+
+/** Maps incoming IDs to local points. A point that each device imported by itself has two IDs. */
+function matchPoints(localPoints: readonly IoPoint[], incomingPoints: readonly IoPoint[]) {
+  const localPointsById = new Map(localPoints.map((point) => [point.id, point]));
+  const unmatchedLocalPoints = indexByTagAndAddress(listUnshared(localPoints, incomingPoints));
+  for (const [key, incomingPoint] of indexByTagAndAddress(listUnshared(incomingPoints, localPoints))) {
+    const localPoint = unmatchedLocalPoints.get(key);
+    if (incomingPoint && localPoint) localPointsById.set(incomingPoint.id, localPoint);
+  }
+  return localPointsById;
+}
+
+/** `entries` are in chronological order, so each point maps to its latest. */
+function indexResultChanges(entries: readonly ChangeEntry[]): Map<string, ChangeEntry> {
+  const entriesByPointId = new Map<string, ChangeEntry>();
+  for (const entry of entries)
+    entry.resultPointIds?.forEach((pointId) => entriesByPointId.set(pointId, entry));
+  return entriesByPointId;
+}
+
+function describeVersion(point: IoPoint, unsharedChanges: ReadonlyMap<string, ChangeEntry>): PointVersion {
+  const unsharedChange = unsharedChanges.get(point.id);
+  return { point, unsharedChange, changedAt: unsharedChange?.at ?? point.check?.at ?? point.updatedAt };
+}
+
+/** True if taking `version` in place of `other` would set a point with a result back to open. */
+export function erasesStatus(version: PointVersion, other: PointVersion): boolean {
+  return version.point.status === 'open' && other.point.status !== 'open';
+}
+
+/** The later change wins, unless it would erase a status without having been an edit of that very point. */
+function selectDefaultSide(local: PointVersion, incoming: PointVersion): MergeSide {
+  const isEligible = (version: PointVersion, other: PointVersion) =>
+    !erasesStatus(version, other) || version.unsharedChange?.targetId === version.point.id;
+  if (!isEligible(incoming, local)) return 'local';
+  if (!isEligible(local, incoming)) return 'incoming';
+  return incoming.changedAt > local.changedAt ? 'incoming' : 'local';
+}
+
+/**
+ * Compares the I/O results of two versions of a project. A side has changed a point if it holds a change entry for
+ * that point's result which the other side lacks, so the two clocks matter only for a conflict's default.
+ */
+export function planMerge(localInput: MergeInput, incomingInput: MergeInput): MergePlan {
+  const localPointsById = matchPoints(localInput.ioPoints, incomingInput.ioPoints);
+  const unsharedIncomingEntries = listUnshared(incomingInput.changeEntries, localInput.changeEntries);
+  const incomingChanges = indexResultChanges(unsharedIncomingEntries);
+  const localChanges = indexResultChanges(
+    listUnshared(localInput.changeEntries, incomingInput.changeEntries),
+  );
+  const localHistory = indexResultChanges(localInput.changeEntries);
+  const updatedPoints: IoPoint[] = [];
+  const addedPoints: IoPoint[] = [];
+  const conflicts: MergeConflict[] = [];
+  let deletedPointCount = 0;
+
+  for (const incomingPoint of incomingInput.ioPoints) {
+    const localPoint = localPointsById.get(incomingPoint.id);
+    if (!localPoint) {
+      if (localHistory.has(incomingPoint.id)) deletedPointCount += 1;
+      else addedPoints.push(incomingPoint);
+      continue;
+    }
+    if (areResultsEqual(localPoint, incomingPoint)) continue;
+    const local = describeVersion(localPoint, localChanges);
+    const incoming = describeVersion(incomingPoint, incomingChanges);
+    if (local.unsharedChange && !incoming.unsharedChange) continue;
+    if (incoming.unsharedChange && !local.unsharedChange && !erasesStatus(incoming, local))
+      updatedPoints.push(replaceResult(localPoint, incomingPoint, incoming.changedAt));
+    else conflicts.push({ local, incoming, defaultSide: selectDefaultSide(local, incoming) });
+  }
+
+  const addedIds = new Set(addedPoints.map(({ id }) => id));
+  const getLocalId = (pointId: string) => localPointsById.get(pointId)?.id ?? pointId;
+  const incomingEntries = unsharedIncomingEntries
+    .filter(({ resultPointIds, targetId }) => resultPointIds?.length || (targetId && addedIds.has(targetId)))
+    .map((entry) => ({
+      ...entry,
+      targetId: entry.targetId && getLocalId(entry.targetId),
+      resultPointIds: entry.resultPointIds?.map(getLocalId),
+    }));
+  return { updatedPoints, addedPoints, conflicts, deletedPointCount, incomingEntries };
+}

@@ -1,0 +1,100 @@
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { GroupedList } from '../../components/GroupedList';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Thumbnail } from '../../components/media/Thumbnail';
+import { Row } from '../../components/Row';
+import { ScrollColumn } from '../../components/Screen';
+import { SearchField } from '../../components/TextField';
+import { createTextMatcher } from '../../domain/changes/filterChanges';
+import { formatCount, joinDetails } from '../../domain/common/format';
+import type { DocumentPage } from '../../domain/documents/types';
+import { radius, useStyles, type Theme } from '../../theme';
+
+const MIN_SEARCHABLE_PAGE_COUNT = 7;
+const MAX_PREVIEW_LENGTH = 36;
+
+interface PageListProps {
+  pages: readonly DocumentPage[];
+  selectedPageId?: string;
+  onSelect: (page: DocumentPage) => void;
+  onShowMenu: (page: DocumentPage) => void;
+}
+
+function createNotesPreview(notes: string): string {
+  const singleLine = notes.replace(/\s+/g, ' ');
+  return singleLine.length > MAX_PREVIEW_LENGTH
+    ? `${singleLine.slice(0, MAX_PREVIEW_LENGTH).trimEnd()}…`
+    : singleLine;
+}
+
+export function PageList({ pages, selectedPageId, onSelect, onShowMenu }: PageListProps) {
+  const styles = useStyles(createStyles);
+  const [query, setQuery] = useState('');
+  const matchesQuery = createTextMatcher(useDeferredValue(query));
+  const rows = pages
+    .map((page, index) => ({ page, pageNumber: index + 1 }))
+    .filter(({ page }) => matchesQuery(`${page.name} ${page.notes}`));
+  return (
+    <>
+      {(pages.length >= MIN_SEARCHABLE_PAGE_COUNT || query !== '') && (
+        <SearchField
+          label="Search pages"
+          placeholder={`Search ${formatCount(pages.length, 'page')}`}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      {rows.length === 0 ? (
+        <ScrollColumn>
+          <EmptyState icon="search" title="No page matches" message="The search covers names and notes." />
+        </ScrollColumn>
+      ) : (
+        <GroupedList
+          data={rows}
+          keyExtractor={({ page }) => page.id}
+          renderRow={({ page, pageNumber }) => (
+            <Row
+              title={page.name}
+              subtitle={joinDetails(`${pageNumber} of ${pages.length}`, createNotesPreview(page.notes))}
+              accessibilityLabel={`Open ${page.name}`}
+              isSelected={page.id === selectedPageId}
+              leading={
+                page.imageFile ? (
+                  <Thumbnail mediaFile={page.imageFile} label={page.name} style={styles.thumbnail} />
+                ) : (
+                  <View style={[styles.thumbnail, styles.iconFrame]}>
+                    <Icon name="create-outline" color="muted" />
+                  </View>
+                )
+              }
+              action={
+                <IconButton
+                  icon="ellipsis-vertical"
+                  color="muted"
+                  label={`More for ${page.name}`}
+                  onPress={() => onShowMenu(page)}
+                />
+              }
+              onPress={() => onSelect(page)}
+            />
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    thumbnail: { width: 68, height: 48 },
+    iconFrame: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.sm,
+      backgroundColor: colors.input,
+    },
+  });

@@ -1,0 +1,51 @@
+import { WRITE_OUTCOMES } from '../../components/live/WriteSheet';
+import { showMenu, type MenuItem } from '../../components/overlay/dialogs';
+import { usePrintReport } from '../../components/usePrintReport';
+import { listFilledSections } from '../../domain/documents/datasheet';
+import { useSession } from '../../hooks/useSession';
+import { buildChangeLogReport } from '../../reports/changeLogReport';
+import { buildFaultListReport } from '../../reports/faultListReport';
+import { buildWriteLogReport } from '../../reports/writeLogReport';
+import { usePrintDatasheet } from '../datasheet/usePrintDatasheet';
+import { usePrintPages } from '../document-pages/usePrintPages';
+
+/** Returns a function that lists the project's reports. A report without content is disabled. */
+export function useReportMenu() {
+  const { store } = useSession();
+  const { showPrintMenu } = usePrintReport();
+  const printLogicPages = usePrintPages('logic');
+  const printPlanPages = usePrintPages('plan');
+  const printDatasheet = usePrintDatasheet();
+
+  return () => {
+    const { alarmDefinitions, logicPages, planPages, datasheetSections, changeEntries, writeLogEntries } =
+      store.getState();
+    const createItem = (
+      label: string,
+      icon: MenuItem['icon'],
+      records: readonly unknown[],
+      onSelect: () => unknown,
+    ): MenuItem => ({
+      label,
+      icon,
+      disabled: records.length === 0,
+      onSelect,
+    });
+    showMenu('Print or share', [
+      createItem('Logic pages', 'code-slash', logicPages, printLogicPages),
+      createItem('Fault list', 'warning-outline', alarmDefinitions, () =>
+        showPrintMenu('Fault list', () => buildFaultListReport(alarmDefinitions)),
+      ),
+      createItem('Distribution plan', 'map-outline', planPages, printPlanPages),
+      createItem('Datasheet', 'document-text-outline', listFilledSections(datasheetSections), printDatasheet),
+      createItem('Change log', 'time-outline', changeEntries, () =>
+        showPrintMenu('Change log', () => buildChangeLogReport(changeEntries)),
+      ),
+      createItem('Write log', 'create-outline', writeLogEntries, () =>
+        showPrintMenu('Write log', () =>
+          buildWriteLogReport({ entries: writeLogEntries, outcomes: WRITE_OUTCOMES }),
+        ),
+      ),
+    ]);
+  };
+}
