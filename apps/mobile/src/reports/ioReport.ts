@@ -14,7 +14,7 @@ interface IoReportInput {
   /** Data URIs by point ID. */
   photos?: ReadonlyMap<string, string>;
   sortField?: IoSortField;
-  /** Describes the filter if `points` is a subset of the project's list. */
+  /** Describes the filter if `points` is a subset of the list. The change log then omits the other points. */
   scope?: string;
 }
 
@@ -116,6 +116,10 @@ export function buildIoReport({
   scope,
 }: IoReportInput): ReportContent {
   const sortedPoints = sortPoints(points, sortField);
+  const scopeIds = scope === undefined ? undefined : new Set(points.map(({ id }) => id));
+  const entries = changeEntries.filter(
+    ({ targetType, targetId }) => targetType === 'io' && (!scopeIds || !targetId || scopeIds.has(targetId)),
+  );
   return {
     title: 'I/O report',
     sections: [
@@ -123,7 +127,7 @@ export function buildIoReport({
       buildPointSection(sortedPoints),
       buildProblemSection(sortedPoints),
       ...(photos ? buildPhotoSections(sortedPoints, photos) : []),
-      buildChangeLogSection(changeEntries.filter(({ targetType }) => targetType === 'io')),
+      buildChangeLogSection(entries),
       { title: 'Signatures', blocks: [{ type: 'signatures', roles: ['Checked by', 'Accepted by'] }] },
     ],
   };

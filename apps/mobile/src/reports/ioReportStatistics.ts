@@ -1,5 +1,6 @@
 import { formatCount, formatInteger } from '../domain/common/format';
 import { sortNaturally } from '../domain/common/naturalSort';
+import { formatPlantCode } from '../domain/io/pointQuery';
 import { countIoStatuses, getStatusPercentage, getTotalCount } from '../domain/io/statusCounts';
 import {
   IO_KINDS,
@@ -69,7 +70,7 @@ function buildPlantCodeTable(points: readonly IoPoint[]): ReportBlock {
       ...IO_STATUSES.map((status) => ({ header: IO_STATUS_LABELS[status], weight: 1 })),
     ],
     rows: sortNaturally([...countsByPlantCode], ([plantCode]) => plantCode).map(([plantCode, counts]) => [
-      plantCode || { text: 'No plant code', tone: 'muted' },
+      formatPlantCode(plantCode),
       formatInteger(getTotalCount(counts)),
       ...IO_STATUSES.map((status): ReportCell =>
         counts[status] === 0

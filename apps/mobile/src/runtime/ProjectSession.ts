@@ -13,6 +13,8 @@ import type { ProjectStore } from '../storage/ProjectStore';
 import type { SettingsStore } from '../storage/SettingsStore';
 import { AlarmMonitor } from './AlarmMonitor';
 import type { BackgroundExecution } from './BackgroundExecution';
+import { LoopCheck } from './io/LoopCheck';
+import { PathVerifier } from './io/PathVerifier';
 import { TagCacheSynchronizer } from './TagCacheSynchronizer';
 import { TagWriter } from './TagWriter';
 import { TrendRecorder } from './TrendRecorder';
@@ -39,6 +41,8 @@ export class ProjectSession {
   readonly writer: TagWriter;
   readonly alarms: AlarmMonitor;
   readonly trends: TrendRecorder;
+  readonly pathVerifier: PathVerifier;
+  readonly loopCheck: LoopCheck;
   private readonly tagCache: TagCacheSynchronizer;
   private readonly unsubscribeFromLifecycle: () => void;
 
@@ -66,6 +70,8 @@ export class ProjectSession {
       connection: this.connection,
       poller: this.poller,
     });
+    this.pathVerifier = new PathVerifier(store, this.connection);
+    this.loopCheck = new LoopCheck(this, dependencies);
     this.unsubscribeFromLifecycle = dependencies.lifecycle.subscribe(({ isForeground }) => {
       if (!isForeground) return;
       this.poller.detectSuspension();

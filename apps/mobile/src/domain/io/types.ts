@@ -26,7 +26,7 @@ export const IO_STATUS_LABELS: Record<IoStatus, string> = {
 export const ioStatusCountsSchema = z.record(z.enum(IO_STATUSES), z.int());
 export type IoStatusCounts = z.infer<typeof ioStatusCountsSchema>;
 
-const checkRecordSchema = z.object({
+export const checkRecordSchema = z.object({
   at: timestampSchema,
   checker: z.string(),
   source: z.enum(['live', 'simulator', 'manual']),

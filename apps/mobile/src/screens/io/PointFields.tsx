@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { AutosaveTextField } from '../../components/AutosaveTextField';
+import { ButtonRow } from '../../components/Button';
+import { Section } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { showToast } from '../../components/overlay/Toast';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { TagPicker } from '../../components/tags/TagPicker';
+import { IO_FIELD_LABELS, IO_KIND_OPTIONS, type IoTextField } from '../../domain/io/pointFields';
+import type { IoPoint } from '../../domain/io/types';
+import { usePointActions } from './usePointActions';
+
+interface PointFieldsProps {
+  point: IoPoint;
+}
+
+/** The editable fields of a point. Each is saved when its edit is finished. Give it a `key` per point. */
+export function PointFields({ point }: PointFieldsProps) {
+  const { setField } = usePointActions();
+  const [rejection, setRejection] = useState<{ field: IoTextField; message: string }>();
+  const [rejectionCounts, setRejectionCounts] = useState<Partial<Record<IoTextField, number>>>({});
+  const [isPickingAddress, setIsPickingAddress] = useState(false);
+
+  const commitField = (field: IoTextField, text: string) => {
+    const error = setField(point.id, field, text);
+    if (error === undefined) return setRejection(undefined);
+    const message = `${IO_FIELD_LABELS[field]} not changed. ${error}`;
+    setRejection({ field, message });
+    // The count is the field's key, so the field remounts with the stored value.
+    setRejectionCounts({ ...rejectionCounts, [field]: (rejectionCounts[field] ?? 0) + 1 });
+    // An edit is also finished by leaving the screen, where the field's own error is not seen.
+    showToast(message);
+  };
+  const bindField = (field: IoTextField) => ({
+    label: IO_FIELD_LABELS[field],
+    value: point[field],
+    error: rejection?.field === field ? rejection.message : undefined,
+    onCommit: (text: string) => commitField(field, text),
+  });
+  const openPicker = () => {
+    // Finishes a pending edit of the address, which would otherwise overwrite the picked path.
+    Keyboard.dismiss();
+    setIsPickingAddress(true);
+  };
+
+  return (
+    <>
+      <AutosaveTextField key={`tag-${rejectionCounts.tag}`} {...bindField('tag')} />
+      <AutosaveTextField autoCapitalize="sentences" {...bindField('description')} />
+      <ButtonRow>
+        <AutosaveTextField style={styles.column} {...bindField('terminal')} />
+        <AutosaveTextField style={styles.column} {...bindField('cable')} />
+      </ButtonRow>
+      <AutosaveTextField
+        key={`address-${rejectionCounts.address}`}
+        accessory={<IconButton icon="search" label="Choose a tag" onPress={openPicker} />}
+        {...bindField('address')}
+      />
+      <AutosaveTextField {...bindField('plantCode')} />
+      <Section title={IO_FIELD_LABELS.kind}>
+        <SegmentedControl
+          label={IO_FIELD_LABELS.kind}
+          options={IO_KIND_OPTIONS}
+          value={point.kind}
+          onChange={(kind) => setField(point.id, 'kind', kind)}
+        />
+      </Section>
+      <AutosaveTextField multiline autoCapitalize="sentences" {...bindField('note')} />
+      {isPickingAddress && (
+        <TagPicker
+          onSelect={(path) => commitField('address', path)}
+          onClose={() => setIsPickingAddress(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ column: { flex: 1 } });

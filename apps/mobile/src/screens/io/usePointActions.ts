@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+
+import { requestCheckerName } from '../../components/io/requestCheckerName';
+import { pickPhoto } from '../../components/media/pickPhoto';
+import { confirmAction, runAction } from '../../components/overlay/dialogs';
+import { showToast } from '../../components/overlay/Toast';
+import { formatCount } from '../../domain/common/format';
+import {
+  buildDeleteTransaction,
+  buildEditTransaction,
+  buildRestoreResultsTransaction,
+  buildStatusTransaction,
+  hasCheckRecord,
+} from '../../domain/io/pointEdits';
+import { createPointFieldsSchema, type IoField, type IoPointFields } from '../../domain/io/pointFields';
+import { IO_STATUS_LABELS, type IoPoint, type IoStatus } from '../../domain/io/types';
+import type { Transaction } from '../../domain/project/transaction';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSession } from '../../hooks/useSession';
+import { getLastQuery } from './queryCache';
+
+function describePoints(points: readonly IoPoint[]): string {
+  return points.length === 1 && points[0] ? points[0].tag : formatCount(points.length, 'point');
+}
+
+/** Each action reads its points from the store when it commits, because they may have changed since the render. */
+export function usePointActions() {
+  const { services, settings, projects } = useRuntime();
+  const { store, loopCheck } = useSession();
+  const { context } = store;
+
+  const findPoints = (pointIds: Iterable<string>) => {
+    const ids = new Set(pointIds);
+    return store.getState().ioPoints.filter(({ id }) => ids.has(id));
+  };
+  const commitEdit = (transaction: Transaction | undefined) =>
+    transaction && store.commitTransaction(transaction);
+
+  /** Returns the validation error if nothing was saved. */
+  const setField = <Field extends IoField>(pointId: string, field: Field, value: IoPointFields[Field]) => {
+    const [point] = findPoints([pointId]);
+    if (!point) return undefined;
+    const result = createPointFieldsSchema(store.getState().ioPoints, pointId).safeParse({
+      ...point,
+      [field]: value,
+    });
+    if (result.success) commitEdit(buildEditTransaction(context, [point], { [field]: result.data[field] }));
+    return result.error?.issues[0]?.message;
+  };
+
+  const setStatus = async (pointIds: Iterable<string>, status: IoStatus) => {
+    const checker = hasCheckRecord(status) ? await requestCheckerName(settings) : '';
+    const points = findPoints(pointIds);
+    const transaction = buildStatusTransaction(context, points, status, checker);
+    if (!transaction) return;
+    store.commitTransaction(transaction);
+    showToast(`${describePoints(points)}: ${IO_STATUS_LABELS[status]}`, {
+      label: 'Undo',
+      onPress: () => {
+        // The toast can outlast the project, whose store must not be written after it is closed.
+        if (projects.state.getState().session?.store === store)
+          commitEdit(buildRestoreResultsTransaction(context, findPoints(pointIds), points));
+      },
+    });
+  };
+
+  /** Resolves with true if the points were deleted. */
+  const deletePoints = async (pointIds: Iterable<string>) => {
+    const isConfirmed = await confirmAction({
+      title: `Delete ${describePoints(findPoints(pointIds))}?`,
+      message: 'Check records, notes and photos are deleted too. This cannot be undone.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) commitEdit(buildDeleteTransaction(context, findPoints(pointIds)));
+    return isConfirmed;
+  };
+
+  const addPhoto = async (pointId: string) => {
+    const image = await pickPhoto(services);
+    if (!image) return;
+    await runAction('The photo could not be added', () =>
+      commitEdit(
+        buildEditTransaction(context, findPoints([pointId]), { photoFile: store.media.addImage(image.path) }),
+      ),
+    );
+  };
+
+  const removePhoto = async (pointId: string) => {
+    const isConfirmed = await confirmAction({
+      title: 'Remove the photo?',
+      message: 'The photo is deleted from this project.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      commitEdit(buildEditTransaction(context, findPoints([pointId]), { photoFile: undefined }));
+  };
+
+  const openLoopCheck = (startPointId?: string) => {
+    loopCheck.startSequence(getLastQuery(store), startPointId);
+    router.navigate('/project/loop-check');
+  };
+
+  return { setField, setStatus, deletePoints, addPhoto, removePhoto, openLoopCheck };
+}

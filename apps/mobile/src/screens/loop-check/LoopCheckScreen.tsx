@@ -1,0 +1,152 @@
+import { Fragment, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { LoadingState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { ChangedOutputsNotice, showChangedOutputs } from '../../components/io/ChangedOutputs';
+import { IoFilterSheet } from '../../components/io/IoFilterSheet';
+import { ConnectionStrip } from '../../components/live/ConnectionStrip';
+import { Sheet } from '../../components/overlay/Sheet';
+import { showToast } from '../../components/overlay/Toast';
+import { Screen, ScrollColumn } from '../../components/Screen';
+import { SplitView } from '../../components/SplitView';
+import type { CheckSequence } from '../../domain/io/loop-check/checkSequence';
+import { DEFAULT_IO_QUERY } from '../../domain/io/pointQuery';
+import { IO_STATUS_LABELS } from '../../domain/io/types';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useSession } from '../../hooks/useSession';
+import { ExpectedPointCard } from './ExpectedPointCard';
+import { SequenceEnd } from './SequenceEnd';
+import { SequenceList } from './SequenceList';
+import { SequenceProgress } from './SequenceProgress';
+import { SignalActivities, UnexpectedChangeNotice } from './SignalActivities';
+import { SignalControl } from './SignalControl';
+import { VerdictButtons } from './VerdictButtons';
+import { WatchGapNotice } from './WatchGapNotice';
+
+const SCREEN_PROPS = { title: 'Loop check', backHref: '/project/io', layout: 'fill' } as const;
+
+/**
+ * Watches while the screen is visible. Every way of leaving (back button, Android back, swipe, another tab) ends
+ * the visibility, so the outputs left changed are listed then.
+ */
+function useCheckSequence(): CheckSequence | undefined {
+  const session = useSession();
+  const isVisible = useIsScreenVisible();
+  const sequence = useStore(session.loopCheck.state, (state) => state.sequence);
+  const needsSequence = isVisible && !sequence;
+  useEffect(() => {
+    if (needsSequence) session.loopCheck.startSequence(DEFAULT_IO_QUERY);
+  }, [session, needsSequence]);
+  useEffect(() => {
+    if (!isVisible) return;
+    const stopWatching = session.loopCheck.startWatching();
+    return () => {
+      stopWatching();
+      showChangedOutputs(session);
+    };
+  }, [session, isVisible]);
+  useEffect(() => () => session.loopCheck.endSequence(), [session]);
+  return sequence;
+}
+
+function UndoButton() {
+  const { loopCheck } = useSession();
+  const undoPoint = useStore(loopCheck.state, (state) => state.undoPoint);
+  const undoLastMark = () => {
+    loopCheck.undoLastMark();
+    if (undoPoint) showToast(`${undoPoint.tag} is ${IO_STATUS_LABELS[undoPoint.status]} again`);
+  };
+  return (
+    <IconButton
+      icon="arrow-undo-outline"
+      label="Undo last result"
+      disabled={!undoPoint}
+      onPress={undoLastMark}
+    />
+  );
+}
+
+export function LoopCheckScreen() {
+  const { loopCheck } = useSession();
+  const isTablet = useIsTablet();
+  const sequence = useCheckSequence();
+  const [openSheet, setOpenSheet] = useState<'filter' | 'points'>();
+  if (!sequence) {
+    return (
+      <Screen {...SCREEN_PROPS}>
+        <LoadingState label="Preparing the list…" />
+      </Screen>
+    );
+  }
+
+  const point = sequence.points[sequence.index];
+  const hasPoints = sequence.points.length > 0;
+  const closeSheet = () => setOpenSheet(undefined);
+  const selectIndex = (index: number) => {
+    closeSheet();
+    loopCheck.selectIndex(index);
+  };
+  const content = (
+    <>
+      <ScrollColumn key={point?.id}>
+        {point && <ExpectedPointCard point={point} />}
+        {point && <UnexpectedChangeNotice expectedPoint={point} />}
+        {point && <WatchGapNotice />}
+        <ChangedOutputsNotice />
+        {point ? (
+          <SignalActivities />
+        ) : (
+          <SequenceEnd sequence={sequence} onChangeFilter={() => setOpenSheet('filter')} />
+        )}
+      </ScrollColumn>
+      {point && (
+        <Fragment key={`controls-${point.id}`}>
+          <SignalControl point={point} />
+          <VerdictButtons point={point} />
+        </Fragment>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      {...SCREEN_PROPS}
+      toolbar={hasPoints && <SequenceProgress sequence={sequence} />}
+      footer={<ConnectionStrip />}
+      actions={
+        <>
+          <UndoButton />
+          {!isTablet && (
+            <IconButton
+              icon="list"
+              label="Go to a point"
+              disabled={!hasPoints}
+              onPress={() => setOpenSheet('points')}
+            />
+          )}
+          <IconButton icon="funnel-outline" label="Filter" onPress={() => setOpenSheet('filter')} />
+        </>
+      }
+    >
+      {isTablet && hasPoints ? (
+        <SplitView sidebar={<SequenceList sequence={sequence} onSelect={selectIndex} />}>{content}</SplitView>
+      ) : (
+        content
+      )}
+      {openSheet === 'filter' && (
+        <IoFilterSheet
+          query={sequence.query}
+          onApply={(query) => loopCheck.startSequence(query)}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'points' && (
+        <Sheet layout="fill" title="Go to a point" onClose={closeSheet}>
+          <SequenceList sequence={sequence} onSelect={selectIndex} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
