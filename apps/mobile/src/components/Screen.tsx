@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,10 +35,11 @@ export function navigateBack(fallbackHref: Href): void {
 }
 
 /** A scrolling column of limited width, for use inside a padded area. */
-export function ScrollColumn({ children }: { children: ReactNode }) {
+export function ScrollColumn({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   const styles = useStyles(createStyles);
   return (
     <ScrollView
+      ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}

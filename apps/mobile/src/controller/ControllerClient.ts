@@ -10,6 +10,8 @@ export interface ControllerErrorDetails {
   statusCode?: string;
   /** `route`: no controller at that slot. `missing`: no such tag, member or index. */
   cause?: 'route' | 'missing';
+  /** A write that failed before any of it was sent. */
+  isUnsent?: boolean;
 }
 
 /** Every rejection of a ControllerClient. `message` is readable by a technician. */
@@ -32,7 +34,7 @@ export type ControllerEvent =
   /** One per read request on the wire. */
   | { type: 'readCompleted'; roundTripMs: number };
 
-/** One connection to one controller. It never reconnects or repeats a write by itself. */
+/** One connection to one controller. It never repeats a write, and leaves recovery from a lost link to its caller. */
 export interface ControllerClient {
   readonly events: Observable<ControllerEvent>;
   /** Resolves after the controller has answered a request. May be called again after a lost connection. */
@@ -53,7 +55,7 @@ export interface ControllerClient {
    * The read plan is cached by the identity of `paths`, so pass the same array on every cycle.
    */
   readTags(paths: readonly string[]): Promise<TagReadResult[]>;
-  /** Sends one write at most once. A rejection without `statusCode` means that the outcome is unknown. */
+  /** Sends one write at most once. After a rejection without `statusCode` or `isUnsent`, the outcome is unknown. */
   writeTag(path: string, type: TagType, value: ScalarValue): Promise<void>;
   /** The controller's UTC clock in milliseconds since the Unix epoch; undefined if not reported. */
   readClock(): Promise<number | undefined>;

@@ -21,7 +21,7 @@ export interface WriteRequest {
 
 /** `blocked` means that nothing was sent. `detail` is for the user. */
 export interface WriteResult {
-  outcome: WriteRecord['outcome'] | 'blocked';
+  outcome: WriteRecord['outcome'];
   detail: string;
   /** The value immediately before the write. */
   previous?: TypedValue;
@@ -40,6 +40,7 @@ function describeOutcome(
       detail: `Status ${statusCode}: ${writeError.message}. The old value stays.`,
     };
   }
+  if (writeError?.details.isUnsent) return { outcome: 'blocked', detail: writeError.message };
   const readBackText = readBack
     ? `Read back: ${formatTagValue(readBack)}`
     : 'The tag could not be read again';

@@ -15,7 +15,7 @@ export const writeLogEntrySchema = z.object({
   path: z.string(),
   oldValue: z.string(),
   newValue: z.string(),
-  outcome: z.enum(['confirmed', 'differs', 'refused', 'unknown']),
+  outcome: z.enum(['confirmed', 'differs', 'refused', 'unknown', 'blocked']),
   detail: z.string(),
   controller: z.string(),
   isSimulated: z.boolean(),
