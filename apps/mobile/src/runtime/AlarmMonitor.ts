@@ -24,7 +24,7 @@ import type { SystemService } from '../services';
 import type { ProjectStore } from '../storage/ProjectStore';
 
 /** Samples a 300 ms dropout at least twice. */
-export const ALARM_POLL_INTERVAL_MS = 100;
+const ALARM_POLL_INTERVAL_MS = 100;
 const INTERVAL_WINDOW_MS = 3000;
 const MIN_HAPTIC_INTERVAL_MS = 2000;
 /** Bounds the journal, which a chattering alarm would extend for as long as the app stays in the foreground. */
@@ -53,7 +53,7 @@ export class AlarmMonitor {
 
   constructor(
     private readonly store: ProjectStore,
-    private readonly poller: TagPoller,
+    private readonly poller: Pick<TagPoller, 'watchTags'>,
     private readonly system: Pick<SystemService, 'playHaptic'>,
   ) {
     this.unsubscribeFromStore = store.state.subscribe((state, previous) => {

@@ -1,8 +1,13 @@
 import { convertToNumber, formatTagValue } from '../tags/formatTagValue';
 import { PENDING_READING } from '../tags/readings';
 import type { TagReading, TypedValue } from '../tags/types';
-import type { AlarmDefinition, AlarmDefinitionFields, AlarmEvent, AlarmLevel } from './types';
-import { listLimits } from './validateDefinition';
+import {
+  LIMIT_LEVELS,
+  type AlarmDefinition,
+  type AlarmDefinitionFields,
+  type AlarmEvent,
+  type AlarmLevel,
+} from './types';
 
 export const DEFAULT_TRIGGER = 1;
 export const NOT_READ_REASON = 'The tag has not been read yet';
@@ -41,14 +46,21 @@ function addDecimals(left: number, right: number): number {
   return Number((left + right).toFixed(Math.min(100, Math.max(0, 14 - exponent))));
 }
 
+/** Returns the limits that are set, from low-low to high-high. */
+export function listLimitConditions(definition: AlarmDefinitionFields) {
+  const { deadband } = definition;
+  return LIMIT_LEVELS.flatMap((level) => {
+    const limit = definition[level];
+    if (limit === undefined) return [];
+    return { level, limit, clearLimit: addDecimals(limit, isHighLevel(level) ? -deadband : deadband) };
+  });
+}
+
 export function listConditions(definition: AlarmDefinitionFields): AlarmCondition[] {
-  const { kind, trigger = DEFAULT_TRIGGER, deadband } = definition;
-  if (kind === 'digital') return [{ level: 'digital', limit: trigger, clearLimit: trigger }];
-  return listLimits(definition).map(({ level, limit }) => ({
-    level,
-    limit,
-    clearLimit: addDecimals(limit, isHighLevel(level) ? -deadband : deadband),
-  }));
+  const { kind, trigger = DEFAULT_TRIGGER } = definition;
+  return kind === 'analog'
+    ? listLimitConditions(definition)
+    : [{ level: 'digital', limit: trigger, clearLimit: trigger }];
 }
 
 export function compileRule(definition: AlarmDefinition): AlarmRule {

@@ -28,24 +28,29 @@ export function describeCause(event: AlarmEvent): string {
   return `${LIMIT_LABELS[event.level]}: ${event.valueText} ${formatComparison(event)}`;
 }
 
-/** Undefined while the event is uncleared, and if the clock was set back during it. */
-export function getDurationMs({ raisedAt, clearedAt }: AlarmEvent): number | undefined {
-  return clearedAt && clearedAt >= raisedAt ? Date.parse(clearedAt) - Date.parse(raisedAt) : undefined;
+/** Undefined for an uncleared or withdrawn event, and if the clock was set back past its start. */
+export function getDurationMs({ raisedAt, clearedAt, isWithdrawn }: AlarmEvent): number | undefined {
+  return clearedAt && !isWithdrawn && clearedAt >= raisedAt
+    ? Date.parse(clearedAt) - Date.parse(raisedAt)
+    : undefined;
 }
 
 /** States the duration as a bound where the start or the end was not observed. Empty while uncleared. */
 export function describeDuration(event: AlarmEvent): string {
   if (event.state !== 'cleared') return '';
   const durationMs = getDurationMs(event);
-  const { isRaisedAfterGap, isClearedAfterGap, isWithdrawn } = event;
-  if (durationMs === undefined || isWithdrawn || (isRaisedAfterGap && isClearedAfterGap))
-    return 'an unknown time';
+  const { isRaisedAfterGap, isClearedAfterGap } = event;
+  if (durationMs === undefined || (isRaisedAfterGap && isClearedAfterGap)) return 'an unknown time';
   return `${isRaisedAfterGap ? 'at least ' : isClearedAfterGap ? 'at most ' : ''}${formatDuration(durationMs)}`;
 }
 
 /** `isMonitored` matters for an uncleared event only, whose stored state may be out of date. */
-export function describeState(event: AlarmEvent, isMonitored: boolean): string {
-  if (event.state !== 'cleared')
-    return `${event.ackAt ? 'Acknowledged' : 'Active'}, ${isMonitored ? (event.ackAt ? 'still active' : 'not acknowledged') : 'not monitored'}`;
-  return `${event.isWithdrawn ? 'Ended by an edit' : 'Cleared'}${event.ackAt ? '' : ', not acknowledged'}`;
+export function describeState({ state, ackAt, isWithdrawn }: AlarmEvent, isMonitored: boolean): string {
+  const clearedText = isWithdrawn ? 'Ended by an edit' : 'Cleared';
+  const unclearedText = isMonitored ? 'Active' : 'Not monitored';
+  return `${state === 'cleared' ? clearedText : unclearedText}, ${ackAt ? 'acknowledged' : 'not acknowledged'}`;
+}
+
+export function describeSource({ isSimulated }: AlarmEvent): string {
+  return isSimulated ? 'Simulator' : 'Controller';
 }

@@ -13,7 +13,7 @@ export const ALARM_SEVERITY_LABELS: Record<AlarmSeverity, string> = {
 
 /** In ascending order of their values. */
 export const LIMIT_LEVELS = ['ll', 'l', 'h', 'hh'] as const;
-export type LimitLevel = (typeof LIMIT_LEVELS)[number];
+type LimitLevel = (typeof LIMIT_LEVELS)[number];
 
 export const LIMIT_LABELS: Record<LimitLevel, string> = {
   ll: 'Low-low',
@@ -65,3 +65,5 @@ export const alarmEventSchema = alarmDefinitionSchema
   });
 export type AlarmEvent = z.infer<typeof alarmEventSchema>;
 export type AlarmLevel = AlarmEvent['level'];
+
+export const LEVEL_LABELS: Record<AlarmLevel, string> = { digital: 'Digital', ...LIMIT_LABELS };

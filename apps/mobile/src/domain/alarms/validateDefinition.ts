@@ -1,4 +1,5 @@
-import { LIMIT_LABELS, LIMIT_LEVELS, type AlarmDefinitionFields, type LimitLevel } from './types';
+import { isHighLevel, listLimitConditions } from './alarmRules';
+import { LIMIT_LABELS, type AlarmDefinitionFields } from './types';
 
 interface DefinitionError {
   field: keyof AlarmDefinitionFields;
@@ -6,17 +7,9 @@ interface DefinitionError {
   message: string;
 }
 
-/** Returns the limits that are set, from low-low to high-high. */
-export function listLimits(definition: AlarmDefinitionFields): { level: LimitLevel; limit: number }[] {
-  return LIMIT_LEVELS.flatMap((level) => {
-    const limit = definition[level];
-    return limit === undefined ? [] : { level, limit };
-  });
-}
-
 function validateLimits(definition: AlarmDefinitionFields): DefinitionError[] {
   const errors: DefinitionError[] = [];
-  const limits = listLimits(definition);
+  const limits = listLimitConditions(definition);
   if (limits.length === 0) errors.push({ field: 'h', message: 'Enter at least one limit.' });
   limits.forEach(({ level, limit }, index) => {
     const lower = limits[index - 1];
@@ -28,6 +21,15 @@ function validateLimits(definition: AlarmDefinitionFields): DefinitionError[] {
   });
   if (definition.deadband < 0)
     errors.push({ field: 'deadband', message: 'The deadband cannot be negative.' });
+  const low = limits.filter(({ level }) => !isHighLevel(level)).at(-1);
+  const high = limits.find(({ level }) => isHighLevel(level));
+  // Otherwise a high and a low alarm could be active at the same time.
+  if (errors.length === 0 && low && high && high.clearLimit <= low.limit) {
+    errors.push({
+      field: 'deadband',
+      message: `The deadband must be smaller than the distance from ${low.limit} to ${high.limit}.`,
+    });
+  }
   return errors;
 }
 

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useOptionalSession } from '../../hooks/useSession';
 import { spacing, useStyles, type Theme } from '../../theme';
+import { AlarmBadge } from './AlarmBadge';
 
 export const TABS = [
   { routeName: '(projects)', title: 'Projects', icon: 'grid' },
@@ -15,6 +17,7 @@ export const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles(createStyles);
+  const session = useOptionalSession();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ routeName, title, icon }) => {
@@ -42,6 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               {title}
             </Text>
+            {routeName === 'live' && session && <AlarmBadge store={session.store} />}
           </Touchable>
         );
       })}

@@ -1,0 +1,173 @@
+import { router } from 'expo-router';
+import { useDeferredValue, useState } from 'react';
+
+import { Button, ButtonRow } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { GroupedList } from '../../components/GroupedList';
+import { IconButton } from '../../components/IconButton';
+import { showMenu } from '../../components/overlay/dialogs';
+import { showToast } from '../../components/overlay/Toast';
+import { Row } from '../../components/Row';
+import { Screen, ScrollColumn } from '../../components/Screen';
+import { SplitView } from '../../components/SplitView';
+import { SearchField } from '../../components/TextField';
+import { useExportList } from '../../components/useExportList';
+import { usePrintReport } from '../../components/usePrintReport';
+import { describeConditions } from '../../domain/alarms/describeAlarms';
+import { searchAlarms } from '../../domain/alarms/eventLists';
+import {
+  ALARM_SEVERITY_LABELS,
+  type AlarmDefinition,
+  type AlarmDefinitionFields,
+} from '../../domain/alarms/types';
+import { formatCount, joinDetails } from '../../domain/common/format';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useProjectState, useSession } from '../../hooks/useSession';
+import { buildFaultListReport } from '../../reports/faultListReport';
+import { DefinitionDetail } from './DefinitionDetail';
+import { DefinitionSheet } from './DefinitionSheet';
+import { SeverityIcon } from './SeverityIcon';
+
+function openImport(): void {
+  router.push('/project/import?type=faults');
+}
+
+export function FaultListScreen() {
+  const { store } = useSession();
+  const isTablet = useIsTablet();
+  const { showPrintMenu } = usePrintReport();
+  const { showExportMenu } = useExportList();
+  const definitions = useProjectState((state) => state.alarmDefinitions);
+  const [query, setQuery] = useState('');
+  const [selectedId, setSelectedId] = useState<string>();
+  const [editor, setEditor] = useState<{ definition?: AlarmDefinition }>();
+  const matches = searchAlarms(definitions, useDeferredValue(query));
+  const selected = matches.find(({ id }) => id === selectedId) ?? matches[0];
+  const edited = editor?.definition;
+  const isEmpty = definitions.length === 0;
+
+  const saveDefinition = (fields: AlarmDefinitionFields, existingId?: string) => {
+    const id = existingId ?? store.context.generateId();
+    store.commitTransaction({ alarmDefinitions: { put: [{ ...fields, id }] } });
+    setEditor(undefined);
+    setSelectedId(id);
+    if (!existingId) showToast('Fault added');
+  };
+  const deleteDefinition = (definition: AlarmDefinition) => {
+    store.commitTransaction({ alarmDefinitions: { remove: [definition.id] } });
+    setEditor(undefined);
+    showToast('Fault deleted', { label: 'Undo', onPress: () => saveDefinition(definition, definition.id) });
+  };
+  const showTransferMenu = () =>
+    showMenu('Fault List', [
+      {
+        label: 'Import',
+        description: 'XLSX, CSV or alarm XML',
+        icon: 'download-outline',
+        onSelect: openImport,
+      },
+      {
+        label: 'Export',
+        description: 'XLSX or CSV',
+        icon: 'share-outline',
+        disabled: isEmpty,
+        onSelect: () => showExportMenu({ type: 'faults', definitions }),
+      },
+    ]);
+
+  const list = (
+    <>
+      <SearchField label="Search text or tag" value={query} onChangeText={setQuery} />
+      <GroupedList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        ListEmptyComponent={
+          <EmptyState icon="search" title="Nothing found" message="Try fewer or other words." />
+        }
+        renderRow={(definition) => (
+          <Row
+            hasChevron={!isTablet}
+            title={definition.text}
+            subtitle={`${definition.tagPath}\n${joinDetails(ALARM_SEVERITY_LABELS[definition.severity], describeConditions(definition))}`}
+            leading={<SeverityIcon severity={definition.severity} />}
+            isSelected={isTablet && definition === selected}
+            onPress={() => (isTablet ? setSelectedId(definition.id) : setEditor({ definition }))}
+          />
+        )}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title="Fault List"
+      subtitle={isEmpty ? undefined : formatCount(definitions.length, 'definition')}
+      backHref="/project"
+      layout={isEmpty ? 'scroll' : 'fill'}
+      actions={
+        <>
+          <IconButton icon="swap-vertical" label="Import or export" onPress={showTransferMenu} />
+          <IconButton
+            icon="print-outline"
+            label="Print fault list"
+            disabled={isEmpty}
+            onPress={() => showPrintMenu('Fault list', () => buildFaultListReport(definitions))}
+          />
+        </>
+      }
+      footer={
+        !isEmpty && (
+          <ButtonRow>
+            <Button
+              isStretched
+              icon="pulse"
+              label="Live faults"
+              onPress={() => router.navigate('/live/faults')}
+            />
+            <Button
+              isStretched
+              variant="primary"
+              icon="add"
+              label="Add fault"
+              onPress={() => setEditor({})}
+            />
+          </ButtonRow>
+        )
+      }
+    >
+      {isEmpty && (
+        <EmptyState
+          icon="warning-outline"
+          title="The Fault List is empty"
+          message="Define a bit that signals a fault, or limits for an analog value. Ferrule watches them whenever it is connected."
+        >
+          <Button variant="primary" icon="add" label="Add fault" onPress={() => setEditor({})} />
+          <Button icon="download-outline" label="Import a fault list" onPress={openImport} />
+        </EmptyState>
+      )}
+      {!isEmpty && !isTablet && list}
+      {!isEmpty && isTablet && (
+        <SplitView sidebar={list}>
+          <ScrollColumn>
+            {selected && (
+              <DefinitionDetail
+                definition={selected}
+                onEdit={() => setEditor({ definition: selected })}
+                onDelete={() => deleteDefinition(selected)}
+              />
+            )}
+          </ScrollColumn>
+        </SplitView>
+      )}
+      {editor && (
+        <DefinitionSheet
+          initialFields={edited ?? {}}
+          onSave={(fields) => saveDefinition(fields, edited?.id)}
+          onDuplicate={edited && saveDefinition}
+          onDelete={edited && (() => deleteDefinition(edited))}
+          onClose={() => setEditor(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import { subHours } from 'date-fns/subHours';
+
+import { Button, ButtonRow } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { Chip, ChipGroup } from '../../components/Chip';
+import { Sheet } from '../../components/overlay/Sheet';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SwitchRow } from '../../components/SwitchRow';
+import { SearchField } from '../../components/TextField';
+import { EMPTY_HISTORY_FILTER, type HistoryFilter } from '../../domain/alarms/eventLists';
+import { ALARM_SEVERITIES, ALARM_SEVERITY_LABELS, type AlarmSeverity } from '../../domain/alarms/types';
+import { formatInteger } from '../../domain/common/format';
+import { useSession } from '../../hooks/useSession';
+
+const PERIOD_OPTIONS = [
+  { value: undefined, label: 'Any time' },
+  { value: 1, label: '1 h' },
+  { value: 8, label: '8 h' },
+  { value: 24, label: '24 h' },
+  { value: 168, label: '7 days' },
+];
+const SOURCE_OPTIONS = [
+  { value: undefined, label: 'Both' },
+  { value: false, label: 'Controller' },
+  { value: true, label: 'Simulator' },
+];
+
+interface HistoryFilterSheetProps {
+  filter: HistoryFilter;
+  matchCount: number;
+  onChange: (filter: HistoryFilter) => void;
+  onClose: () => void;
+}
+
+export function HistoryFilterSheet({ filter, matchCount, onChange, onClose }: HistoryFilterSheetProps) {
+  const { context } = useSession().store;
+  const { severities } = filter;
+  const updateFilter = (fields: Partial<HistoryFilter>) => onChange({ ...filter, ...fields });
+  const toggleSeverity = (severity: AlarmSeverity) =>
+    updateFilter({
+      severities: severities.includes(severity)
+        ? severities.filter((other) => other !== severity)
+        : [...severities, severity],
+    });
+  const selectPeriod = (hourCount: number | undefined) =>
+    updateFilter({
+      period: hourCount
+        ? { hourCount, startAt: subHours(context.getTimeMs(), hourCount).toISOString() }
+        : undefined,
+    });
+  return (
+    <Sheet
+      title="Filter the history"
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button isStretched label="Reset" onPress={() => onChange(EMPTY_HISTORY_FILTER)} />
+          <Button
+            isStretched
+            variant="primary"
+            label={`Show ${formatInteger(matchCount)}`}
+            onPress={onClose}
+          />
+        </ButtonRow>
+      }
+    >
+      <SearchField
+        label="Search text or tag"
+        value={filter.query}
+        onChangeText={(query) => updateFilter({ query })}
+      />
+      <ChipGroup>
+        {ALARM_SEVERITIES.map((severity) => (
+          <Chip
+            key={severity}
+            label={ALARM_SEVERITY_LABELS[severity]}
+            isSelected={severities.includes(severity)}
+            onPress={() => toggleSeverity(severity)}
+          />
+        ))}
+      </ChipGroup>
+      <SegmentedControl
+        label="Period"
+        options={PERIOD_OPTIONS}
+        value={filter.period?.hourCount}
+        onChange={selectPeriod}
+      />
+      <SegmentedControl
+        label="Source"
+        options={SOURCE_OPTIONS}
+        value={filter.isSimulated}
+        onChange={(isSimulated) => updateFilter({ isSimulated })}
+      />
+      <RowGroup>
+        <SwitchRow
+          title="Only not acknowledged"
+          value={filter.isUnacknowledgedOnly}
+          onValueChange={(isUnacknowledgedOnly) => updateFilter({ isUnacknowledgedOnly })}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}

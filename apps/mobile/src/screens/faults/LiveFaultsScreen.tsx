@@ -1,0 +1,120 @@
+import { useDeferredValue, useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { LiveScreen } from '../../components/live/LiveScreen';
+import { SplitView } from '../../components/SplitView';
+import { useExportList } from '../../components/useExportList';
+import { usePrintReport } from '../../components/usePrintReport';
+import { describeHistoryFilter, EMPTY_HISTORY_FILTER, filterHistory } from '../../domain/alarms/eventLists';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useSession } from '../../hooks/useSession';
+import { createFaultHistoryTable } from '../../import-export/export/faultHistoryTable';
+import { buildFaultEventsReport } from '../../reports/faultEventsReport';
+import { ActiveHeader } from './ActiveHeader';
+import { CoverageNotice, openFaultList } from './CoverageNotice';
+import { EventList } from './EventList';
+import { createEventItems, createHistoryItems } from './eventListItems';
+import { EventSheet } from './EventSheet';
+import { HistoryFilterSheet } from './HistoryFilterSheet';
+import { HistoryHeader } from './HistoryHeader';
+import { useAlarmView } from './useAlarmView';
+
+export function LiveFaultsScreen() {
+  const { store } = useSession();
+  const isTablet = useIsTablet();
+  const { showPrintMenu } = usePrintReport();
+  const { showTableExportMenu } = useExportList();
+  const { events, active, history, unacknowledgedIds, coverage } = useAlarmView();
+  const [draftFilter, setFilter] = useState(EMPTY_HISTORY_FILTER);
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const [selectedId, setSelectedId] = useState<string>();
+  const filter = useDeferredValue(draftFilter);
+  const matches = filterHistory(history, filter);
+  const activeItems = createEventItems(active);
+  const historyItems = createHistoryItems(matches);
+  const selectedEvent = events.find(({ id }) => id === selectedId);
+  const isEmpty = coverage.definitionCount === 0 && events.length === 0;
+
+  const printFaults = () => {
+    const { project, alarmDefinitions: definitions } = store.getState();
+    showPrintMenu('Active faults and history', () =>
+      buildFaultEventsReport({ project, definitions, coverage, active, history: matches, filter }),
+    );
+  };
+
+  const listProps = { coverage, onSelect: setSelectedId };
+  const activeHeader = (
+    <ActiveHeader activeCount={active.length} unacknowledgedIds={unacknowledgedIds} coverage={coverage} />
+  );
+  const historyHeader = (
+    <HistoryHeader
+      matchCount={matches.length}
+      totalCount={history.length}
+      filterText={describeHistoryFilter(filter)}
+      onEditFilter={() => setIsFilterOpen(true)}
+      onResetFilter={() => setFilter(EMPTY_HISTORY_FILTER)}
+      onExport={() => showTableExportMenu(createFaultHistoryTable(matches))}
+    />
+  );
+
+  return (
+    <LiveScreen
+      href="/live/faults"
+      layout={isEmpty ? 'scroll' : 'fill'}
+      toolbar={!isEmpty && <CoverageNotice coverage={coverage} />}
+      actions={
+        <>
+          <IconButton icon="create-outline" label="Edit the Fault List" onPress={openFaultList} />
+          <IconButton icon="print-outline" label="Print faults" disabled={isEmpty} onPress={printFaults} />
+        </>
+      }
+    >
+      {isEmpty && (
+        <EmptyState
+          icon="eye-off-outline"
+          title="Not monitored"
+          message="The Fault List is empty. Add or import the faults that Ferrule should watch."
+        >
+          <Button variant="primary" label="Open the Fault List" onPress={openFaultList} />
+        </EmptyState>
+      )}
+      {!isEmpty && !isTablet && (
+        <EventList
+          {...listProps}
+          items={[...activeItems, ...historyItems]}
+          header={activeHeader}
+          historyHeader={historyHeader}
+        />
+      )}
+      {!isEmpty && isTablet && (
+        <SplitView sidebar={<EventList {...listProps} items={activeItems} header={activeHeader} />}>
+          <EventList {...listProps} items={historyItems} historyHeader={historyHeader} />
+        </SplitView>
+      )}
+      {isFilterOpen && (
+        <HistoryFilterSheet
+          filter={draftFilter}
+          matchCount={matches.length}
+          onChange={setFilter}
+          onClose={() => setIsFilterOpen(false)}
+        />
+      )}
+      {selectedEvent && (
+        <EventSheet
+          event={selectedEvent}
+          coverage={coverage}
+          onShowHistory={() => {
+            setFilter({
+              ...EMPTY_HISTORY_FILTER,
+              definition: { id: selectedEvent.defId, text: selectedEvent.text },
+            });
+            setSelectedId(undefined);
+          }}
+          onClose={() => setSelectedId(undefined)}
+        />
+      )}
+    </LiveScreen>
+  );
+}
