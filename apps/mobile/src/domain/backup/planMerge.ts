@@ -121,9 +121,16 @@ export function planMerge(localInput: MergeInput, incomingInput: MergeInput): Me
   }
 
   const addedIds = new Set(addedPoints.map(({ id }) => id));
+  // Entries about a point that either side has deleted describe nothing that the merge applies.
+  const mergedIds = new Set(
+    incomingInput.ioPoints.map(({ id }) => id).filter((id) => localPointsById.has(id) || addedIds.has(id)),
+  );
   const getLocalId = (pointId: string) => localPointsById.get(pointId)?.id ?? pointId;
   const incomingEntries = unsharedIncomingEntries
-    .filter(({ resultPointIds, targetId }) => resultPointIds?.length || (targetId && addedIds.has(targetId)))
+    .filter(
+      ({ resultPointIds, targetId }) =>
+        resultPointIds?.some((id) => mergedIds.has(id)) || (targetId && addedIds.has(targetId)),
+    )
     .map((entry) => ({
       ...entry,
       targetId: entry.targetId && getLocalId(entry.targetId),

@@ -31,9 +31,10 @@ export function createPageTransaction(
 ): Transaction | undefined {
   const page = edit.type === 'add' ? edit.pages[0] : pages.find(({ id }) => id === edit.pageId);
   if (!page) return undefined;
+  const targetId = edit.type === 'add' && edit.pages.length > 1 ? undefined : page.id;
   const createTransaction = (text: string, pagesEdit: Transaction['planPages']): Transaction => ({
     [PAGE_COLLECTIONS[kind]]: pagesEdit,
-    changeEntries: { put: [createChangeEntry(context, { targetType: kind, targetId: page.id, text })] },
+    changeEntries: { put: [createChangeEntry(context, { targetType: kind, targetId, text })] },
   });
   const updatePage = (description: string, fields: Partial<DocumentPage>) =>
     createTransaction(joinDetails(fields.name ?? page.name, description), { put: [{ ...page, ...fields }] });
