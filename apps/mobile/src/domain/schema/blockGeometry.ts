@@ -110,3 +110,7 @@ export function getPortPosition(block: Block, topPortMask: number, port: number)
     direction: isOnTop ? -1 : 1,
   };
 }
+
+export function listPorts(block: Block): number[] {
+  return Array.from({ length: block.ports }, (_, index) => index + 1);
+}
