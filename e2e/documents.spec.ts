@@ -171,6 +171,8 @@ test('the change log filters, searches, jumps and prints', async ({ app, page })
   expect(pageText).toMatch(/1 change · filter: Schema · “ADDED”[^]*Added Switch 1/);
   await app.pressButtons('Clear search', 'Filter', 'Everything', /^Added page Main supply/);
   await expect(app.getByRole('heading', 'Main supply')).toBeVisible();
+  await app.pressButtons('Back', /^PE_0 · Status/);
+  await expect(app.getByRole('heading', 'PE_0')).toBeVisible();
 });
 
 test('the write log shows each outcome, filters and prints', async ({ app, page }) => {

@@ -33,5 +33,12 @@ export function createBrowserPdf(files: BrowserFileStore): PdfService {
     return null;
   }
 
-  return { getPageCount: async (path) => (await openDocument(path)).numPages, PageCapture };
+  const getPageCount = async (path: string) => {
+    const pdf = await openDocument(path);
+    const pageCount = pdf.numPages;
+    await pdf.destroy();
+    return pageCount;
+  };
+
+  return { getPageCount, PageCapture };
 }

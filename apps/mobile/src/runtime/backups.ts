@@ -105,7 +105,7 @@ export function mergeBackup(
 
 export interface DuplicateOptions {
   name: string;
-  /** Prepares the duplicate for another machine: no results, histories, logs or serial numbers. */
+  /** Prepares the duplicate for another machine: no results, histories, logs, serial numbers or controller address. */
   resetsChecks: boolean;
 }
 
@@ -118,7 +118,7 @@ export function duplicateProject(
   const { files } = runtime.services;
   return runWithStagingDirectory(runtime, async (stagingDirectory) => {
     const source = takeSnapshot(runtime, projectId);
-    const { id, createdAt, updatedAt, isSample, controllerSerial, ...settings } = source.project;
+    const { id, createdAt, updatedAt, isSample, ...settings } = source.project;
     const collections = resetsChecks
       ? resetMachineRecords(source.collections, getTimestamp(runtime.context))
       : source.collections;
@@ -128,7 +128,12 @@ export function duplicateProject(
       files.copyFile(path, `${stagingDirectory}/${getRelativePath(source.directory, path)}`);
       await monitor.reportProgress((index + 1) / paths.length);
     }
-    const fields = { ...settings, name, controllerSerial: resetsChecks ? undefined : controllerSerial };
+    // With the old address and no serial number, the duplicate would accept the old machine's controller as its own.
+    const fields = {
+      ...settings,
+      name,
+      ...(resetsChecks && { controllerIp: undefined, controllerSerial: undefined }),
+    };
     return runtime.projects.addProject({ fields, collections, stagingDirectory });
   });
 }

@@ -1,4 +1,4 @@
-import { areResultsEqual, replaceResult } from '../changes/ioResults';
+import { areResultsEqual, EMPTY_IO_RESULT, replaceResult } from '../changes/ioResults';
 import type { ChangeEntry } from '../changes/types';
 import type { IoPoint } from '../io/types';
 import type { Collections } from '../project/collections';
@@ -23,15 +23,15 @@ export interface MergePlan {
   updatedPoints: IoPoint[];
   /** Points that were created on the other device. */
   addedPoints: IoPoint[];
-  /** Points whose result the user must see before the merge. */
+  /** Points whose result the user must see before the merge. Those whose default erases a status come first. */
   conflicts: MergeConflict[];
-  /** Number of points in the backup that were deleted on this device. They stay deleted. */
-  deletedPointCount: number;
+  /** Points with a new result in the backup that were deleted on this device. They stay deleted. */
+  deletedPoints: IoPoint[];
   /** The backup's entries about the merged results. Storing them marks those changes as seen. */
   incomingEntries: ChangeEntry[];
 }
 
-function listUnshared<Item extends { id: string }>(
+function subtractById<Item extends { id: string }>(
   items: readonly Item[],
   otherItems: readonly Item[],
 ): Item[] {
@@ -52,8 +52,8 @@ function indexByTagAndAddress(points: readonly IoPoint[]): Map<string, IoPoint |
 /** Maps incoming IDs to local points. A point that each device imported by itself has two IDs. */
 function matchPoints(localPoints: readonly IoPoint[], incomingPoints: readonly IoPoint[]) {
   const localPointsById = new Map(localPoints.map((point) => [point.id, point]));
-  const unmatchedLocalPoints = indexByTagAndAddress(listUnshared(localPoints, incomingPoints));
-  for (const [key, incomingPoint] of indexByTagAndAddress(listUnshared(incomingPoints, localPoints))) {
+  const unmatchedLocalPoints = indexByTagAndAddress(subtractById(localPoints, incomingPoints));
+  for (const [key, incomingPoint] of indexByTagAndAddress(subtractById(incomingPoints, localPoints))) {
     const localPoint = unmatchedLocalPoints.get(key);
     if (incomingPoint && localPoint) localPointsById.set(incomingPoint.id, localPoint);
   }
@@ -78,10 +78,19 @@ export function erasesStatus(version: PointVersion, other: PointVersion): boolea
   return version.point.status === 'open' && other.point.status !== 'open';
 }
 
-/** The later change wins, unless it would erase a status without having been an edit of that very point. */
-function selectDefaultSide(local: PointVersion, incoming: PointVersion): MergeSide {
+function erasesStatusByDefault({ local, incoming, defaultSide }: MergeConflict): boolean {
+  return defaultSide === 'local' ? erasesStatus(local, incoming) : erasesStatus(incoming, local);
+}
+
+/**
+ * The later change wins. An open point displaces a status only if that very point was edited, and the edit was not
+ * merely undone: without a shared result, an empty result is the state that both sides started from.
+ */
+function selectDefaultSide(local: PointVersion, incoming: PointVersion, hasSharedResult: boolean): MergeSide {
+  const isDeliberate = ({ point, unsharedChange }: PointVersion) =>
+    unsharedChange?.targetId === point.id && (hasSharedResult || !areResultsEqual(point, EMPTY_IO_RESULT));
   const isEligible = (version: PointVersion, other: PointVersion) =>
-    !erasesStatus(version, other) || version.unsharedChange?.targetId === version.point.id;
+    !erasesStatus(version, other) || isDeliberate(version);
   if (!isEligible(incoming, local)) return 'local';
   if (!isEligible(local, incoming)) return 'incoming';
   return incoming.changedAt > local.changedAt ? 'incoming' : 'local';
@@ -93,22 +102,22 @@ function selectDefaultSide(local: PointVersion, incoming: PointVersion): MergeSi
  */
 export function planMerge(localInput: MergeInput, incomingInput: MergeInput): MergePlan {
   const localPointsById = matchPoints(localInput.ioPoints, incomingInput.ioPoints);
-  const unsharedIncomingEntries = listUnshared(incomingInput.changeEntries, localInput.changeEntries);
+  const unsharedIncomingEntries = subtractById(incomingInput.changeEntries, localInput.changeEntries);
+  const unsharedLocalEntries = subtractById(localInput.changeEntries, incomingInput.changeEntries);
   const incomingChanges = indexResultChanges(unsharedIncomingEntries);
-  const localChanges = indexResultChanges(
-    listUnshared(localInput.changeEntries, incomingInput.changeEntries),
-  );
-  const localHistory = indexResultChanges(localInput.changeEntries);
+  const localChanges = indexResultChanges(unsharedLocalEntries);
+  const sharedChanges = indexResultChanges(subtractById(localInput.changeEntries, unsharedLocalEntries));
   const updatedPoints: IoPoint[] = [];
   const addedPoints: IoPoint[] = [];
   const conflicts: MergeConflict[] = [];
-  let deletedPointCount = 0;
+  const deletedPoints: IoPoint[] = [];
 
   for (const incomingPoint of incomingInput.ioPoints) {
     const localPoint = localPointsById.get(incomingPoint.id);
     if (!localPoint) {
-      if (localHistory.has(incomingPoint.id)) deletedPointCount += 1;
-      else addedPoints.push(incomingPoint);
+      const isDeletedLocally = localChanges.has(incomingPoint.id) || sharedChanges.has(incomingPoint.id);
+      if (!isDeletedLocally) addedPoints.push(incomingPoint);
+      else if (incomingChanges.has(incomingPoint.id)) deletedPoints.push(incomingPoint);
       continue;
     }
     if (areResultsEqual(localPoint, incomingPoint)) continue;
@@ -117,7 +126,12 @@ export function planMerge(localInput: MergeInput, incomingInput: MergeInput): Me
     if (local.unsharedChange && !incoming.unsharedChange) continue;
     if (incoming.unsharedChange && !local.unsharedChange && !erasesStatus(incoming, local))
       updatedPoints.push(replaceResult(localPoint, incomingPoint, incoming.changedAt));
-    else conflicts.push({ local, incoming, defaultSide: selectDefaultSide(local, incoming) });
+    else
+      conflicts.push({
+        local,
+        incoming,
+        defaultSide: selectDefaultSide(local, incoming, sharedChanges.has(localPoint.id)),
+      });
   }
 
   const addedIds = new Set(addedPoints.map(({ id }) => id));
@@ -136,5 +150,14 @@ export function planMerge(localInput: MergeInput, incomingInput: MergeInput): Me
       targetId: entry.targetId && getLocalId(entry.targetId),
       resultPointIds: entry.resultPointIds?.map(getLocalId),
     }));
-  return { updatedPoints, addedPoints, conflicts, deletedPointCount, incomingEntries };
+  return {
+    updatedPoints,
+    addedPoints,
+    conflicts: [
+      ...conflicts.filter(erasesStatusByDefault),
+      ...conflicts.filter((conflict) => !erasesStatusByDefault(conflict)),
+    ],
+    deletedPoints,
+    incomingEntries,
+  };
 }

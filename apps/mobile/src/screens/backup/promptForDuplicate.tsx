@@ -40,7 +40,7 @@ function DuplicateSheet({ initialName, onClose }: DuplicateSheetProps) {
       </RowGroup>
       <Text variant="caption">
         {form.values.resetsChecks
-          ? 'In the duplicate, every I/O starts open, without its note and photo. Serial numbers, the fault history and all logs stay with the original.'
+          ? 'In the duplicate, every I/O starts open, without its note and photo. The controller’s address, serial numbers, the fault history and all logs stay with the original.'
           : 'The duplicate holds everything: checks, notes, photos, logs and the controller’s serial number.'}
       </Text>
     </Sheet>

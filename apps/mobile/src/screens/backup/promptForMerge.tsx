@@ -11,8 +11,22 @@ import { Row } from '../../components/Row';
 import { getChosenSide, type MergeChoices } from '../../domain/backup/createMergeTransaction';
 import type { MergePlan } from '../../domain/backup/planMerge';
 import { formatCount, formatInteger } from '../../domain/common/format';
+import type { IoPoint } from '../../domain/io/types';
 import { spacing } from '../../theme';
 import { MergeConflictRow } from './MergeConflictRow';
+
+const MAX_NAMED_POINT_COUNT = 6;
+
+interface PointCountRowProps {
+  title: string;
+  points: readonly IoPoint[];
+}
+
+function PointCountRow({ title, points }: PointCountRowProps) {
+  const tags = points.slice(0, MAX_NAMED_POINT_COUNT).map(({ tag }) => tag);
+  const subtitle = tags.join(', ') + (points.length > tags.length ? ', …' : '');
+  return <Row title={title} subtitle={subtitle} value={formatInteger(points.length)} />;
+}
 
 interface MergeSheetProps {
   plan: MergePlan;
@@ -20,15 +34,13 @@ interface MergeSheetProps {
 }
 
 function MergeSheet({ plan, onClose }: MergeSheetProps) {
-  const { updatedPoints, addedPoints, conflicts, deletedPointCount } = plan;
+  const { updatedPoints, addedPoints, conflicts, deletedPoints } = plan;
   const [choices, setChoices] = useState<MergeChoices>(new Map());
   const summary = (
     <RowGroup>
-      <Row title="New results from the backup" value={formatInteger(updatedPoints.length)} />
-      {addedPoints.length > 0 && <Row title="New points" value={formatInteger(addedPoints.length)} />}
-      {deletedPointCount > 0 && (
-        <Row title="Deleted here, left out" value={formatInteger(deletedPointCount)} />
-      )}
+      <PointCountRow title="New results" points={updatedPoints} />
+      {addedPoints.length > 0 && <PointCountRow title="New points" points={addedPoints} />}
+      {deletedPoints.length > 0 && <PointCountRow title="Deleted here, left out" points={deletedPoints} />}
     </RowGroup>
   );
   return (

@@ -56,7 +56,10 @@ export function useBackupActions() {
     if (!store) return;
     const plan = planMerge(store.getState(), backup.collections);
     if (
-      plan.updatedPoints.length + plan.addedPoints.length + plan.conflicts.length + plan.deletedPointCount ===
+      plan.updatedPoints.length +
+        plan.addedPoints.length +
+        plan.conflicts.length +
+        plan.deletedPoints.length ===
       0
     )
       return showMessage(

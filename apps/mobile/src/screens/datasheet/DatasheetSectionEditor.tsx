@@ -18,7 +18,7 @@ import {
 import type { DatasheetRow, DatasheetSection } from '../../domain/documents/types';
 import { useServices } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
-import { spacing } from '../../theme';
+import { spacing, useStyles, type Theme } from '../../theme';
 import { DatasheetImages } from './DatasheetImages';
 import { promptForRow } from './promptForRow';
 
@@ -29,6 +29,7 @@ interface DatasheetSectionEditorProps {
 }
 
 export function DatasheetSectionEditor({ section, targetRowId }: DatasheetSectionEditorProps) {
+  const styles = useStyles(createStyles);
   const services = useServices();
   const { store } = useSession();
   const scrollRef = useRef<ScrollView>(null);
@@ -66,6 +67,7 @@ export function DatasheetSectionEditor({ section, targetRowId }: DatasheetSectio
           {section.rows.map((row) => (
             <View
               key={row.id}
+              style={row.id === targetRowId && styles.targetRow}
               onLayout={({ nativeEvent }) => {
                 if (row.id === targetRowId)
                   scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
@@ -110,8 +112,10 @@ export function DatasheetSectionEditor({ section, targetRowId }: DatasheetSectio
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1, gap: spacing.sm, paddingBottom: spacing.sm },
-  content: { gap: spacing.md, paddingBottom: spacing.sm },
-  value: { maxWidth: '55%', textAlign: 'right' },
-});
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    targetRow: { borderLeftWidth: 4, borderLeftColor: colors.accent },
+    container: { flex: 1, gap: spacing.sm, paddingBottom: spacing.sm },
+    content: { gap: spacing.md, paddingBottom: spacing.sm },
+    value: { maxWidth: '55%', textAlign: 'right' },
+  });

@@ -22,10 +22,10 @@ import { useProjectState } from '../../hooks/useSession';
 import { useBackupActions } from '../backup/useBackupActions';
 import { useProjectActions } from '../projects/useProjectActions';
 import { QuickLinks } from './QuickLinks';
+import { ReportsButton } from './ReportsButton';
 import { SectionList } from './SectionList';
 import { StatusBreakdown } from './StatusBreakdown';
 import { useQuickLinkActions } from './useQuickLinkActions';
-import { useReportMenu } from './useReportMenu';
 
 function IoProgressCard() {
   const points = useProjectState((state) => state.ioPoints);
@@ -71,7 +71,6 @@ export function ProjectHomeScreen() {
   const actions = useProjectActions();
   const backupActions = useBackupActions();
   const { showManageMenu } = useQuickLinkActions();
-  const showReportMenu = useReportMenu();
   const [isConnecting, setIsConnecting] = useState(false);
   const openLiveTags = () => router.navigate('/live');
   const showProjectMenu = () => {
@@ -105,7 +104,7 @@ export function ProjectHomeScreen() {
       layout="fill"
       actions={
         <>
-          <IconButton icon="print-outline" label="Print reports" onPress={showReportMenu} />
+          <ReportsButton />
           <IconButton icon="ellipsis-horizontal" label="Project menu" onPress={showProjectMenu} />
         </>
       }

@@ -12,14 +12,12 @@ import { getStatusPercentage, getTotalCount } from '../../domain/io/statusCounts
 import { IO_STATUS_LABELS, IO_STATUSES, type IoStatusCounts } from '../../domain/io/types';
 import type { ProjectSummary } from '../../domain/project/types';
 import { radius, spacing, useStyles, useTheme, type Theme } from '../../theme';
+import { useRowHeight } from './useRowHeight';
 
 interface ProjectTileProps {
   summary: ProjectSummary;
   isOpen: boolean;
-  /** The largest content height in the tile's row. */
-  minHeight: number;
-  /** Receives the height that the content needs. */
-  onMeasure: (height: number) => void;
+  columnCount: number;
   onOpen: () => void;
   onShowMenu: () => void;
   onDelete: () => void;
@@ -45,8 +43,7 @@ function StatusLegend({ counts }: { counts: IoStatusCounts }) {
 export function ProjectTile({
   summary: { project, ioCounts },
   isOpen,
-  minHeight,
-  onMeasure,
+  columnCount,
   onOpen,
   onShowMenu,
   onDelete,
@@ -54,6 +51,7 @@ export function ProjectTile({
   const styles = useStyles(createStyles);
   // A pointer that ends a swipe over the tile also produces a press.
   const isSwipedRef = useRef(false);
+  const { minHeight, measureContent } = useRowHeight(project.id, columnCount);
   const totalCount = getTotalCount(ioCounts);
   return (
     <Swipeable
@@ -85,10 +83,7 @@ export function ProjectTile({
           delayLongPress={350}
           style={{ minHeight }}
         >
-          <View
-            style={styles.content}
-            onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onMeasure(layout.height)}
-          >
+          <View style={styles.content} onLayout={measureContent}>
             <View>
               <Text variant="headline" numberOfLines={3} style={styles.name}>
                 {project.name}

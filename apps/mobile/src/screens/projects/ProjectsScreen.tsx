@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -25,17 +24,10 @@ export function ProjectsScreen() {
   const { summaries, unreadableProjects, session } = useStore(projects.state);
   const actions = useProjectActions();
   const backupActions = useBackupActions();
-  const [contentHeights, setContentHeights] = useState<Record<string, number>>({});
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const columnCount = Math.max(2, Math.floor(useWindowDimensions().width / TILE_TARGET_WIDTH));
   const openProjectId = session?.store.getState().project.id;
   const isEmpty = summaries.length + unreadableProjects.length === 0;
-
-  const getRowHeight = (tileIndex: number) => {
-    const rowStartIndex = tileIndex - (tileIndex % columnCount);
-    const rowSummaries = summaries.slice(rowStartIndex, rowStartIndex + columnCount);
-    return Math.max(0, ...rowSummaries.map(({ project }) => contentHeights[project.id] ?? 0));
-  };
 
   const showProjectMenu = (project: Project) => {
     const projectIds = projects.state.getState().summaries.map((summary) => summary.project.id);
@@ -106,16 +98,11 @@ export function ProjectsScreen() {
             onDragEnd={({ indexToKey }) =>
               runAction('The order could not be saved', () => projects.reorderProjects(indexToKey))
             }
-            renderItem={({ item, index }) => (
+            renderItem={({ item }) => (
               <ProjectTile
                 summary={item}
                 isOpen={item.project.id === openProjectId}
-                minHeight={getRowHeight(index)}
-                onMeasure={(height) =>
-                  setContentHeights((heights) =>
-                    heights[item.project.id] === height ? heights : { ...heights, [item.project.id]: height },
-                  )
-                }
+                columnCount={columnCount}
                 onOpen={() => actions.openProject(item.project.id)}
                 onShowMenu={() => showProjectMenu(item.project)}
                 onDelete={() => actions.deleteProject(item.project)}

@@ -139,6 +139,15 @@ test('a reopened point is always listed, and wins by default only after an edit 
   expect(local.getState().ioPoints.map(({ status }) => status)).toEqual(['open', 'checked', 'checked']);
 });
 
+test('a status that was set and undone does not displace an earlier check, and a displaced check is listed first', () => {
+  for (const index of [0, 1]) local.editPoint(index, { status: 'checked' });
+  remote.editPoint(0, { status: 'na' });
+  remote.editPoint(0, { status: 'open' });
+  remote.editPoint(1, { note: 'Sensor replaced, check again' });
+  expect(local.mergeState(remote.getState()).conflictTags).toEqual(['PE_1', 'PE_0']);
+  expect([local.getPoint(0)?.status, local.getPoint(1)?.status]).toEqual(['checked', 'open']);
+});
+
 test('a bulk status edit counts as a change of each of its points', () => {
   local.editPoint(0, { status: 'problem' });
   remote.commitEdit({ put: [0, 1].map((index) => createIoPoint(index, { status: 'na' })) });
@@ -153,11 +162,12 @@ test('new points are added, separately imported ones are matched, and deleted on
   local.importPoint(3, { id: 'local-id' });
   remote.importPoint(3, { id: 'remote-id' });
   remote.editPoint(3, { status: 'checked' });
+  remote.editPoint(2, { status: 'checked' });
   remote.editPoint(4, { status: 'problem' });
   remote.commitEdit({ remove: ['point-0'] }, 'point-0');
   expect(local.mergeState(remote.getState())).toMatchObject({
     conflicts: [],
-    deletedPointCount: 1,
+    deletedPoints: [{ tag: 'PE_2' }],
     incomingEntries: [{ targetId: 'local-id' }, { targetId: 'point-4' }],
   });
   expect(local.getState().ioPoints.map(({ id, status }) => `${id} ${status}`)).toEqual([

@@ -100,7 +100,7 @@ test('a duplicate with reset checks keeps the design and nothing of the old mach
     NULL_TASK_MONITOR,
   );
   const { project, collections, attachments } = device.readContent(id);
-  expect(JSON.stringify([project, collections])).not.toContain('00C0FFEE');
+  expect(JSON.stringify([project, collections])).not.toMatch(/00C0FFEE|192\.0\.2\.10/);
   expect(collections.ioPoints).toEqual(
     [0, 1, 2, 3].map((index) => createIoPoint(index, { updatedAt: expect.any(String) })),
   );

@@ -1,25 +1,39 @@
+import { useState } from 'react';
+
+import { IconButton } from '../../components/IconButton';
 import { WRITE_OUTCOMES } from '../../components/live/WriteSheet';
 import { showMenu, type MenuItem } from '../../components/overlay/dialogs';
 import { usePrintReport } from '../../components/usePrintReport';
 import { listFilledSections } from '../../domain/documents/datasheet';
+import { DEFAULT_IO_QUERY } from '../../domain/io/pointQuery';
+import type { IoPoint } from '../../domain/io/types';
 import { useSession } from '../../hooks/useSession';
 import { buildChangeLogReport } from '../../reports/changeLogReport';
 import { buildFaultListReport } from '../../reports/faultListReport';
 import { buildWriteLogReport } from '../../reports/writeLogReport';
 import { usePrintDatasheet } from '../datasheet/usePrintDatasheet';
 import { usePrintPages } from '../document-pages/usePrintPages';
+import { IoReportSheet } from '../io/IoReportSheet';
 
-/** Returns a function that lists the project's reports. A report without content is disabled. */
-export function useReportMenu() {
+/** Offers the project's reports. A report without content is disabled. */
+export function ReportsButton() {
   const { store } = useSession();
   const { showPrintMenu } = usePrintReport();
   const printLogicPages = usePrintPages('logic');
   const printPlanPages = usePrintPages('plan');
   const printDatasheet = usePrintDatasheet();
+  const [reportPoints, setReportPoints] = useState<readonly IoPoint[]>();
 
-  return () => {
-    const { alarmDefinitions, logicPages, planPages, datasheetSections, changeEntries, writeLogEntries } =
-      store.getState();
+  const showReportMenu = () => {
+    const {
+      ioPoints,
+      alarmDefinitions,
+      logicPages,
+      planPages,
+      datasheetSections,
+      changeEntries,
+      writeLogEntries,
+    } = store.getState();
     const createItem = (
       label: string,
       icon: MenuItem['icon'],
@@ -32,6 +46,7 @@ export function useReportMenu() {
       onSelect,
     });
     showMenu('Print or share', [
+      createItem('I/O report', 'list', ioPoints, () => setReportPoints(ioPoints)),
       createItem('Logic pages', 'code-slash', logicPages, printLogicPages),
       createItem('Fault list', 'warning-outline', alarmDefinitions, () =>
         showPrintMenu('Fault list', () => buildFaultListReport(alarmDefinitions)),
@@ -48,4 +63,17 @@ export function useReportMenu() {
       ),
     ]);
   };
+
+  return (
+    <>
+      <IconButton icon="print-outline" label="Print reports" onPress={showReportMenu} />
+      {reportPoints && (
+        <IoReportSheet
+          query={DEFAULT_IO_QUERY}
+          filteredPoints={reportPoints}
+          onClose={() => setReportPoints(undefined)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,30 @@
+import type { LayoutChangeEvent } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { createStore } from 'zustand/vanilla';
+
+import { useRuntime } from '../../hooks/useRuntime';
+
+/** The height that each tile's content needs, by project ID. A measurement re-renders only the shorter tiles of its row. */
+const contentHeightStore = createStore<Record<string, number>>(() => ({}));
+
+/** Gives the tiles of a grid row one height. The sortable grid positions each tile absolutely, so none stretches. */
+export function useRowHeight(projectId: string, columnCount: number) {
+  const rowProjectIds = useStore(
+    useRuntime().projects.state,
+    useShallow(({ summaries }) => {
+      const index = summaries.findIndex(({ project }) => project.id === projectId);
+      const rowStartIndex = index - (index % columnCount);
+      return summaries.slice(rowStartIndex, rowStartIndex + columnCount).map(({ project }) => project.id);
+    }),
+  );
+  const minHeight = useStore(contentHeightStore, (heights) => {
+    const rowHeight = Math.max(...rowProjectIds.map((id) => heights[id] ?? 0));
+    return rowHeight > (heights[projectId] ?? Infinity) ? rowHeight : undefined;
+  });
+  const measureContent = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A screen that is covered by another one can report a height of 0.
+    if (layout.height > 0) contentHeightStore.setState({ [projectId]: layout.height });
+  };
+  return { minHeight, measureContent };
+}
