@@ -13,6 +13,9 @@ import { MediaStore } from './MediaStore';
 import { getJournalPath, getProjectDirectory } from './paths';
 import { loadProject, writeCollection, writeSummary } from './projectFiles';
 
+/** Bounds the time to open a project after the app was killed. */
+const MAX_JOURNAL_BYTE_SIZE = 4_000_000;
+
 export interface ProjectState extends Collections {
   readonly project: Project;
   /** Set while edits exist in memory only. */
@@ -77,6 +80,8 @@ export class ProjectStore {
     this.runSave(() => {
       if (transaction.ioPoints || transaction.changeEntries) this.saveSummary();
       if (!retainMedia) this.deleteUnreferencedMedia([...listMediaFiles(previousState)]);
+      if (this.files.getByteSize(getJournalPath(this.directory)) > MAX_JOURNAL_BYTE_SIZE)
+        this.compactJournal();
     });
   }
 
@@ -93,16 +98,7 @@ export class ProjectStore {
 
   /** Rewrites the edited collection files and deletes the journal. Returns false if that failed. */
   writeCheckpoint(): boolean {
-    return this.runSave(() => {
-      for (const name of this.dirtyCollections) {
-        writeCollection(this.files, this.directory, name, {
-          sequence: this.sequence,
-          records: this.getState()[name],
-        });
-        this.dirtyCollections.delete(name);
-      }
-      this.files.deletePath(getJournalPath(this.directory));
-    });
+    return this.runSave(() => this.compactJournal());
   }
 
   /** Completes what an interrupted run left undone: the summary's counts and the deletion of images. */
@@ -111,6 +107,17 @@ export class ProjectStore {
       if (this.dirtyCollections.has('ioPoints')) this.saveSummary();
       this.deleteUnreferencedMedia(this.media.listStoredFiles());
     });
+  }
+
+  private compactJournal(): void {
+    for (const name of this.dirtyCollections) {
+      writeCollection(this.files, this.directory, name, {
+        sequence: this.sequence,
+        records: this.getState()[name],
+      });
+      this.dirtyCollections.delete(name);
+    }
+    this.files.deletePath(getJournalPath(this.directory));
   }
 
   private saveSummary(): void {

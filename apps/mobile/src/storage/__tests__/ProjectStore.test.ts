@@ -108,6 +108,14 @@ test.each([
   expect(files.readText(path)).toBe(text);
 });
 
+test('the journal is compacted when it exceeds 4 MB', () => {
+  const { files, store, reopenStore } = openProject();
+  for (const digit of '12345')
+    store.commitTransaction({ ioPoints: { put: [createIoPoint(0, { note: digit.repeat(1e6) })] } });
+  expect(files.getByteSize(getJournalPath(store.directory))).toBeLessThan(1.1e6);
+  expect(getContent(reopenStore())).toEqual(getContent(store));
+});
+
 test('a lost journal entry is reported as damage', () => {
   const { files, store, reopenStore } = openProject();
   [0, 1, 2].forEach((index) => checkPoint(store, index));
