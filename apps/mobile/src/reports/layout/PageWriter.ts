@@ -1,6 +1,8 @@
-import { escape as escapeHtml } from 'html-escaper';
+import { BLOCK_GAP, CONTENT_HEIGHT, CONTENT_WIDTH, HEADING_FONT_SIZE, HEADING_HEIGHT } from './metrics';
+import { renderFittedLine } from './renderFittedLine';
 
-import { BLOCK_GAP, CONTENT_HEIGHT, HEADING_HEIGHT } from './metrics';
+/** Leaves room for the suffix of a continued section. */
+const HEADING_WIDTH = CONTENT_WIDTH - 75;
 
 /** Markup with its height in points. */
 export interface Fragment {
@@ -12,14 +14,14 @@ export interface Fragment {
 export class PageWriter {
   readonly pages: string[][] = [[]];
   private usedHeight = 0;
-  private sectionTitle = '';
+  private headingHtml = '';
   private hasSectionContent = false;
   private isHeadingWritten = false;
   private writtenTableHeader?: Fragment;
 
   startSection(title: string, startsNewPage = false): void {
     if (startsNewPage) this.startPage();
-    this.sectionTitle = title;
+    this.headingHtml = renderFittedLine(title, HEADING_WIDTH, HEADING_FONT_SIZE);
     this.hasSectionContent = false;
     this.isHeadingWritten = false;
   }
@@ -33,7 +35,7 @@ export class PageWriter {
     if (!this.isHeadingWritten) {
       const suffix = this.hasSectionContent ? '<span class="muted"> (continued)</span>' : '';
       this.appendFragment({
-        html: `<h2>${escapeHtml(this.sectionTitle)}${suffix}</h2>`,
+        html: `<h2>${this.headingHtml}${suffix}</h2>`,
         height: HEADING_HEIGHT,
       });
     }
@@ -44,6 +46,7 @@ export class PageWriter {
   }
 
   endBlock(): void {
+    if (this.usedHeight === 0) return;
     const height = Math.min(BLOCK_GAP, CONTENT_HEIGHT - this.usedHeight);
     this.appendFragment({ html: `<div style="height:${height}pt"></div>`, height });
   }

@@ -12,6 +12,9 @@ export const LINE_HEIGHT = 10.5;
 export const CHARACTER_WIDTH = FONT_SIZE * 0.615;
 export const CELL_PADDING_X = 3.75;
 export const CELL_PADDING_Y = 2.25;
+export const BOX_PADDING_X = 10;
+export const FIGURE_FONT_SIZE = 15;
+export const HEADING_FONT_SIZE = 9.75;
 export const HEADING_HEIGHT = 24;
 export const BLOCK_GAP = 9;
 

@@ -16,15 +16,15 @@ h1,header b{flex:1;font-size:11pt;line-height:13pt;overflow-wrap:anywhere}
 header b{text-align:right;font-weight:400}
 main{top:${metrics.CONTENT_TOP}pt;height:${metrics.CONTENT_HEIGHT}pt}
 footer{top:${metrics.CONTENT_TOP + metrics.CONTENT_HEIGHT + 8}pt;padding-top:4pt;border-top:.75pt solid ${colors.rule};color:${colors.muted}}
-h2{height:${metrics.HEADING_HEIGHT}pt;font-size:9.75pt;line-height:21pt;white-space:nowrap}
+h2{height:${metrics.HEADING_HEIGHT}pt;font-size:${metrics.HEADING_FONT_SIZE}pt;line-height:21pt;white-space:nowrap}
 p{white-space:pre}
 .line{height:${metrics.LINE_HEIGHT}pt}
 .row{display:flex;border-bottom:.75pt solid ${colors.rule}}
 .row p{flex:none;padding:${metrics.CELL_PADDING_Y}pt ${metrics.CELL_PADDING_X}pt 0}
 .header{font-weight:700;background:${colors.fill}}
 .columns{display:flex;gap:${metrics.BLOCK_GAP}pt}
-.box{flex:1;min-width:0;padding:8pt 10pt;border:.75pt solid ${colors.rule};border-radius:5pt}
-.figure{font-size:15pt;line-height:27pt;font-weight:700}
+.box{flex:1;min-width:0;padding:8pt ${metrics.BOX_PADDING_X}pt;border:.75pt solid ${colors.rule};border-radius:5pt}
+.figure{font-size:${metrics.FIGURE_FONT_SIZE}pt;line-height:27pt;font-weight:700}
 .field{height:31pt;padding-top:19pt;border-bottom:.75pt solid ${colors.muted}}
 .drawing,img{display:block;width:100%;object-fit:contain}
 figure p{padding-top:3pt;text-align:center}

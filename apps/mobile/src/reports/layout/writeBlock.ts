@@ -1,13 +1,28 @@
 import { escape as escapeHtml } from 'html-escaper';
 
 import type { ReportBlock } from '../types';
-import { BLOCK_GAP, CONTENT_WIDTH, DRAWING_AREA, LINE_HEIGHT } from './metrics';
+import {
+  BLOCK_GAP,
+  BOX_PADDING_X,
+  CONTENT_WIDTH,
+  DRAWING_AREA,
+  FIGURE_FONT_SIZE,
+  FONT_SIZE,
+  LINE_HEIGHT,
+} from './metrics';
 import type { PageWriter } from './PageWriter';
+import { renderFittedLine } from './renderFittedLine';
 import { wrapText } from './wrapText';
 import { writeTable } from './writeTable';
 
-const STATISTICS_HEIGHT = 54;
+/** Further lines of a caption follow as text, which may continue on the next page. */
+const MAX_CAPTION_LINE_COUNT = 6;
+const STATISTICS_HEIGHT = 56;
 const SIGNATURES_HEIGHT = 126;
+
+function computeColumnWidth(columnCount: number): number {
+  return Math.floor((CONTENT_WIDTH - BLOCK_GAP * (columnCount - 1)) / columnCount);
+}
 
 function writeColumns(writer: PageWriter, height: number, columnsHtml: readonly string[]): void {
   writer.writeFragment({
@@ -26,22 +41,38 @@ function writeImages(
   writer: PageWriter,
   { images, columnCount }: Extract<ReportBlock, { type: 'images' }>,
 ): void {
-  const width = Math.floor((CONTENT_WIDTH - BLOCK_GAP * (columnCount - 1)) / columnCount);
+  const width = computeColumnWidth(columnCount);
   for (let start = 0; start < images.length; start += columnCount) {
     const figures = images
       .slice(start, start + columnCount)
       .map(({ dataUri, caption }) => ({ dataUri, lines: wrapText(caption, width) }));
-    const captionHeight = Math.max(...figures.map(({ lines }) => lines.length)) * LINE_HEIGHT + BLOCK_GAP;
+    const lineCount = Math.max(...figures.map(({ lines }) => lines.length));
+    const captionHeight = Math.min(lineCount, MAX_CAPTION_LINE_COUNT) * LINE_HEIGHT + BLOCK_GAP;
     const imageHeight = Math.floor(Math.min(width * 0.75, DRAWING_AREA.height - captionHeight));
     writeColumns(
       writer,
       imageHeight + captionHeight,
       figures.map(
         ({ dataUri, lines }) =>
-          `<figure style="width:${width}pt"><img alt="" style="height:${imageHeight}pt" src="${escapeHtml(dataUri)}"><p>${escapeHtml(lines.join('\n'))}</p></figure>`,
+          `<figure style="width:${width}pt"><img alt="" style="height:${imageHeight}pt" src="${escapeHtml(dataUri)}"><p>${escapeHtml(lines.slice(0, MAX_CAPTION_LINE_COUNT).join('\n'))}</p></figure>`,
       ),
     );
+    for (let lineIndex = MAX_CAPTION_LINE_COUNT; lineIndex < lineCount; lineIndex += 1) {
+      const cells = figures.map(
+        ({ lines }) => `<p style="width:${width}pt">${escapeHtml(lines[lineIndex] ?? '')}</p>`,
+      );
+      writeColumns(writer, LINE_HEIGHT, cells);
+    }
   }
+}
+
+function writeStatistics(writer: PageWriter, { items }: Extract<ReportBlock, { type: 'statistics' }>): void {
+  const width = computeColumnWidth(items.length) - 2 * BOX_PADDING_X;
+  const boxes = items.map(
+    ({ label, value, tone = '' }) =>
+      `<div class="box"><p class="muted">${renderFittedLine(label, width, FONT_SIZE)}</p><p class="figure ${tone}">${renderFittedLine(value, width, FIGURE_FONT_SIZE)}</p></div>`,
+  );
+  writeColumns(writer, STATISTICS_HEIGHT, boxes);
 }
 
 function renderSignatureBox(role: string): string {
@@ -60,14 +91,7 @@ export function* writeBlock(writer: PageWriter, block: ReportBlock): Generator<v
       writeParagraph(writer, block.text);
       break;
     case 'statistics':
-      writeColumns(
-        writer,
-        STATISTICS_HEIGHT,
-        block.items.map(
-          ({ label, value, tone = '' }) =>
-            `<div class="box"><p class="muted">${escapeHtml(label)}</p><p class="figure ${tone}">${escapeHtml(value)}</p></div>`,
-        ),
-      );
+      writeStatistics(writer, block);
       break;
     case 'drawing': {
       const { x, y, w, h } = block.viewBox;
