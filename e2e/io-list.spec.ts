@@ -59,7 +59,7 @@ test('acceptance 5: two of four points checked show as 50 % checked and 50 % ope
   await expect(app.getText('2 of 4 checked')).toBeVisible();
 
   await app.selectTab('Projects');
-  const tile = app.getButton(/Line 3/).first();
+  const tile = app.getButton('Open Line 3');
   await expect(tile).toContainText(/Checked\s*50 %/);
   await expect(tile).toContainText(/Open\s*50 %/);
 });

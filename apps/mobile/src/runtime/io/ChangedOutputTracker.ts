@@ -46,32 +46,35 @@ export class ChangedOutputTracker {
    * before it is sent, so the output is on disk even if the app never sees the reply.
    */
   trackWrites({ path, tag, terminal }: OutputTarget): () => void {
+    let addedOutput: ChangedOutput | undefined;
     return this.store.state.subscribe(({ writeLogEntries }, previousState) => {
       const entry = writeLogEntries.at(-1);
+      const previousEntry = previousState.writeLogEntries.at(-1);
+      if (entry === previousEntry || entry?.path !== path) return;
+      if (entry.id === previousEntry?.id) {
+        if (addedOutput && (entry.outcome === 'refused' || entry.outcome === 'blocked'))
+          this.removeOutput(addedOutput);
+        return;
+      }
       const source = getCheckSource(this.connection.state.getState());
-      if (!source || entry?.path !== path || entry.id === previousState.writeLogEntries.at(-1)?.id) return;
       const { outputs } = this.state.getState();
       const listedOutput = findChangedOutput(outputs, source, path);
-      this.lastWrittenOutput = listedOutput ?? {
-        ...source,
-        path,
-        tag,
-        terminal,
-        originalValue: entry.oldValue,
-        changedAt: entry.at,
-      };
-      if (!listedOutput) this.replaceOutputs([...outputs, this.lastWrittenOutput]);
+      addedOutput =
+        source && !listedOutput
+          ? { ...source, path, tag, terminal, originalValue: entry.oldValue, changedAt: entry.at }
+          : undefined;
+      this.lastWrittenOutput = listedOutput ?? addedOutput;
+      if (addedOutput) this.replaceOutputs([...outputs, addedOutput]);
     });
   }
 
-  /** Removes the output of the last tracked write if it is known to have its original value. */
-  applyWriteResult({ outcome, previous, readBack }: WriteResult): void {
+  /** Removes the output of the last tracked write if its original value was read back. */
+  applyWriteResult({ outcome, readBack }: WriteResult): void {
     const output = this.lastWrittenOutput;
     this.lastWrittenOutput = undefined;
     // A write without a reply may still take effect after the read-back.
-    if (!output || outcome === 'unknown') return;
-    const current = readBack ?? (outcome === 'refused' ? previous : undefined);
-    if (current && formatTagValue(current) === output.originalValue) this.removeOutput(output);
+    if (!output || !readBack || outcome === 'unknown') return;
+    if (formatTagValue(readBack) === output.originalValue) this.removeOutput(output);
   }
 
   removeOutput(output: ChangedOutput): void {

@@ -54,7 +54,7 @@ export function IoListScreen() {
   const missingPaths = useMissingPaths();
   const [query, setQuery] = useState(() => getLastQuery(store));
   useEffect(() => setLastQuery(store, query), [store, query]);
-  const [openSheet, setOpenSheet] = useState<'add' | 'report'>();
+  const [openSheet, setOpenSheet] = useState<'add' | 'filter' | 'report'>();
   const [detailPointId, setDetailPointId] = useState<string>();
   /** Undefined outside the selection mode. */
   const [selection, setSelection] = useState<ReadonlySet<string>>();
@@ -97,7 +97,7 @@ export function IoListScreen() {
 
   const list = (
     <>
-      <IoQueryBar query={query} onChange={setQuery} />
+      <IoQueryBar query={query} onChange={setQuery} onOpenFilter={() => setOpenSheet('filter')} />
       <IoPointList
         allPoints={allPoints}
         filteredPoints={filteredPoints}
@@ -197,6 +197,7 @@ export function IoListScreen() {
           onClose={closeSheet}
         />
       )}
+      {openSheet === 'filter' && <IoFilterSheet query={query} onApply={setQuery} onClose={closeSheet} />}
       {openSheet === 'report' && (
         <IoReportSheet query={listQuery} filteredPoints={filteredPoints} onClose={closeSheet} />
       )}

@@ -12,11 +12,6 @@ import { IO_STATUS_LABELS, type IoPoint } from '../../domain/io/types';
 import { useTagReading } from '../../hooks/useTagReading';
 import { spacing, useStyles, type Theme } from '../../theme';
 
-function PointValue({ path }: { path: string | undefined }) {
-  const reading = useTagReading(path);
-  return reading.status === 'pending' ? null : <ReadingView reading={reading} />;
-}
-
 interface IoPointRowProps {
   point: IoPoint;
   isDuplicate: boolean;
@@ -36,6 +31,7 @@ export const IoPointRow = memo(function IoPointRow({
   onLongPress,
 }: IoPointRowProps) {
   const styles = useStyles(createStyles);
+  const reading = useTagReading(getLivePath(point));
   const wiring = joinDetails(point.terminal, point.cable, point.address);
   return (
     <Touchable
@@ -50,7 +46,7 @@ export const IoPointRow = memo(function IoPointRow({
           <Text variant="bodyStrong" style={styles.text}>
             {point.tag}
           </Text>
-          <PointValue path={getLivePath(point)} />
+          {'value' in reading && <ReadingView reading={reading} />}
         </View>
         {point.description ? (
           <Text variant="caption" color="secondary" numberOfLines={2}>
@@ -58,6 +54,11 @@ export const IoPointRow = memo(function IoPointRow({
           </Text>
         ) : null}
         {wiring ? <Text variant="caption">{wiring}</Text> : null}
+        {reading.status === 'unreadable' && (
+          <Text variant="captionStrong" color="error">
+            {reading.isMissing ? 'Not in controller' : reading.reason}
+          </Text>
+        )}
         {isDuplicate && (
           <Text variant="captionStrong" color="warning">
             Address used twice

@@ -1,19 +1,17 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
-import { IoFilterSheet } from '../../components/io/IoFilterSheet';
 import { SearchField } from '../../components/TextField';
 import { clearFilters, describeFilters, type IoQuery } from '../../domain/io/pointQuery';
 
 interface IoQueryBarProps {
   query: IoQuery;
   onChange: (query: IoQuery) => void;
+  onOpenFilter: () => void;
 }
 
-export function IoQueryBar({ query, onChange }: IoQueryBarProps) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+export function IoQueryBar({ query, onChange, onOpenFilter }: IoQueryBarProps) {
   const filterText = describeFilters({ ...query, searchText: '' });
   return (
     <>
@@ -25,11 +23,7 @@ export function IoQueryBar({ query, onChange }: IoQueryBarProps) {
           onChangeText={(searchText) => onChange({ ...query, searchText })}
           style={styles.search}
         />
-        <Button
-          icon={filterText ? 'funnel' : 'funnel-outline'}
-          label="Filter"
-          onPress={() => setIsSheetOpen(true)}
-        />
+        <Button icon={filterText ? 'funnel' : 'funnel-outline'} label="Filter" onPress={onOpenFilter} />
       </ButtonRow>
       {filterText ? (
         <ChipGroup>
@@ -40,9 +34,6 @@ export function IoQueryBar({ query, onChange }: IoQueryBarProps) {
           />
         </ChipGroup>
       ) : null}
-      {isSheetOpen && (
-        <IoFilterSheet query={query} onApply={onChange} onClose={() => setIsSheetOpen(false)} />
-      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { Fragment, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LoadingState } from '../../components/EmptyState';
@@ -16,6 +17,7 @@ import { IO_STATUS_LABELS } from '../../domain/io/types';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useSession } from '../../hooks/useSession';
+import { SIDEBAR_WIDTH, spacing } from '../../theme';
 import { ExpectedPointCard } from './ExpectedPointCard';
 import { SequenceEnd } from './SequenceEnd';
 import { SequenceList } from './SequenceList';
@@ -89,32 +91,38 @@ export function LoopCheckScreen() {
     loopCheck.selectIndex(index);
   };
   const content = (
-    <>
-      <ScrollColumn key={point?.id}>
-        {point && <ExpectedPointCard point={point} />}
-        {point && <UnexpectedChangeNotice expectedPoint={point} />}
-        {point && <WatchGapNotice />}
-        <ChangedOutputsNotice />
-        {point ? (
-          <SignalActivities />
-        ) : (
-          <SequenceEnd sequence={sequence} onChangeFilter={() => setOpenSheet('filter')} />
-        )}
-      </ScrollColumn>
-      {point && (
-        <Fragment key={`controls-${point.id}`}>
-          <SignalControl point={point} />
-          <VerdictButtons point={point} />
-        </Fragment>
+    <ScrollColumn key={point?.id}>
+      {point && <ExpectedPointCard point={point} />}
+      {point && <UnexpectedChangeNotice expectedPoint={point} />}
+      {point && <WatchGapNotice />}
+      <ChangedOutputsNotice />
+      {point ? (
+        <SignalActivities />
+      ) : (
+        <SequenceEnd sequence={sequence} onChangeFilter={() => setOpenSheet('filter')} />
       )}
-    </>
+    </ScrollColumn>
   );
 
   return (
     <Screen
       {...SCREEN_PROPS}
       toolbar={hasPoints && <SequenceProgress sequence={sequence} />}
-      footer={<ConnectionStrip />}
+      footer={
+        <>
+          {point && (
+            <View key={point.id} style={[styles.controls, isTablet && styles.wideControls]}>
+              <View style={isTablet && styles.wideSignalControl}>
+                <SignalControl point={point} />
+              </View>
+              <View style={isTablet && styles.wideVerdicts}>
+                <VerdictButtons point={point} />
+              </View>
+            </View>
+          )}
+          <ConnectionStrip />
+        </>
+      }
       actions={
         <>
           <UndoButton />
@@ -150,3 +158,10 @@ export function LoopCheckScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm },
+  wideControls: { flexDirection: 'row', gap: spacing.lg },
+  wideSignalControl: { width: SIDEBAR_WIDTH, justifyContent: 'flex-end' },
+  wideVerdicts: { flex: 1 },
+});
