@@ -37,7 +37,6 @@ interface TrendRecorderState {
 }
 
 export interface TrendSnapshot {
-  setup: TrendSetup;
   data: TrendData;
   /** One per tag. */
   readings: readonly TagReading[];
@@ -88,7 +87,6 @@ export class TrendRecorder {
 
   getSnapshot(): TrendSnapshot {
     return (this.snapshot ??= {
-      setup: this.setup,
       data: this.history.getData(),
       readings: this.setup.tagPaths.map((path) => this.dependencies.poller.getReading(path)),
       slowIntervalMs: this.meter.getSlowIntervalMs(),

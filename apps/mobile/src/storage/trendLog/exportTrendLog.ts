@@ -13,7 +13,7 @@ export async function exportLogFile(
 ): Promise<void> {
   logFiles.files.writeFile(outputPath, '');
   for (const { bytes, offset } of logFiles.readChunks(file)) {
-    logFiles.files.appendFile(outputPath, bytes.slice());
+    logFiles.files.appendFile(outputPath, bytes);
     await monitor.reportProgress(offset / file.byteSize);
   }
 }

@@ -1,7 +1,6 @@
-import Papa from 'papaparse';
-
 import { convertToNumber } from '../../domain/tags/formatTagValue';
 import type { TagReading } from '../../domain/tags/types';
+import { CSV_BOM, formatCsvRow } from '../../import-export/csv';
 
 export const LINE_END = '\r\n';
 const TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length;
@@ -11,9 +10,8 @@ export type LogMarker = 'GAP' | 'NOTE';
 export type LogRow =
   { type: 'sample'; timeMs: number; values: number[] } | { type: LogMarker; timeMs: number; text: string };
 
-/** The byte order mark makes Excel decode the tag paths as UTF-8. */
 export function formatHeaderRow(tagPaths: readonly string[]): string {
-  return `\uFEFF${Papa.unparse([['Timestamp', ...tagPaths]], { escapeFormulae: true })}${LINE_END}`;
+  return CSV_BOM + formatCsvRow(['Timestamp', ...tagPaths]);
 }
 
 /** Returns a reading's value for a log or chart. A 64-bit integer stays exact. */

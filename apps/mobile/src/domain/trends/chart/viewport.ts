@@ -19,17 +19,25 @@ export interface Viewport {
 export interface ViewportBounds extends TimeRange {
   defaultDurationMs: number;
   endsInGap: boolean;
+  isLive: boolean;
 }
 
 export function getLiveDurationMs(intervalMs: number): number {
   return Math.max(MIN_LIVE_DURATION_MS, intervalMs * LIVE_SAMPLE_COUNT);
 }
 
-/** Without `defaultDurationMs`, the default window shows all of `data`. */
+/** Without `defaultDurationMs`, `data` is a stored log and the default window shows all of it. */
 export function getViewportBounds({ range, gaps }: TrendData, defaultDurationMs?: number): ViewportBounds {
   const { startMs = 0, endMs = 0 } = range ?? {};
   const endsInGap = gaps.at(-1)?.endMs === Infinity;
-  const bounds = { startMs, endMs, endsInGap, defaultDurationMs: defaultDurationMs ?? MIN_DURATION_MS };
+  const isLive = defaultDurationMs !== undefined;
+  const bounds = {
+    startMs,
+    endMs,
+    endsInGap,
+    isLive,
+    defaultDurationMs: defaultDurationMs ?? MIN_DURATION_MS,
+  };
   return { ...bounds, defaultDurationMs: defaultDurationMs ?? getMaxDurationMs(bounds) };
 }
 
@@ -82,7 +90,7 @@ export function zoomViewport(
     Math.max(previousDurationMs / factor, MIN_DURATION_MS),
     getMaxDurationMs(bounds),
   );
-  if (viewport.endMs === undefined) return { ...viewport, durationMs };
+  if (bounds.isLive && viewport.endMs === undefined) return { ...viewport, durationMs };
   const cursorFraction = ((viewport.cursorMs ?? NaN) - startMs) / previousDurationMs;
   const fraction = focusFraction ?? (cursorFraction >= 0 && cursorFraction <= 1 ? cursorFraction : 0.5);
   const focusMs = startMs + fraction * previousDurationMs;
@@ -117,11 +125,18 @@ export interface CursorReadout {
   values: number[];
 }
 
-export function readCursor(data: TrendData, cursorMs: number): CursorReadout {
+export function readCursor(data: TrendData, cursorMs: number | undefined): CursorReadout | undefined {
+  if (cursorMs === undefined || !data.range) return undefined;
   const sampleIndex = findCursorSample(data, cursorMs);
   if (sampleIndex === undefined) return { timeMs: cursorMs, values: data.series.map(() => NaN) };
   return {
     timeMs: data.samples.getTimeMs(sampleIndex),
     values: data.series.map((_, seriesIndex) => data.samples.getValue(seriesIndex, sampleIndex)),
   };
+}
+
+/** Returns the time of the sample before or after `timeMs`, or of the first or last sample if there is none. */
+export function findAdjacentSampleMs({ samples }: TrendData, timeMs: number, direction: -1 | 1): number {
+  const index = direction < 0 ? samples.findIndex(timeMs) - 1 : samples.findIndex(Math.floor(timeMs) + 1);
+  return samples.getTimeMs(Math.min(Math.max(index, samples.startIndex), samples.endIndex - 1));
 }

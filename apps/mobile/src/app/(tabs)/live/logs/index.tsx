@@ -1,0 +1,4 @@
+import { withProject } from '../../../../components/withProject';
+import { LogListScreen } from '../../../../screens/trends/LogListScreen';
+
+export default withProject('Logs', LogListScreen);

@@ -1,0 +1,45 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { navigateBack, Screen } from '../../components/Screen';
+import { formatDateTime } from '../../domain/common/format';
+import { useProjectState } from '../../hooks/useSession';
+import { LogViewer } from './LogViewer';
+import { useLogActions } from './useLogActions';
+
+const LIST_HREF = '/live/logs';
+
+export function LogScreen() {
+  const { logId } = useLocalSearchParams<{ logId: string }>();
+  const log = useProjectState((state) => state.trendSessions.find(({ id }) => id === logId));
+  const { deleteLog } = useLogActions();
+  if (!log) {
+    return (
+      <Screen title="Log" backHref={LIST_HREF}>
+        <EmptyState
+          icon="document-text-outline"
+          title="This log no longer exists"
+          message="Go back to the list of logs."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Log"
+      subtitle={formatDateTime(log.startedAt)}
+      backHref={LIST_HREF}
+      layout="fill"
+      actions={
+        <IconButton
+          icon="trash-outline"
+          label="Delete log"
+          onPress={async () => (await deleteLog(log)) && navigateBack(LIST_HREF)}
+        />
+      }
+    >
+      <LogViewer key={log.id} log={log} />
+    </Screen>
+  );
+}

@@ -1,0 +1,171 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card, RowGroup } from '../../components/Card';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { ConnectButton } from '../../components/live/ConnectButton';
+import { LiveScreen } from '../../components/live/LiveScreen';
+import { confirmAction } from '../../components/overlay/dialogs';
+import { showToast } from '../../components/overlay/Toast';
+import { ScrollColumn } from '../../components/Screen';
+import { SplitView } from '../../components/SplitView';
+import { TagPicker } from '../../components/tags/TagPicker';
+import { usePrintReport } from '../../components/usePrintReport';
+import { describeDataSource } from '../../domain/project/describeDataSource';
+import { getLiveDurationMs, readCursor } from '../../domain/trends/chart/viewport';
+import { DEFAULT_TREND_SETUP, MAX_TREND_TAG_COUNT, type TrendSetup } from '../../domain/trends/types';
+import { useIsLive } from '../../hooks/useConnection';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useProjectState, useSession } from '../../hooks/useSession';
+import { buildTrendReport } from '../../reports/trendReport';
+import { LogListRow, RecordingControls } from './RecordingControls';
+import { SeriesList } from './SeriesList';
+import { ToolbarPill } from './ChartToolbar';
+import { PHONE_CHART_HEIGHT, TrendChart } from './TrendChart';
+import { useChartNavigation } from './useChartNavigation';
+import { useLogStopAlert } from './useLogStopAlert';
+import { useTrendSnapshot } from './useTrendSnapshot';
+
+const TREND_TAG_KINDS = ['boolean', 'integer', 'float'] as const;
+/** The header, view switcher, chart toolbars, connection strip and tab bar. */
+const TABLET_RESERVED_HEIGHT = 370;
+
+export function TrendsScreen() {
+  const { trends, store } = useSession();
+  const isLive = useIsLive();
+  const isTablet = useIsTablet();
+  const windowHeight = useWindowDimensions().height;
+  const { showPrintMenu } = usePrintReport();
+  const [isPicking, setIsPicking] = useState(false);
+  const { tagPaths, intervalMs } = useProjectState((state) => state.trendSetups[0] ?? DEFAULT_TREND_SETUP);
+  const { data, readings, slowIntervalMs, isInGap, loggedSampleCount } = useTrendSnapshot();
+  const navigation = useChartNavigation(data, intervalMs, getLiveDurationMs(intervalMs));
+  const cursor = readCursor(data, navigation.cursorMs);
+  useLogStopAlert();
+
+  const updateSetup = (fields: Partial<TrendSetup>) => {
+    const wasLogging = trends.state.getState().runningLogId !== undefined;
+    trends.updateSetup(fields);
+    if (wasLogging)
+      showToast(trends.state.getState().runningLogId ? 'Log saved. A new log has started.' : 'Log saved.');
+  };
+  const openPicker = () => {
+    if (tagPaths.length < MAX_TREND_TAG_COUNT) setIsPicking(true);
+    else showToast(`A trend holds up to ${MAX_TREND_TAG_COUNT} tags. Tap one to remove it.`);
+  };
+  const addTag = (path: string) => {
+    if (tagPaths.some((tagPath) => tagPath.toLowerCase() === path.toLowerCase()))
+      showToast(`${path} is already in the trend.`);
+    else updateSetup({ tagPaths: [...tagPaths, path] });
+  };
+  const clearChart = async () => {
+    const isConfirmed = await confirmAction({
+      title: 'Restart the chart?',
+      message: 'The curves, edge counts, minima and maxima start again from now. CSV logs are not affected.',
+      confirmLabel: 'Restart',
+    });
+    if (isConfirmed) trends.clearHistory();
+  };
+  const printChart = () =>
+    showPrintMenu('Trend, as shown', () =>
+      buildTrendReport({
+        data,
+        range: navigation.range,
+        cursor,
+        source: describeDataSource(store.getState().project),
+        intervalMs,
+        slowIntervalMs,
+      }),
+    );
+
+  const chart = data.range ? (
+    <TrendChart
+      data={data}
+      navigation={navigation}
+      cursor={cursor}
+      preferredHeight={Math.max(PHONE_CHART_HEIGHT, isTablet ? windowHeight - TABLET_RESERVED_HEIGHT : 0)}
+    >
+      {navigation.isFollowing ? (
+        <ToolbarPill
+          label={isInGap ? 'Stale' : 'Live'}
+          accessibilityLabel="Pause chart"
+          tone={isInGap ? 'warning' : 'success'}
+          onPress={navigation.pauseFollowing}
+        />
+      ) : (
+        <ToolbarPill label="Go live" onPress={navigation.resetViewport} />
+      )}
+    </TrendChart>
+  ) : (
+    <Card>
+      {isLive ? (
+        <LoadingState label="Waiting for the first sample…" />
+      ) : (
+        <EmptyState icon="pulse-outline" title="No samples yet" message="Connect to record these tags.">
+          <ConnectButton />
+        </EmptyState>
+      )}
+    </Card>
+  );
+  const details = (
+    <>
+      <SeriesList
+        data={data}
+        cursor={cursor}
+        readings={readings}
+        onFocusEvent={navigation.focusEvent}
+        onRemove={(path) => updateSetup({ tagPaths: tagPaths.filter((tagPath) => tagPath !== path) })}
+      />
+      <RecordingControls
+        intervalMs={intervalMs}
+        slowIntervalMs={slowIntervalMs}
+        isInGap={isInGap}
+        loggedSampleCount={loggedSampleCount}
+        onChangeInterval={(nextIntervalMs) => updateSetup({ intervalMs: nextIntervalMs })}
+      />
+    </>
+  );
+
+  return (
+    <LiveScreen
+      href="/live/trends"
+      layout="fill"
+      actions={
+        <>
+          <IconButton icon="add" label="Add tag" onPress={openPicker} />
+          <IconButton icon="refresh" label="Restart chart" disabled={!data.range} onPress={clearChart} />
+          <IconButton icon="print-outline" label="Print trend" disabled={!data.range} onPress={printChart} />
+        </>
+      }
+    >
+      {tagPaths.length === 0 ? (
+        <ScrollColumn>
+          <EmptyState
+            icon="pulse-outline"
+            title="No tags in the trend"
+            message={`Chart up to ${MAX_TREND_TAG_COUNT} numbers, BOOLs or bits. To catch a sensor that drops out, add its input and leave the trend running.`}
+          >
+            <Button variant="primary" icon="add" label="Choose a tag" onPress={openPicker} />
+          </EmptyState>
+          <RowGroup>
+            <LogListRow />
+          </RowGroup>
+        </ScrollColumn>
+      ) : isTablet ? (
+        <SplitView sidebar={<ScrollColumn>{details}</ScrollColumn>}>
+          <ScrollColumn>{chart}</ScrollColumn>
+        </SplitView>
+      ) : (
+        <ScrollColumn key={navigation.focusCount}>
+          {chart}
+          {details}
+        </ScrollColumn>
+      )}
+      {isPicking && (
+        <TagPicker acceptedKinds={TREND_TAG_KINDS} onSelect={addTag} onClose={() => setIsPicking(false)} />
+      )}
+    </LiveScreen>
+  );
+}

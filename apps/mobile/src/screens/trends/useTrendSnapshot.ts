@@ -1,0 +1,31 @@
+import { useMemo, useSyncExternalStore } from 'react';
+import { filter, throttleTime } from 'rxjs';
+
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useSession } from '../../hooks/useSession';
+import type { TrendRecorder, TrendSnapshot } from '../../runtime/TrendRecorder';
+
+const REDRAW_INTERVAL_MS = 200;
+
+function createSnapshotSource(recorder: TrendRecorder, isVisible: boolean) {
+  return {
+    subscribe: (onChange: () => void) => {
+      const subscription = recorder.changes
+        .pipe(
+          filter(() => isVisible),
+          throttleTime(REDRAW_INTERVAL_MS, undefined, { leading: true, trailing: true }),
+        )
+        .subscribe(onChange);
+      return () => subscription.unsubscribe();
+    },
+    getSnapshot: () => recorder.getSnapshot(),
+  };
+}
+
+/** The live recording. It re-renders the caller at most five times per second, and only while visible. */
+export function useTrendSnapshot(): TrendSnapshot {
+  const { trends } = useSession();
+  const isVisible = useIsScreenVisible();
+  const source = useMemo(() => createSnapshotSource(trends, isVisible), [trends, isVisible]);
+  return useSyncExternalStore(source.subscribe, source.getSnapshot);
+}
