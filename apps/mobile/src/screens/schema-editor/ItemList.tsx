@@ -1,0 +1,62 @@
+import { useDeferredValue, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { EmptyState } from '../../components/EmptyState';
+import { GroupedList } from '../../components/GroupedList';
+import { Row } from '../../components/Row';
+import { SearchField } from '../../components/TextField';
+import { createTextMatcher } from '../../domain/changes/filterChanges';
+import { joinDetails } from '../../domain/common/format';
+import { describeItem, listItems } from '../../domain/schema/items';
+import { NETWORK_FIELDS, type NetworkSchema } from '../../domain/schema/types';
+import { activateItem } from './editorActions';
+import { getItemIcon, getItemTypeLabel } from './itemPresentation';
+import type { EditorProps } from './SchemaEditor';
+
+function searchItems(schema: NetworkSchema, query: string, hasBlocksOnly: boolean) {
+  const items = listItems(schema).filter(({ kind }) => !hasBlocksOnly || kind === 'block');
+  if (query === '') return items;
+  const matchesQuery = createTextMatcher(query);
+  return items.filter((item) => {
+    const values = item.kind === 'block' ? NETWORK_FIELDS.map((field) => item.block[field]) : [];
+    return matchesQuery([describeItem(schema, item), ...values].join(' '));
+  });
+}
+
+/** Every item as a row that acts like a tap on the canvas. It also makes the schema usable with a screen reader. */
+export function ItemList({ editor }: EditorProps) {
+  const schema = useStore(editor.state, (state) => state.schema);
+  const isConnecting = useStore(editor.state, (state) => state.mode === 'connect');
+  const [query, setQuery] = useState('');
+  const items = searchItems(schema, useDeferredValue(query), isConnecting);
+  const chooseItem = (itemId: string) => {
+    editor.closeSheet();
+    activateItem(editor, itemId);
+    editor.revealItems([itemId]);
+  };
+  return (
+    <>
+      <SearchField label="Search name, IP or cable" value={query} onChangeText={setQuery} />
+      {items.length === 0 ? (
+        <EmptyState
+          icon={query ? 'search-outline' : 'list-outline'}
+          title={query ? 'Nothing matches' : 'No items yet'}
+          message={query ? 'Try fewer or other words.' : 'Blocks, zones and links are listed here.'}
+        />
+      ) : (
+        <GroupedList
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderRow={(item) => (
+            <Row
+              icon={getItemIcon(item)}
+              title={describeItem(schema, item)}
+              subtitle={joinDetails(getItemTypeLabel(item), item.kind === 'block' && item.block.ip)}
+              onPress={() => chooseItem(item.id)}
+            />
+          )}
+        />
+      )}
+    </>
+  );
+}

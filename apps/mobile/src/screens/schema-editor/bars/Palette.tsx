@@ -1,0 +1,74 @@
+import { pickPhoto } from '../../../components/media/pickPhoto';
+import { showMenu } from '../../../components/overlay/dialogs';
+import { addZone } from '../../../domain/schema/edits/addItems';
+import { useServices } from '../../../hooks/useRuntime';
+import { useSession } from '../../../hooks/useSession';
+import { insertBlock, insertImage } from '../editorActions';
+import { ITEM_ICONS } from '../itemPresentation';
+import type { EditorProps } from '../SchemaEditor';
+import { ToolBar, ToolButton } from './ToolBar';
+
+export function Palette({ editor }: EditorProps) {
+  const services = useServices();
+  const { media } = useSession().store;
+
+  const insertZone = () => {
+    const { mode, selectedIds } = editor.getState();
+    const enclosedIds = mode === 'multiSelect' ? selectedIds : [];
+    editor.insertItems((schema, context) => addZone(schema, context, enclosedIds, editor.getViewCentre()));
+  };
+  const insertPhoto = async () => {
+    const photo = await pickPhoto(services);
+    if (photo) insertImage(editor, media, photo, 'photo');
+  };
+  const showImageMenu = () =>
+    showMenu('Insert an image', [
+      {
+        label: 'Photo',
+        description: 'From the camera or the library',
+        icon: 'camera-outline',
+        onSelect: insertPhoto,
+      },
+      {
+        label: 'Clip of the distribution plan',
+        icon: 'crop-outline',
+        onSelect: () => editor.openSheet({ kind: 'planClip' }),
+      },
+    ]);
+
+  return (
+    <ToolBar label="Palette">
+      <ToolButton
+        icon={ITEM_ICONS.switch}
+        label="Switch"
+        accessibilityLabel="Add switch"
+        onPress={() => insertBlock(editor, { type: 'switch' })}
+      />
+      <ToolButton
+        icon={ITEM_ICONS.plc}
+        label="PLC"
+        accessibilityLabel="Add PLC"
+        onPress={() => insertBlock(editor, { type: 'plc' })}
+      />
+      <ToolButton
+        icon={ITEM_ICONS.splice}
+        label="Splice"
+        accessibilityLabel="Add splice box"
+        onPress={() => insertBlock(editor, { type: 'splice' })}
+      />
+      <ToolButton
+        icon={ITEM_ICONS.custom}
+        label="Custom"
+        accessibilityLabel="Add custom block"
+        onPress={() => editor.openSheet({ kind: 'customBlock' })}
+      />
+      <ToolButton icon={ITEM_ICONS.zone} label="Zone" accessibilityLabel="Add zone" onPress={insertZone} />
+      <ToolButton
+        icon={ITEM_ICONS.image}
+        label="Image"
+        accessibilityLabel="Add image"
+        onPress={showImageMenu}
+      />
+    </ToolBar>
+  );
+}

@@ -1,0 +1,87 @@
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { formatCount } from '../../../domain/common/format';
+import { parseLabel } from '../../../domain/schema/blockForm';
+import { ungroupBlocks } from '../../../domain/schema/edits/arrangeItems';
+import { renameZone, setItemColour } from '../../../domain/schema/edits/updateItems';
+import { expandToGroups, listItems, type SchemaItem } from '../../../domain/schema/items';
+import { containsRectangle } from '../../../domain/schema/rectangles';
+import type { NetworkSchema, Zone } from '../../../domain/schema/types';
+import type { EditorProps } from '../SchemaEditor';
+import { useWarnings } from '../useWarnings';
+import { ArrangeControls } from './ArrangeControls';
+import { BlockInspector } from './BlockInspector';
+import { ColourPicker } from './ColourPicker';
+import { InspectorField } from './InspectorField';
+import { LinkInspector } from './LinkInspector';
+
+function ZoneInspector({ editor, zone }: EditorProps & { zone: Zone }) {
+  const selectContents = () => {
+    const items = listItems(editor.getState().schema).filter(
+      ({ bounds }) => bounds && containsRectangle(zone, bounds),
+    );
+    editor.closeSheet();
+    editor.selectItems(items.map(({ id }) => id));
+  };
+  return (
+    <>
+      <InspectorField
+        selectTextOnFocus
+        label="Label"
+        autoCapitalize="sentences"
+        value={zone.label}
+        parseText={parseLabel}
+        onSave={(label) => editor.applyEdit((schema) => renameZone(schema, zone.id, label))}
+      />
+      <Button icon="checkmark-done-outline" label="Select with contents" onPress={selectContents} />
+    </>
+  );
+}
+
+function getItemColour(item: SchemaItem): string | undefined {
+  if (item.kind === 'block') return item.block.colour;
+  if (item.kind === 'link') return item.link.colour;
+  return item.kind === 'zone' ? item.zone.colour : undefined;
+}
+
+interface InspectorProps extends EditorProps {
+  schema: NetworkSchema;
+  items: readonly SchemaItem[];
+}
+
+/** The fields of the selected items, for a sheet or the sidebar. */
+export function Inspector({ editor, schema, items }: InspectorProps) {
+  const item = items.length === 1 ? items[0] : undefined;
+  const warnings = useWarnings(editor).filter(({ itemIds }) => item && itemIds.includes(item.id));
+  const ids = items.map(({ id }) => id);
+  const colours = [...new Set(items.flatMap((selectedItem) => getItemColour(selectedItem) ?? []))];
+  const groupSize = item ? expandToGroups(schema, ids).length : 0;
+  return (
+    <>
+      {warnings.map(({ message }) => (
+        <Notice key={message} tone="warning" title={message} />
+      ))}
+      {item?.kind === 'block' && <BlockInspector key={item.id} editor={editor} block={item.block} />}
+      {item?.kind === 'link' && (
+        <LinkInspector key={item.id} editor={editor} topology={schema} link={item.link} />
+      )}
+      {item?.kind === 'zone' && <ZoneInspector key={item.id} editor={editor} zone={item.zone} />}
+      {colours.length > 0 && (
+        <ColourPicker
+          value={colours.length === 1 ? colours[0] : undefined}
+          onChange={(colour) =>
+            editor.applyEdit((current) => setItemColour(current, editor.getState().selectedIds, colour))
+          }
+        />
+      )}
+      <ArrangeControls editor={editor} items={items} />
+      {groupSize > 1 && (
+        <Button
+          icon="unlink-outline"
+          label={`Ungroup ${formatCount(groupSize, 'block')}`}
+          onPress={() => editor.applyEdit((current) => ungroupBlocks(current, ids))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+
+import type { Rectangle } from '../../../domain/common/fields';
+import { SCHEMA_COLOURS } from '../../../domain/schema/colours';
+import type { Point } from '../../../domain/schema/types';
+import { applyAlpha, TOUCH_TARGET } from '../../../theme';
+import { applyCropDrag, startCropDrag, type CropDrag } from './cropGeometry';
+
+const HANDLE_RADIUS = 10;
+const HANDLE_POSITIONS = [
+  { left: -HANDLE_RADIUS, top: -HANDLE_RADIUS },
+  { right: -HANDLE_RADIUS, top: -HANDLE_RADIUS },
+  { left: -HANDLE_RADIUS, bottom: -HANDLE_RADIUS },
+  { right: -HANDLE_RADIUS, bottom: -HANDLE_RADIUS },
+];
+
+interface CropFrameProps {
+  /** Where the image is displayed. */
+  imageArea: Rectangle;
+  crop: SharedValue<Rectangle>;
+}
+
+function CropFrame({ imageArea, crop }: CropFrameProps) {
+  const drag = useSharedValue<CropDrag | undefined>(undefined);
+  const convertToFraction = ({ x, y }: Point) => {
+    'worklet';
+    return { x: (x - imageArea.x) / imageArea.w, y: (y - imageArea.y) / imageArea.h };
+  };
+  const gesture = Gesture.Pan()
+    .minDistance(2)
+    .maxPointers(1)
+    .onBegin((event) => {
+      'worklet';
+      const tolerance = { x: TOUCH_TARGET / 2 / imageArea.w, y: TOUCH_TARGET / 2 / imageArea.h };
+      drag.set(startCropDrag(crop.get(), convertToFraction(event), tolerance));
+    })
+    .onUpdate((event) => {
+      'worklet';
+      const activeDrag = drag.get();
+      if (activeDrag) crop.set(applyCropDrag(crop.get(), activeDrag, convertToFraction(event)));
+    });
+  const frameStyle = useAnimatedStyle(() => {
+    const { x, y, w, h } = crop.get();
+    return {
+      left: imageArea.x + x * imageArea.w,
+      top: imageArea.y + y * imageArea.h,
+      width: w * imageArea.w,
+      height: h * imageArea.h,
+    };
+  });
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <Animated.View testID="crop-frame" style={[styles.frame, frameStyle]}>
+          {HANDLE_POSITIONS.map((position, index) => (
+            <View key={index} style={[styles.handle, position]} />
+          ))}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+interface CropEditorProps {
+  uri: string;
+  label: string;
+  /** In fractions of the image. */
+  crop: SharedValue<Rectangle>;
+}
+
+export function CropEditor({ uri, label, crop }: CropEditorProps) {
+  const [view, setView] = useState({ width: 0, height: 0 });
+  const [aspectRatio, setAspectRatio] = useState(0);
+  const w = Math.min(view.width - 2 * HANDLE_RADIUS, (view.height - 2 * HANDLE_RADIUS) * aspectRatio);
+  const h = w / aspectRatio;
+  return (
+    <View style={styles.container} onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}>
+      <Image
+        accessibilityLabel={label}
+        source={uri}
+        contentFit="contain"
+        cachePolicy="none"
+        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+        style={styles.image}
+      />
+      {w > 0 && (
+        <CropFrame imageArea={{ x: (view.width - w) / 2, y: (view.height - h) / 2, w, h }} crop={crop} />
+      )}
+    </View>
+  );
+}
+
+// The frame lies on a plan, which is white in both colour schemes.
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  image: { flex: 1, margin: HANDLE_RADIUS },
+  frame: {
+    position: 'absolute',
+    borderWidth: 2,
+    borderColor: SCHEMA_COLOURS.Blue,
+    backgroundColor: applyAlpha(SCHEMA_COLOURS.Blue, 0.12),
+    pointerEvents: 'none',
+  },
+  handle: {
+    position: 'absolute',
+    width: 2 * HANDLE_RADIUS,
+    height: 2 * HANDLE_RADIUS,
+    borderRadius: HANDLE_RADIUS,
+    backgroundColor: SCHEMA_COLOURS.Blue,
+  },
+});
