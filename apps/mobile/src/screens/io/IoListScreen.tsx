@@ -5,6 +5,7 @@ import { Button, ButtonRow } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ChangedOutputsNotice } from '../../components/io/ChangedOutputs';
+import { IoFilterSheet } from '../../components/io/IoFilterSheet';
 import { ConnectionStrip } from '../../components/live/ConnectionStrip';
 import { showMenu } from '../../components/overlay/dialogs';
 import { showToast } from '../../components/overlay/Toast';
