@@ -15,6 +15,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
   return {
     executablePath,
     args: [
+      // Hinting rounds glyph advances, which makes text wider than on a phone.
+      '--font-render-hinting=none',
       '--disable-gpu',
       '--disable-quic',
       '--no-first-run',

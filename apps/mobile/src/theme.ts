@@ -25,8 +25,8 @@ export function applyAlpha(color: string, alpha: number): string {
 }
 
 /** `solid` is for shapes; `text` reaches a contrast of 4.5:1 on `fill` over every surface. */
-function createTone(solid: string, text: string) {
-  return { solid, text, fill: applyAlpha(solid, 0.12), border: applyAlpha(solid, 0.32) };
+function createTone(solid: string, text: string, fill = applyAlpha(solid, 0.12)) {
+  return { solid, text, fill, border: applyAlpha(solid, 0.32) };
 }
 
 const PALETTES = {
@@ -78,9 +78,9 @@ const PALETTES = {
     },
     tones: {
       neutral: createTone('#384F6A', '#203A55'),
-      success: createTone('#0E9F6E', '#056042'),
-      warning: createTone('#C56A12', '#834306'),
-      error: createTone('#D92D20', '#A61B11'),
+      success: createTone('#0E9F6E', '#056042', '#DDF1EA'),
+      warning: createTone('#C56A12', '#834306', '#F8EDDF'),
+      error: createTone('#D92D20', '#A61B11', '#F8E4E3'),
     },
     series: ['#1763C6', '#B85C08', '#087F57', '#A1339B', '#077A82', '#7A6400', '#C4281C', '#384F6A'],
   },
