@@ -1,0 +1,210 @@
+import { REPLY_HEADER_SIZE } from '../../cip/message';
+import { EMPTY_PACKET_REPLY_SIZE, OFFSET_FIELD_SIZE } from '../../cip/multipleService';
+import { encodeObjectPath } from '../../cip/segments';
+import { EthernetIpError } from '../../errors';
+import type { Packet } from '../../transport/Batcher';
+import type { BatchItem } from '../../transport/packRequests';
+import type { DataType } from '../dataTypes';
+import type { DefinitionCheck } from '../definitions/DefinitionCheck';
+import { SYMBOL_CLASS } from '../definitions/symbolObject';
+import { CONTROLLER_SCOPE } from '../definitions/SymbolTable';
+import type { ProgramCache } from '../ProgramCache';
+import { encodeReadTag, MAX_ELEMENT_COUNT, MAX_TYPE_FIELD_SIZE, STRUCTURE_FIELD_BASE } from '../tagServices';
+import { getElementIndex, groupBy, mergeMembers, READ_OVERHEAD, type Selection } from './mergeMembers';
+import { getElementPath, type Variable } from './VariableTable';
+
+export const INVALID_PATH_ERROR = new EthernetIpError('protocol', 'Not a valid tag path', {
+  cause: 'missing',
+});
+
+/** Without change detection, a large plan confirms this often that its scalars have not become arrays. */
+export const PROBE_INTERVAL_MS = 15_000;
+/** A plan with this much packet space per variable has room to probe in every cycle. */
+const SPARE_SIZE_PER_VARIABLE = 100;
+const ASSUMED_ELEMENT_SIZE = 4;
+const ASSUMED_VARIABLE_SIZE = 84;
+
+/** One Read Tag request. */
+export interface ReadOperation extends BatchItem {
+  /** The index in the plan's operations. */
+  id: number;
+  variable: Variable;
+  /** The variable's type when the plan was made. */
+  plannedType: DataType | undefined;
+  path: readonly number[];
+  isByInstance: boolean;
+  startIndex: number;
+  elementCount: number;
+  /** Empty for a probe. */
+  selections: readonly Selection[];
+  /**
+   * A read that reveals what this one cannot. A name without subscript is also read with two elements, because the
+   * first element of an array looks like a scalar. An array of unknown type is also read at index 0, because a
+   * valid index of a BOOL array can be out of range until it is converted.
+   */
+  probe: ReadOperation | undefined;
+}
+
+function estimateElementSize(dataType: DataType | undefined): number {
+  return dataType ? (dataType.byteSize ?? ASSUMED_VARIABLE_SIZE) : ASSUMED_ELEMENT_SIZE;
+}
+
+/** The encoded packets that read a set of paths, given what one revision of a ProgramCache knows. */
+export class ReadPlan {
+  readonly operations: ReadOperation[] = [];
+  readonly packets: Packet<ReadOperation>[];
+  readonly checks = new Set<DefinitionCheck>();
+  readonly invalidIndices: number[] = [];
+  probeCount = 0;
+  private readonly revision: number;
+  private readonly createdAtMs = performance.now();
+  private readonly maxRangeSize: number;
+  private readonly probesEveryCycle: boolean;
+
+  /** Plans the reads of `paths[resultIndex]` for each of `resultIndices`. */
+  constructor(
+    private readonly program: ProgramCache,
+    paths: readonly string[],
+    resultIndices: Iterable<number>,
+    trailer: BatchItem | undefined,
+  ) {
+    const { batcher } = program;
+    const { maxMessageSize } = batcher.transport;
+    const selectionsByVariable = groupBy(
+      mergeMembers(this.selectTargets(paths, resultIndices)),
+      ({ variable }) => variable,
+    );
+    const variableCount = selectionsByVariable.size;
+    const replyOverhead =
+      EMPTY_PACKET_REPLY_SIZE + OFFSET_FIELD_SIZE * 2 + REPLY_HEADER_SIZE + MAX_TYPE_FIELD_SIZE;
+    this.revision = program.revision;
+    this.maxRangeSize = maxMessageSize - replyOverhead - (trailer?.replySize ?? 0);
+    this.probesEveryCycle =
+      variableCount === 1 ||
+      (batcher.supportsBatching && variableCount * SPARE_SIZE_PER_VARIABLE <= maxMessageSize);
+    selectionsByVariable.forEach((selections, variable) => {
+      variable.checks?.forEach((check) => this.checks.add(check));
+      if (variable.indexCount === 0) this.planWholeVariable(variable, selections);
+      else this.planElements(variable, selections);
+    });
+    this.packets = batcher.createPackets(this.operations, trailer);
+  }
+
+  isCurrent(program: ProgramCache): boolean {
+    if (program !== this.program || program.revision !== this.revision) return false;
+    return program.hasChangeDetection || performance.now() - this.createdAtMs < PROBE_INTERVAL_MS;
+  }
+
+  private selectTargets(paths: readonly string[], resultIndices: Iterable<number>): Selection[] {
+    const { program } = this;
+    const usesDeclarations = program.hasChangeDetection && !program.symbols.isEmpty;
+    const selections: Selection[] = [];
+    for (const resultIndex of resultIndices) {
+      const target = program.variables.getTarget(paths[resultIndex] as string);
+      if (!target) {
+        this.invalidIndices.push(resultIndex);
+        continue;
+      }
+      if (usesDeclarations) this.applyLoadedDeclarations(target.variable);
+      selections.push({
+        resultIndex,
+        target,
+        variable: target.variable,
+        index: target.index,
+        member: undefined,
+      });
+    }
+    return selections;
+  }
+
+  private applyLoadedDeclarations(variable: Variable): void {
+    if (variable.parent) this.applyLoadedDeclarations(variable.parent);
+    const declaration = !variable.declaration && this.program.findDeclaration(variable);
+    if (declaration) this.program.applyDeclaration(variable, declaration);
+  }
+
+  private planWholeVariable(variable: Variable, selections: readonly Selection[]): void {
+    const { elementCount, checks, probedAtMs } = variable;
+    const isProbeDue = this.probesEveryCycle || this.createdAtMs - probedAtMs >= PROBE_INTERVAL_MS;
+    const needsProbe =
+      elementCount === undefined || (!checks && !this.program.hasChangeDetection && isProbeDue);
+    const probe = needsProbe ? this.addOperation(variable, 0, 2, []) : undefined;
+    // An array that no request can cover is read at its first element, which shows that it still exists.
+    this.addOperation(
+      variable,
+      0,
+      elementCount && elementCount <= MAX_ELEMENT_COUNT ? elementCount : 1,
+      selections,
+      probe,
+    );
+  }
+
+  /** Merges elements into ranges wherever reading the gap between them costs less than another request. */
+  private planElements(variable: Variable, selections: readonly Selection[]): void {
+    const { dataType } = variable;
+    const probe = dataType ? undefined : this.addOperation(variable, 0, 1, []);
+    const canMerge = ({ target }: Selection) =>
+      !target.isIsolated && (!dataType || dataType.byteSize !== undefined);
+    const getIndex = ({ index }: Selection) => getElementIndex(dataType, index);
+    groupBy(
+      selections.filter((selection) => !canMerge(selection)),
+      getIndex,
+    ).forEach((group, elementIndex) => this.addOperation(variable, elementIndex, 1, group, probe));
+
+    const elementSize = estimateElementSize(dataType);
+    const maxStep = 1 + (READ_OVERHEAD + variable.path.length) / elementSize;
+    const maxElementCount = Math.max(1, Math.floor(this.maxRangeSize / elementSize));
+    const ranges: { start: number; end: number; selections: Selection[] }[] = [];
+    let range: (typeof ranges)[number] | undefined;
+    for (const selection of selections.filter(canMerge).sort((left, right) => left.index - right.index)) {
+      const index = getIndex(selection);
+      if (!range || index - range.end > maxStep || index - range.start >= maxElementCount)
+        ranges.push((range = { start: index, end: index, selections: [] }));
+      range.end = index;
+      range.selections.push(selection);
+    }
+    for (const { start, end, selections: group } of ranges)
+      this.addOperation(variable, start, end - start + 1, group, probe);
+  }
+
+  /** Replaces the tag's name, which is the first segment, by its symbol instance. */
+  private findInstancePath({ declaration, scope, isInstanceRefused, path }: Variable): number[] | undefined {
+    if (!declaration || !this.program.supportsInstanceAddressing || isInstanceRefused) return undefined;
+    const { instanceId } = declaration.symbol.record;
+    if (scope !== CONTROLLER_SCOPE || instanceId > 0xffff) return undefined;
+    const nameSize = path[1] ?? 0;
+    return encodeObjectPath(SYMBOL_CLASS, instanceId).concat(path.slice(2 + nameSize + (nameSize % 2)));
+  }
+
+  private addOperation(
+    variable: Variable,
+    startIndex: number,
+    elementCount: number,
+    selections: readonly Selection[],
+    probe?: ReadOperation,
+  ): ReadOperation {
+    const { dataType } = variable;
+    const instancePath = this.findInstancePath(variable);
+    const path = getElementPath(variable, startIndex, instancePath);
+    const typeFieldSize = dataType && dataType.typeField >= STRUCTURE_FIELD_BASE ? MAX_TYPE_FIELD_SIZE : 2;
+    // The probe of a scalar is expected to fail, with one word of extended status in place of the type field.
+    const dataSize =
+      selections.length === 0 && elementCount > 1 ? 0 : elementCount * estimateElementSize(dataType);
+    const operation: ReadOperation = {
+      id: this.operations.length,
+      request: encodeReadTag(path, elementCount),
+      replySize: REPLY_HEADER_SIZE + typeFieldSize + dataSize + (dataSize % 2),
+      variable,
+      plannedType: dataType,
+      path,
+      isByInstance: instancePath !== undefined,
+      startIndex,
+      elementCount,
+      selections,
+      probe,
+    };
+    this.operations.push(operation);
+    if (selections.length === 0) this.probeCount += 1;
+    return operation;
+  }
+}

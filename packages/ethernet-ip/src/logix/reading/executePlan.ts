@@ -1,0 +1,67 @@
+import type { CipReply } from '../../cip/message';
+import { createStatusError, GeneralStatus, isOverflowStatus } from '../../cip/status';
+import { toRequestError, type EthernetIpError } from '../../errors';
+import type { Packet } from '../../transport/Batcher';
+import type { Priority } from '../../transport/RequestQueue';
+import type { ProgramMonitor } from '../ProgramMonitor';
+import { decodeTagData, type TagData } from '../tagServices';
+import { completeRead } from './completeRead';
+import type { ReadOperation, ReadPlan } from './ReadPlan';
+
+export type ReadOutcome = TagData | EthernetIpError;
+
+/**
+ * Sends a plan of the current program, and resolves with the outcomes by operation ID. Every value is followed by
+ * change detection or by its definition checks, so the outcomes are valid if that program is still current.
+ */
+export async function executePlan(
+  monitor: ProgramMonitor,
+  plan: ReadPlan,
+  priority: Priority,
+): Promise<ReadOutcome[]> {
+  const { program } = monitor;
+  const { batcher } = program;
+  const outcomes = new Array<ReadOutcome>(plan.operations.length);
+  let hasUncheckedData = false;
+
+  async function completeOperation(operation: ReadOperation, reply: CipReply): Promise<void> {
+    hasUncheckedData = true;
+    outcomes[operation.id] = await completeRead(batcher, operation, reply, priority).catch(toRequestError);
+  }
+
+  async function executePacket(packet: Packet<ReadOperation>): Promise<void> {
+    const replies = await batcher.sendPacket(packet, priority).catch(toRequestError);
+    if (!Array.isArray(replies)) {
+      for (const { id } of packet.items) outcomes[id] = replies;
+      return;
+    }
+    const trailerReply = replies[packet.items.length];
+    if (trailerReply && !isOverflowStatus(trailerReply)) monitor.compareFingerprint(program, trailerReply);
+    else hasUncheckedData = true;
+    const completions: Promise<void>[] = [];
+    packet.items.forEach((operation, index) => {
+      const reply = replies[index] as CipReply;
+      if (reply.status === GeneralStatus.success) outcomes[operation.id] = decodeOutcome(reply);
+      else if (isOverflowStatus(reply)) completions.push(completeOperation(operation, reply));
+      else outcomes[operation.id] = createStatusError(reply);
+    });
+    await Promise.all(completions);
+  }
+
+  await Promise.all(plan.packets.map(executePacket));
+  if (hasUncheckedData && program.hasChangeDetection) await monitor.detectChange(priority);
+  await Promise.all(
+    Array.from(plan.checks, async (check) => {
+      if (!check.isSatisfied(await batcher.sendQuery(check, priority))) monitor.reportChange(program);
+    }),
+  );
+  return outcomes;
+}
+
+function decodeOutcome(reply: CipReply): ReadOutcome {
+  try {
+    return decodeTagData(reply);
+  } catch (error) {
+    return toRequestError(error);
+  }
+}
