@@ -1,0 +1,4 @@
+import { withProject } from '../../../../components/withProject';
+import { LiveHmiScreen } from '../../../../screens/hmi/LiveHmiScreen';
+
+export default withProject('Live', LiveHmiScreen);

@@ -1,0 +1,210 @@
+import { PixelRatio, StyleSheet, View } from 'react-native';
+
+import { StaleLabel } from '../../components/live/ReadingView';
+import { Text } from '../../components/Text';
+import { joinDetails } from '../../domain/common/format';
+import { describeButtonAction } from '../../domain/hmi/buttonAction';
+import {
+  fitFontSize,
+  getElementColour,
+  isValueUnknown,
+  UNIT_FONT_RATIO,
+  type ElementDisplay,
+} from '../../domain/hmi/elementDisplay';
+import { getElementTitle } from '../../domain/hmi/elements';
+import { ELEMENT_INSET, type Vector } from '../../domain/hmi/layout';
+import type { HmiElement } from '../../domain/hmi/types';
+import { applyAlpha, radius, spacing, useStyles, type Theme } from '../../theme';
+import { Lamp } from './Lamp';
+
+const PADDING_X = 9;
+const PADDING_Y = 5;
+const BAR_HEIGHT = 6;
+const MIN_VALUE_HEIGHT = 24;
+const MAX_TILE_FONT_SCALE = 1.3;
+
+interface ElementTileProps {
+  element: HmiElement;
+  display: ElementDisplay;
+  scale: Vector;
+}
+
+/** A tile has a fixed size, so it applies the system font scale itself and budgets its lines. */
+function createTextProps(scale: Vector, fontSize: number) {
+  const factor = scale.y * Math.min(PixelRatio.getFontScale(), MAX_TILE_FONT_SCALE);
+  return {
+    allowFontScaling: false,
+    numberOfLines: 1,
+    style: { fontSize: fontSize * factor, lineHeight: fontSize * factor * 1.25 },
+  };
+}
+
+function measureContent({ w, h }: HmiElement, scale: Vector) {
+  return {
+    width: w * scale.x - 2 * (ELEMENT_INSET + PADDING_X + 1),
+    height: h * scale.y - 2 * (ELEMENT_INSET + PADDING_Y + 1),
+  };
+}
+
+function ButtonContent({ element, display, scale }: ElementTileProps) {
+  const styles = useStyles(createStyles);
+  const labelProps = createTextProps(scale, 13);
+  const noteProps = createTextProps(scale, 11);
+  const labelHeight = measureContent(element, scale).height - noteProps.style.lineHeight;
+  const stateText = display.status === 'stale' ? 'stale' : (display.note ?? display.text);
+  const hasState =
+    display.status !== 'design' && (element.writeText === undefined || isValueUnknown(display));
+  const color = isValueUnknown(display) ? 'stale' : display.isLit ? 'main' : 'onAccent';
+  return (
+    <>
+      <Text
+        {...labelProps}
+        variant="bodyStrong"
+        color={color}
+        numberOfLines={Math.max(1, Math.floor(labelHeight / labelProps.style.lineHeight))}
+        style={[labelProps.style, styles.centeredText]}
+      >
+        {getElementTitle(element)}
+      </Text>
+      <Text {...noteProps} color={color} style={[noteProps.style, styles.centeredText]}>
+        {joinDetails(hasState && stateText, describeButtonAction(element))}
+      </Text>
+    </>
+  );
+}
+
+function IndicatorContent({ element, display, scale }: ElementTileProps) {
+  const styles = useStyles(createStyles);
+  const { status, text, note, readAtMs, barFraction } = display;
+  const { width, height } = measureContent(element, scale);
+  const textProps = createTextProps(scale, 12);
+  const { lineHeight } = textProps.style;
+  const valueHeight = Math.max(MIN_VALUE_HEIGHT * scale.y, Math.min(height * 0.38, width * 0.3));
+  const freeHeight = height - valueHeight - (note || readAtMs !== undefined ? lineHeight : 0);
+  const hasBar = barFraction !== undefined && freeHeight >= lineHeight + BAR_HEIGHT;
+  const lampSize = element.kind === 'lamp' ? Math.round(valueHeight - 2) : 0;
+  const fontSize = fitFontSize(
+    text,
+    element.unit,
+    width - (lampSize && lampSize + spacing.sm),
+    valueHeight * (lampSize ? 0.66 : 0.86),
+  );
+  const colour = getElementColour(element);
+  const textColor = isValueUnknown(display) ? 'stale' : 'main';
+  return (
+    <>
+      <Text
+        {...textProps}
+        color="secondary"
+        numberOfLines={Math.max(1, Math.floor((freeHeight - (hasBar ? BAR_HEIGHT : 0)) / lineHeight))}
+      >
+        {getElementTitle(element)}
+      </Text>
+      <View style={styles.reading}>
+        <View style={[styles.valueRow, { height: valueHeight }]}>
+          {lampSize > 0 && <Lamp display={display} colour={colour} size={lampSize} />}
+          {fontSize ? (
+            <Text
+              variant="title"
+              color={textColor}
+              allowFontScaling={false}
+              style={{ fontSize, lineHeight: valueHeight }}
+            >
+              {text}
+              {element.unit ? (
+                <Text
+                  color="muted"
+                  allowFontScaling={false}
+                  style={{ fontSize: fontSize * UNIT_FONT_RATIO, lineHeight: valueHeight }}
+                >
+                  {` ${element.unit}`}
+                </Text>
+              ) : null}
+            </Text>
+          ) : (
+            <Text {...textProps} color={textColor}>
+              Tap to read
+            </Text>
+          )}
+        </View>
+        {hasBar && (
+          <View style={styles.barTrack}>
+            <View
+              style={[
+                styles.bar,
+                { width: `${barFraction * 100}%` },
+                status !== 'stale' && { backgroundColor: colour },
+              ]}
+            />
+          </View>
+        )}
+        {readAtMs !== undefined && (
+          <Text numberOfLines={1} style={{ lineHeight }}>
+            <StaleLabel readAtMs={readAtMs} />
+          </Text>
+        )}
+        {note ? (
+          <Text {...textProps} color={status === 'unreadable' ? 'error' : 'stale'}>
+            {note}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+/** The drawing of one element. It fills its parent and has no behaviour. */
+export function ElementTile(props: ElementTileProps) {
+  const styles = useStyles(createStyles);
+  const { element, display } = props;
+  const isButton = element.kind === 'button';
+  const colour = getElementColour(element);
+  return (
+    <View
+      style={[
+        styles.tile,
+        isButton && styles.button,
+        isValueUnknown(display) && styles.unknown,
+        display.isLit && {
+          borderColor: applyAlpha(colour, 0.7),
+          backgroundColor: applyAlpha(colour, isButton ? 0.5 : 0.16),
+        },
+      ]}
+    >
+      {isButton ? <ButtonContent {...props} /> : <IndicatorContent {...props} />}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    tile: {
+      flex: 1,
+      justifyContent: 'space-between',
+      margin: ELEMENT_INSET,
+      paddingHorizontal: PADDING_X,
+      paddingVertical: PADDING_Y,
+      borderRadius: radius.md,
+      borderWidth: 1,
+      borderColor: colors.hairline,
+      backgroundColor: colors.card,
+      overflow: 'hidden',
+    },
+    button: {
+      justifyContent: 'center',
+      paddingVertical: 0,
+      borderColor: colors.accent,
+      backgroundColor: colors.accent,
+    },
+    unknown: { borderStyle: 'dashed', borderColor: colors.staleText, backgroundColor: colors.screen },
+    centeredText: { textAlign: 'center' },
+    reading: { paddingBottom: 2 },
+    valueRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    barTrack: {
+      height: BAR_HEIGHT,
+      borderRadius: radius.pill,
+      backgroundColor: colors.hairline,
+      overflow: 'hidden',
+    },
+    bar: { height: BAR_HEIGHT, backgroundColor: colors.inactive },
+  });

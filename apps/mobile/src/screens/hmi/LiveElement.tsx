@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import { Touchable } from '../../components/Touchable';
+import { describeButtonAction } from '../../domain/hmi/buttonAction';
+import {
+  createReadingDisplay,
+  createSimulatedDisplay,
+  type ElementDisplay,
+} from '../../domain/hmi/elementDisplay';
+import { findBoundPoint, getElementTitle } from '../../domain/hmi/elements';
+import type { Vector } from '../../domain/hmi/layout';
+import type { HmiElement } from '../../domain/hmi/types';
+import type { TagReading } from '../../domain/tags/types';
+import { useProjectState } from '../../hooks/useSession';
+import { useTagReading } from '../../hooks/useTagReading';
+import { ElementTile } from './ElementTile';
+import { createFrameStyle } from './HmiCanvas';
+
+interface LiveElementProps {
+  element: HmiElement;
+  scale: Vector;
+  isSimulating: boolean;
+  /** `reading` is the one that the user saw. */
+  onPressButton: (element: HmiElement, reading: TagReading) => void;
+  onShowDetails: (element: HmiElement) => void;
+}
+
+function describeElement(element: HmiElement, { status, text, note }: ElementDisplay): string {
+  const value = note ?? [text, element.unit].filter(Boolean).join(' ');
+  const parts = [
+    value,
+    (status === 'stale' || status === 'simulated') && status,
+    element.kind === 'button' && describeButtonAction(element),
+  ];
+  return `${getElementTitle(element)}: ${parts.filter(Boolean).join(', ')}`;
+}
+
+/** Polls its own tag, so that a changed value re-renders this element only. During Simulation it polls nothing. */
+export function LiveElement({
+  element,
+  scale,
+  isSimulating,
+  onPressButton,
+  onShowDetails,
+}: LiveElementProps) {
+  const reading = useTagReading(isSimulating ? undefined : element.tagPath);
+  const points = useProjectState((state) => state.ioPoints);
+  const display = isSimulating ? createSimulatedDisplay(element) : createReadingDisplay(element, reading);
+  const isButton = element.kind === 'button';
+  const buttonPoint = isButton ? findBoundPoint(element, points) : undefined;
+  return (
+    <View style={[createFrameStyle(element, scale), styles.frame]}>
+      <Touchable
+        aria-label={describeElement(element, display)}
+        onPress={() => (isButton ? onPressButton(element, reading) : onShowDetails(element))}
+        style={styles.tile}
+      >
+        <ElementTile element={element} display={display} scale={scale} />
+      </Touchable>
+      {buttonPoint && (
+        <IconButton
+          icon="information-circle-outline"
+          label={`I/O point ${buttonPoint.tag}`}
+          onPress={() => onShowDetails(element)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexDirection: 'row', alignItems: 'center' },
+  tile: { flex: 1, alignSelf: 'stretch' },
+});
