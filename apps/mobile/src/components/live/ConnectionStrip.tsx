@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { joinDetails } from '../../domain/common/format';
 import { formatLatency, summarizeLatency } from '../../domain/diagnostics/latency';
+import { MODE_LABELS, MODE_TONES } from '../../domain/diagnostics/modeLabels';
 import { useConnectionState, useLatencySamples } from '../../hooks/useConnection';
 import { useProjectState } from '../../hooks/useSession';
 import { radius, spacing, TOUCH_TARGET, useStyles, useTheme, type Theme } from '../../theme';
@@ -12,7 +13,7 @@ import { Pill } from '../Pill';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { ConnectionSheet } from './ConnectionSheet';
-import { describeConnectionStatus, describeProjectTarget, MODE_LABELS, MODE_TONES } from './connectionText';
+import { describeConnectionStatus, describeProjectTarget } from './connectionText';
 
 /** The connection state, for the footer of every screen with live values. It opens the connection sheet. */
 export function ConnectionStrip() {

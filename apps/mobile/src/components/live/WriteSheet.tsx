@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { WriteResult } from '../../controller/performWrite';
 import { joinDetails } from '../../domain/common/format';
+import { MODE_LABELS } from '../../domain/diagnostics/modeLabels';
 import { formatTagValue } from '../../domain/tags/formatTagValue';
 import { parseTagInput } from '../../domain/tags/parseTagInput';
 import { useConnectionState } from '../../hooks/useConnection';
@@ -17,7 +18,6 @@ import { Icon } from '../Icon';
 import { Notice } from '../Notice';
 import { Sheet } from '../overlay/Sheet';
 import { Text, type TextColor } from '../Text';
-import { MODE_LABELS } from './connectionText';
 import { WriteValueInput } from './WriteValueInput';
 
 /** Write stays disabled this long after the sheet opens, so that a double tap cannot confirm it. */

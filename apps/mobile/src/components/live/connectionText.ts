@@ -7,9 +7,6 @@ import {
 import type { Project } from '../../domain/project/types';
 import type { Tone } from '../../theme';
 
-export const MODE_LABELS = { run: 'Run', program: 'Program', test: 'Test', fault: 'Fault' };
-export const MODE_TONES = { run: 'success', program: 'warning', test: 'warning', fault: 'error' } as const;
-
 export function describeProjectTarget({ useSimulator, controllerIp, slot }: Project): string {
   if (useSimulator) return 'Simulator';
   return controllerIp ? `${controllerIp} · slot ${slot}` : 'Controller or simulator';

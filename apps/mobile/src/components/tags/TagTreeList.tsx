@@ -93,7 +93,6 @@ export function TagTreeList({ tree, selectedKey, radixByPath, onSelect }: TagTre
   return (
     <GroupedList
       data={tree.rows}
-      drawDistance={120}
       keyExtractor={({ key }) => key}
       renderRow={(node) => (
         <TagRow
