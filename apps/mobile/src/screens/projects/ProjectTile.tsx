@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useStore } from 'zustand';
 
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -10,17 +11,17 @@ import { Touchable } from '../../components/Touchable';
 import { formatCount } from '../../domain/common/format';
 import { getStatusPercentage, getTotalCount } from '../../domain/io/statusCounts';
 import { IO_STATUS_LABELS, IO_STATUSES, type IoStatusCounts } from '../../domain/io/types';
-import type { ProjectSummary } from '../../domain/project/types';
+import type { Project } from '../../domain/project/types';
+import { useRuntime } from '../../hooks/useRuntime';
 import { radius, spacing, useStyles, useTheme, type Theme } from '../../theme';
 import { useRowHeight } from './useRowHeight';
 
 interface ProjectTileProps {
-  summary: ProjectSummary;
-  isOpen: boolean;
+  projectId: string;
   columnCount: number;
-  onOpen: () => void;
-  onShowMenu: () => void;
-  onDelete: () => void;
+  onOpen: (projectId: string) => void;
+  onShowMenu: (project: Project) => void;
+  onDelete: (project: Project) => void;
 }
 
 function StatusLegend({ counts }: { counts: IoStatusCounts }) {
@@ -40,18 +41,21 @@ function StatusLegend({ counts }: { counts: IoStatusCounts }) {
   });
 }
 
-export function ProjectTile({
-  summary: { project, ioCounts },
-  isOpen,
-  columnCount,
-  onOpen,
-  onShowMenu,
-  onDelete,
-}: ProjectTileProps) {
+export function ProjectTile({ projectId, columnCount, onOpen, onShowMenu, onDelete }: ProjectTileProps) {
   const styles = useStyles(createStyles);
   // A pointer that ends a swipe over the tile also produces a press.
   const isSwipedRef = useRef(false);
-  const { minHeight, measureContent } = useRowHeight(project.id, columnCount);
+  const { minHeight, measureContent } = useRowHeight(projectId, columnCount);
+  const { projects } = useRuntime();
+  const summary = useStore(projects.state, (state) =>
+    state.summaries.find(({ project }) => project.id === projectId),
+  );
+  const isOpen = useStore(
+    projects.state,
+    (state) => state.session?.store.getState().project.id === projectId,
+  );
+  if (!summary) return null;
+  const { project, ioCounts } = summary;
   const totalCount = getTotalCount(ioCounts);
   return (
     <Swipeable
@@ -65,7 +69,7 @@ export function ProjectTile({
           style={styles.deleteAction}
           onPress={() => {
             swipeable.close();
-            onDelete();
+            onDelete(project);
           }}
         >
           <Icon name="trash-outline" color="error" />
@@ -78,7 +82,7 @@ export function ProjectTile({
       <View style={[styles.tile, isOpen && styles.openTile]}>
         <Touchable
           aria-label={`Open ${project.name}`}
-          onPress={() => !isSwipedRef.current && onOpen()}
+          onPress={() => !isSwipedRef.current && onOpen(projectId)}
           onLongPress={() => undefined}
           delayLongPress={350}
           style={{ minHeight }}
@@ -114,7 +118,7 @@ export function ProjectTile({
             icon="ellipsis-vertical"
             color="muted"
             label={`More for ${project.name}`}
-            onPress={onShowMenu}
+            onPress={() => onShowMenu(project)}
           />
         </View>
       </View>

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -21,20 +22,25 @@ const TILE_TARGET_WIDTH = 230;
 
 export function ProjectsScreen() {
   const { projects } = useRuntime();
-  const { summaries, unreadableProjects, session } = useStore(projects.state);
+  // This screen stays mounted behind the open project. Each tile selects its own summary, so that an edit there
+  // does not re-render the grid.
+  const projectIds = useStore(
+    projects.state,
+    useShallow((state) => state.summaries.map(({ project }) => project.id)),
+  );
+  const unreadableProjects = useStore(projects.state, (state) => state.unreadableProjects);
   const actions = useProjectActions();
   const backupActions = useBackupActions();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const columnCount = Math.max(2, Math.floor(useWindowDimensions().width / TILE_TARGET_WIDTH));
-  const openProjectId = session?.store.getState().project.id;
-  const isEmpty = summaries.length + unreadableProjects.length === 0;
+  const isEmpty = projectIds.length + unreadableProjects.length === 0;
 
   const showProjectMenu = (project: Project) => {
-    const projectIds = projects.state.getState().summaries.map((summary) => summary.project.id);
     const index = projectIds.indexOf(project.id);
     const moveProject = (offset: number) => {
-      projectIds.splice(index + offset, 0, ...projectIds.splice(index, 1));
-      projects.reorderProjects(projectIds);
+      const reorderedIds = projectIds.filter((id) => id !== project.id);
+      reorderedIds.splice(index + offset, 0, project.id);
+      projects.reorderProjects(reorderedIds);
     };
     const items = actions.createMenuItems(project);
     showMenu(project.name, [
@@ -93,19 +99,17 @@ export function ProjectsScreen() {
             scrollableRef={scrollRef}
             itemEntering={null}
             itemExiting={null}
-            data={[...summaries]}
-            keyExtractor={({ project }) => project.id}
+            data={projectIds}
             onDragEnd={({ indexToKey }) =>
               runAction('The order could not be saved', () => projects.reorderProjects(indexToKey))
             }
             renderItem={({ item }) => (
               <ProjectTile
-                summary={item}
-                isOpen={item.project.id === openProjectId}
+                projectId={item}
                 columnCount={columnCount}
-                onOpen={() => actions.openProject(item.project.id)}
-                onShowMenu={() => showProjectMenu(item.project)}
-                onDelete={() => actions.deleteProject(item.project)}
+                onOpen={actions.openProject}
+                onShowMenu={showProjectMenu}
+                onDelete={actions.deleteProject}
               />
             )}
           />
