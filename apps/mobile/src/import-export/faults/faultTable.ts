@@ -1,13 +1,13 @@
 import type { ColumnDefinition, TableDefinition } from '../table/types';
 import { splitTerms } from '../table/vocabulary';
-import { parseAlarmKind, parseSeverityTerm, parseTriggerState } from './faultValues';
+import { parseAlarmKind, parsePriorityNumber, parseSeverityTerm, parseTriggerState } from './faultValues';
 
 function startsWithNumber(text: string): boolean {
   return /^[=\s]*[-+−]?[.,]?\d/.test(text);
 }
 
 function defineNumberColumn(label: string, names: string): ColumnDefinition {
-  return { label, names: splitTerms(names), matchesValue: startsWithNumber };
+  return { label, names: splitTerms(names), isNumeric: true, matchesValue: startsWithNumber };
 }
 
 export const FAULT_TABLE = {
@@ -39,7 +39,7 @@ export const FAULT_TABLE = {
         'Alarm priority, Priority, Class, Alarm class, Priorität, Klasse, Meldeklasse, Schweregrad, Schwere',
       ),
       fallbackNames: splitTerms('Typ, Type, Alarm type, Level, Category, Kategorie, Art, Stufe'),
-      matchesValue: (text) => parseSeverityTerm(text) !== undefined || /^p?[1-9]\d*$/i.test(text),
+      matchesValue: (text) => parseSeverityTerm(text) !== undefined || Boolean(parsePriorityNumber(text)),
     },
     kind: {
       label: 'Kind',
@@ -48,6 +48,7 @@ export const FAULT_TABLE = {
     },
     trigger: {
       label: 'Trigger',
+      isNumeric: true,
       names: splitTerms(
         'Trigger value, Alarm value, Triggerwert, Auslösewert, Trigger mode, Condition, Bedingung',
       ),
@@ -69,4 +70,4 @@ export const FAULT_TABLE = {
   },
 } satisfies TableDefinition;
 
-export type FaultField = keyof typeof FAULT_TABLE.columns;
+export type FaultColumn = keyof typeof FAULT_TABLE.columns;

@@ -36,3 +36,9 @@ export const parseTriggerState = createTermLookup({
   on: 'True, On, Yes, High, Set, Rising, Rising edge, On rising edge, Wahr, Ein, An, Ja, Bei steigender Flanke',
   off: 'False, Off, No, Low, Falling, Falling edge, On falling edge, Falsch, Aus, Nein, Bei fallender Flanke',
 });
+
+/** Parses a priority such as `2` or `P2`. */
+export function parsePriorityNumber(text: string): number | undefined {
+  const digits = /^p?(\d{1,4})(?:[.,]0+)?$/i.exec(text)?.[1];
+  return digits === undefined ? undefined : Number(digits);
+}

@@ -96,4 +96,4 @@ export const IO_TABLE = {
   },
 } satisfies TableDefinition;
 
-export type IoField = keyof typeof IO_TABLE.columns;
+export type IoColumn = keyof typeof IO_TABLE.columns;

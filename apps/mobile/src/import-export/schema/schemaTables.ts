@@ -6,6 +6,8 @@ function defineColumn(label: string, names: string, options?: Partial<ColumnDefi
 }
 
 const REQUIRED = { isRequired: true };
+const NUMERIC = { isNumeric: true };
+const REQUIRED_NUMERIC = { ...REQUIRED, ...NUMERIC };
 const COLOUR_COLUMN = defineColumn('Colour', 'Color, Farbe');
 
 export const BLOCK_TABLE = {
@@ -30,8 +32,8 @@ export const BLOCK_TABLE = {
     visible: defineColumn('Shown fields', 'Visible, Visible fields, Sichtbar'),
     colour: COLOUR_COLUMN,
     group: defineColumn('Group', 'Group ID, Gruppe'),
-    x: defineColumn('X', 'Left'),
-    y: defineColumn('Y', 'Top'),
+    x: defineColumn('X', 'Left', NUMERIC),
+    y: defineColumn('Y', 'Top', NUMERIC),
     id: { label: 'ID', fallbackNames: splitTerms('Block ID, Device ID, Key'), isInternal: true },
   },
 } satisfies TableDefinition;
@@ -69,14 +71,14 @@ export const ZONE_TABLE = {
   label: 'Zones',
   columns: {
     label: defineColumn('Label', 'Zone, Name, Beschriftung, Bezeichnung, Bereich'),
-    x: defineColumn('X', 'Left', REQUIRED),
-    y: defineColumn('Y', 'Top', REQUIRED),
-    w: defineColumn('Width', 'W, Breite', REQUIRED),
-    h: defineColumn('Height', 'H, Höhe', REQUIRED),
+    x: defineColumn('X', 'Left', REQUIRED_NUMERIC),
+    y: defineColumn('Y', 'Top', REQUIRED_NUMERIC),
+    w: defineColumn('Width', 'W, Breite', REQUIRED_NUMERIC),
+    h: defineColumn('Height', 'H, Höhe', REQUIRED_NUMERIC),
     colour: COLOUR_COLUMN,
   },
 } satisfies TableDefinition;
 
-export type BlockField = keyof typeof BLOCK_TABLE.columns;
-export type LinkField = keyof typeof LINK_TABLE.columns;
-export type ZoneField = keyof typeof ZONE_TABLE.columns;
+export type BlockColumn = keyof typeof BLOCK_TABLE.columns;
+export type LinkColumn = keyof typeof LINK_TABLE.columns;
+export type ZoneColumn = keyof typeof ZONE_TABLE.columns;

@@ -9,6 +9,8 @@ export interface SheetRow {
   mergedColumnIndexes?: number[];
   /** Set by a reader that already knows that the row cannot be imported. */
   error?: string;
+  /** Set by a reader that already knows that the row holds no record. */
+  skipReason?: string;
 }
 
 export interface Sheet {
@@ -28,6 +30,8 @@ export interface ColumnDefinition {
   /** Headers that usually mean something else. They match exactly, and only if no better column exists. */
   fallbackNames?: readonly string[];
   isRequired?: boolean;
+  /** The values of these columns show which decimal separator the table uses. */
+  isNumeric?: boolean;
   /** Written by the export for the round trip: matched by its label only, and absent from templates. */
   isInternal?: boolean;
   /** Recognizes a typical value, to choose between columns and to verify an inexact header match. */
@@ -61,6 +65,8 @@ export interface RowLocation {
 
 export interface RowMessage extends RowLocation {
   message: string;
+  /** The start of the row, so that the user can recognize it without opening the file. */
+  excerpt?: string;
 }
 
 export interface RowMessages {
