@@ -38,6 +38,7 @@ test('diagnostics show the status of a controller and call out its faults', asyn
   });
   await expect(app.getText(/rising/)).toHaveCount(0);
   await app.pressButtons('Uptime tag');
+  await app.getButton(/^Batch_Name/).hover();
   await app.getSheet().getByLabel('Search or type a path').fill('Uptime');
   await app.pressButtons(/^Uptime_Seconds/);
   await expectItems(app, { Uptime: '3 d 04 h' });

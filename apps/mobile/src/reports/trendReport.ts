@@ -20,7 +20,7 @@ import type { ReportBlock, ReportContent } from './types';
 
 /** Drawing units per point, so that the chart's labels match the size of the report's text. */
 const DRAWING_SCALE = 1.3;
-const MAX_CHART_HEIGHT_FRACTION = 0.74;
+const MAX_CHART_HEIGHT_FRACTION = 0.7;
 const TABLE_ROW_HEIGHT_FRACTION = 0.034;
 
 const PRINT_PALETTE: ChartPalette = {

@@ -24,7 +24,7 @@ import { RunningTrendLog } from './RunningTrendLog';
 interface RecorderDependencies {
   store: ProjectStore;
   connection: ControllerConnection;
-  poller: TagPoller;
+  poller: Pick<TagPoller, 'watchTags' | 'getReading'>;
   services: Pick<Services, 'files' | 'system'>;
   lifecycle: StoreApi<{ isForeground: boolean }>;
   backgroundExecution: BackgroundExecution;

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Button, ButtonRow } from '../../components/Button';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
@@ -34,6 +35,7 @@ function LogChart({ log, loadedLog }: LogViewerProps & { loadedLog: LoadedTrendL
   const isTablet = useIsTablet();
   const { shareLog } = useLogActions();
   const { showPrintMenu } = usePrintReport();
+  const scrollView = useRef<ScrollView>(null);
   const navigation = useChartNavigation(overview, log.intervalMs);
   const samples = useLogDetail(loadedLog, navigation.range);
   const data = samples ? { ...overview, samples } : overview;
@@ -44,7 +46,7 @@ function LogChart({ log, loadedLog }: LogViewerProps & { loadedLog: LoadedTrendL
       buildTrendReport({ ...log, data, range: navigation.range, cursor }),
     );
   return (
-    <ScrollColumn key={navigation.focusCount}>
+    <ScrollColumn ref={scrollView}>
       <Text variant="caption">
         {joinDetails(log.source, formatCount(sampleCount, 'row'), `every ${formatInterval(log.intervalMs)}`)}
       </Text>
@@ -61,7 +63,14 @@ function LogChart({ log, loadedLog }: LogViewerProps & { loadedLog: LoadedTrendL
           {samples ? 'Every row is shown.' : 'Peaks only. Zoom in for every row.'}
         </Text>
       )}
-      <SeriesList data={data} cursor={cursor} onFocusEvent={navigation.focusEvent} />
+      <SeriesList
+        data={data}
+        cursor={cursor}
+        onFocusEvent={(event) => {
+          navigation.focusEvent(event);
+          scrollView.current?.scrollTo({ y: 0 });
+        }}
+      />
       <ButtonRow>
         <Button
           isStretched

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useRef, useState } from 'react';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
@@ -30,7 +30,7 @@ import { useTrendSnapshot } from './useTrendSnapshot';
 
 const TREND_TAG_KINDS = ['boolean', 'integer', 'float'] as const;
 /** The header, view switcher, chart toolbars, connection strip and tab bar. */
-const TABLET_RESERVED_HEIGHT = 370;
+const TABLET_RESERVED_HEIGHT = 350;
 
 export function TrendsScreen() {
   const { trends, store } = useSession();
@@ -41,6 +41,7 @@ export function TrendsScreen() {
   const [isPicking, setIsPicking] = useState(false);
   const { tagPaths, intervalMs } = useProjectState((state) => state.trendSetups[0] ?? DEFAULT_TREND_SETUP);
   const { data, readings, slowIntervalMs, isInGap, loggedSampleCount } = useTrendSnapshot();
+  const scrollView = useRef<ScrollView>(null);
   const navigation = useChartNavigation(data, intervalMs, getLiveDurationMs(intervalMs));
   const cursor = readCursor(data, navigation.cursorMs);
   useLogStopAlert();
@@ -115,7 +116,10 @@ export function TrendsScreen() {
         data={data}
         cursor={cursor}
         readings={readings}
-        onFocusEvent={navigation.focusEvent}
+        onFocusEvent={(event) => {
+          navigation.focusEvent(event);
+          scrollView.current?.scrollTo({ y: 0 });
+        }}
         onRemove={(path) => updateSetup({ tagPaths: tagPaths.filter((tagPath) => tagPath !== path) })}
       />
       <RecordingControls
@@ -158,7 +162,7 @@ export function TrendsScreen() {
           <ScrollColumn>{chart}</ScrollColumn>
         </SplitView>
       ) : (
-        <ScrollColumn key={navigation.focusCount}>
+        <ScrollColumn ref={scrollView}>
           {chart}
           {details}
         </ScrollColumn>

@@ -18,7 +18,6 @@ export type ChartNavigation = ReturnType<typeof useChartNavigation>;
 /** The visible range and cursor of a chart. Without `defaultDurationMs`, it starts by showing all of `data`. */
 export function useChartNavigation(data: TrendData, intervalMs: number, defaultDurationMs?: number) {
   const [storedViewport, setViewport] = useState<Viewport>({});
-  const [focusCount, setFocusCount] = useState(0);
   const bounds = getViewportBounds(data, defaultDurationMs);
   const viewport = normalizeViewport(storedViewport, bounds);
   const range = getVisibleRange(viewport, bounds);
@@ -36,11 +35,6 @@ export function useChartNavigation(data: TrendData, intervalMs: number, defaultD
     clearCursor: () => updateViewport((current) => ({ ...current, cursorMs: undefined })),
     pauseFollowing: () => updateViewport((current) => ({ ...current, endMs: range.endMs })),
     resetViewport: () => setViewport({}),
-    focusEvent: (event: TimeRange) => {
-      setViewport(focusViewport(event, intervalMs));
-      setFocusCount(focusCount + 1);
-    },
-    /** As the key of the enclosing scroll view, it brings the chart back into view after `focusEvent`. */
-    focusCount,
+    focusEvent: (event: TimeRange) => setViewport(focusViewport(event, intervalMs)),
   };
 }

@@ -14,7 +14,7 @@ import type { CursorReadout } from './viewport';
 export const CHART_FONT_SIZE = 10;
 const CHARACTER_WIDTH = CHART_FONT_SIZE * 0.62;
 const PADDING = 10;
-const TITLE_HEIGHT = 22;
+const TITLE_HEIGHT = 24;
 const LANE_HEIGHT = 18;
 const MIN_PLOT_HEIGHT = 40;
 const TIME_AXIS_HEIGHT = 26;
@@ -161,7 +161,7 @@ function drawTimeAxis(chart: ChartGeometry, bottom: number, { data, range, width
   });
   chart.paths.push({ d: tickMarks.join(''), stroke: palette.label, strokeWidth: 1 });
   const gapBands = listGapExtents(data.gaps, timeAxis).map(({ left, right }) => {
-    if (right - left > 4 * CHARACTER_WIDTH)
+    if (right - left > 3 * CHARACTER_WIDTH)
       chart.labels.push({ ...label, text: 'gap', x: (left + right) / 2, y: TITLE_HEIGHT + 13 });
     return `M${left} ${TITLE_HEIGHT}H${right}V${bottom}H${left}Z`;
   });

@@ -52,7 +52,8 @@ export function createValueScale(range: ValueRange, maxTickCount: number): Value
     .domain([low - padding, high + padding])
     .nice(maxTickCount);
   const [min, max] = scale.domain() as [number, number];
-  const values = scale.ticks(maxTickCount);
+  const isWholeRange = Number.isInteger(low) && Number.isInteger(high);
+  const values = scale.ticks(maxTickCount).filter((value) => !isWholeRange || Number.isInteger(value));
   const stride = Math.ceil(values.length / maxTickCount);
   const ticks = values
     .filter((_, index) => index % stride === 0)
