@@ -173,6 +173,33 @@ test('the change log filters, searches, jumps and prints', async ({ app, page })
   await expect(app.getByRole('heading', 'Main supply')).toBeVisible();
   await app.pressButtons('Back', /^PE_0 · Status/);
   await expect(app.getByRole('heading', 'PE_0')).toBeVisible();
+  await app.pressButtons('Back', /^Added Switch 1/);
+  await expect(page).toHaveURL(/\/schemas\/schema-1\?.*itemId=block-1/);
+  await app.pressButtons('Back');
+  await expect(app.getByRole('heading', 'Schemas')).toBeVisible();
+});
+
+test('project home opens a schema by its quick link, and prints the reports of other screens', async ({
+  app,
+  page,
+}) => {
+  await openDocumentedProject(app, '/project');
+  await app.pressButtons('Print reports');
+  await expect(app.getButton('Fault list')).toBeDisabled();
+  await inspectScreen(page, 'project-reports');
+  const ioPageTexts = await capturePrintedReport(page, 'home-io', () =>
+    app.pressButtons('I/O report', 'Print'),
+  );
+  expect(ioPageTexts.join()).toContain('PE_3');
+  const schemaPageTexts = await capturePrintedReport(page, 'home-schema', () =>
+    app.pressButtons('Print reports', 'Schemas', 'Print'),
+  );
+  expect(schemaPageTexts.join()).toContain('Added Switch 1');
+  await app.pressButtons('Hall network');
+  await expect(app.getByRole('heading', 'Hall network')).toBeVisible();
+  await app.selectTab('Projects');
+  await app.pressButtons('Schemas');
+  await expect(app.getByRole('heading', 'Schemas')).toBeVisible();
 });
 
 test('the write log shows each outcome, filters and prints', async ({ app, page }) => {

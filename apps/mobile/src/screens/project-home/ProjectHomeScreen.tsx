@@ -6,6 +6,7 @@ import { Card, Section } from '../../components/Card';
 import { RecentChanges } from '../../components/changes/ChangeList';
 import { HeroButton } from '../../components/HeroButton';
 import { IconButton } from '../../components/IconButton';
+import { ChangedOutputsNotice } from '../../components/io/ChangedOutputs';
 import { IoStatusBar } from '../../components/IoStatusBar';
 import { ConnectionSheet } from '../../components/live/ConnectionSheet';
 import { ConnectionStrip } from '../../components/live/ConnectionStrip';
@@ -85,6 +86,7 @@ export function ProjectHomeScreen() {
 
   const overview = (
     <>
+      <ChangedOutputsNotice />
       <HeroButton
         isPrimary
         icon={client ? 'pulse' : 'flash'}

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -15,6 +16,7 @@ import type { Project } from '../../domain/project/types';
 import { useRuntime } from '../../hooks/useRuntime';
 import { spacing } from '../../theme';
 import { useBackupActions } from '../backup/useBackupActions';
+import { OpenSampleButton } from '../sample/OpenSampleButton';
 import { ProjectTile } from './ProjectTile';
 import { useProjectActions } from './useProjectActions';
 
@@ -31,6 +33,7 @@ export function ProjectsScreen() {
   const unreadableProjects = useStore(projects.state, (state) => state.unreadableProjects);
   const actions = useProjectActions();
   const backupActions = useBackupActions();
+  const isFocused = useIsFocused();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const columnCount = Math.max(2, Math.floor(useWindowDimensions().width / TILE_TARGET_WIDTH));
   const isEmpty = projectIds.length + unreadableProjects.length === 0;
@@ -74,6 +77,7 @@ export function ProjectsScreen() {
           message="A project holds one machine: its controller, I/O list, faults and drawings."
         >
           <HeroButton isPrimary icon="add" title="Create a project" onPress={actions.createProject} />
+          <OpenSampleButton />
           <HeroButton icon="download-outline" title="Import a backup" onPress={backupActions.importBackup} />
         </EmptyState>
       ) : (
@@ -96,6 +100,8 @@ export function ProjectsScreen() {
             columnGap={spacing.md}
             dragActivationDelay={350}
             activeItemScale={1.04}
+            // Auto-scroll runs a callback on every frame while it is enabled.
+            autoScrollEnabled={isFocused}
             scrollableRef={scrollRef}
             itemEntering={null}
             itemExiting={null}
