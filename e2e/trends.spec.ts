@@ -193,10 +193,21 @@ test('a log of several files opens in the chart, can be navigated, shared and de
   await expectRange('07:00:00 to 08:00:00');
   const { x, y } = (await getChart(app).boundingBox()) ?? { x: 0, y: 0 };
   await page.mouse.move(x + 80, y + 60);
+  // Sent together, so that a slow machine cannot turn the drag into a long press.
   await Promise.all([page.mouse.down(), page.mouse.move(x + 100, y + 60)]);
   await page.mouse.move(x + 240, y + 60, { steps: 5 });
   await page.mouse.up();
   await expectRange(/from 06:[23]\d:\d\d to 07:[23]/);
+  await app.pressButtons('Show all');
+  const devTools = await page.context().newCDPSession(page);
+  for (const [index, radius] of [20, 40, 60, 80, 100, 120].entries()) {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-radius, radius].map((offset, id) => ({ id, x: x + 170 + offset, y: y + 60 })),
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expectRange(/from 06:[1-5].* to 07:/);
   await getChart(app).click();
   await expect(app.getText('Cursor · 2026-03-09')).toBeVisible();
 

@@ -1,11 +1,11 @@
 const FAN_OUT = 4;
-const LEVEL_COUNT = 7;
 
 /** 109 minutes at an interval of 100 ms. A multiple of the largest block size. */
-export const SAMPLE_CAPACITY = FAN_OUT ** 8;
+export const SAMPLE_CAPACITY = 65_536;
 
 /** Level 0 holds the samples. A node of each further level summarizes FAN_OUT nodes of the level below. */
-const BLOCK_SIZES = Array.from({ length: LEVEL_COUNT }, (_, level) => FAN_OUT ** level);
+const BLOCK_SIZES = [1, 4, 16, 64, 256, 1024, 4096];
+const LEVEL_COUNT = BLOCK_SIZES.length;
 const LEVEL_OFFSETS = [0];
 for (const blockSize of BLOCK_SIZES)
   LEVEL_OFFSETS.push((LEVEL_OFFSETS.at(-1) as number) + SAMPLE_CAPACITY / blockSize);
@@ -13,6 +13,13 @@ const NODE_COUNT = LEVEL_OFFSETS[LEVEL_COUNT] as number;
 
 function getNodeIndex(level: number, sampleIndex: number): number {
   return (LEVEL_OFFSETS[level] as number) + (sampleIndex % SAMPLE_CAPACITY) / (BLOCK_SIZES[level] as number);
+}
+
+/** Shortens an index range by less than a third, so that it ends with a whole block and few nodes cover it. */
+export function alignEndIndex(startIndex: number, endIndex: number): number {
+  let blockSize = 1;
+  while (blockSize * FAN_OUT * 3 <= endIndex - startIndex) blockSize *= FAN_OUT;
+  return endIndex - (endIndex % blockSize);
 }
 
 /** `min` exceeds `max` if there is no value. */
@@ -116,9 +123,10 @@ export class SampleBuffer {
     const { minima, maxima } = this.series[seriesIndex] as SeriesNodes;
     let min = Infinity;
     let max = -Infinity;
-    for (let index = 0; index < nodeIndices.length; index += 1) {
-      const nodeMin = minima[nodeIndices[index] as number] as number;
-      const nodeMax = maxima[nodeIndices[index] as number] as number;
+    for (let index = nodeIndices.length - 1; index >= 0; index -= 1) {
+      const nodeIndex = nodeIndices[index] as number;
+      const nodeMin = minima[nodeIndex] as number;
+      const nodeMax = maxima[nodeIndex] as number;
       if (nodeMin < min) min = nodeMin;
       if (nodeMax > max) max = nodeMax;
     }

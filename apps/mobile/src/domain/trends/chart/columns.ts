@@ -1,3 +1,4 @@
+import { alignEndIndex } from '../SampleBuffer';
 import type { TrendData } from '../TrendHistory';
 import type { TimeRange } from '../types';
 
@@ -53,9 +54,9 @@ export function listSampleColumns(data: TrendData, axis: TimeAxis): SampleColumn
   let previousTimeMs = -Infinity;
   for (let firstIndex = startIndex; firstIndex < endIndex;) {
     const timeMs = samples.getTimeMs(firstIndex);
-    const limitMs = (Math.floor(timeMs / columnDurationMs) + 1) * columnDurationMs;
+    const limitMs = (Math.round(timeMs / columnDurationMs) + 1) * columnDurationMs;
     const limitIndex = timeMs < range.startMs ? 0 : Math.min(samples.findIndex(limitMs), visibleEndIndex);
-    const lastIndex = Math.max(firstIndex, limitIndex - 1);
+    const lastIndex = Math.max(firstIndex, alignEndIndex(firstIndex, limitIndex) - 1);
     while ((gaps[gapIndex]?.startMs ?? Infinity) < previousTimeMs) gapIndex += 1;
     columns.push({
       firstIndex,
