@@ -14,9 +14,15 @@ import type { SocketFactory } from './sockets';
 /** A structure whose type takes longer to find must not delay the alarms and logs in the same poll cycle. */
 const TYPE_LOOKUP_TIMEOUT_MS = 500;
 
+/** Paths that fail alike share one error, which is converted once. */
+const convertedErrors = new WeakMap<EthernetIpError, ControllerError>();
+
 function convertError(error: unknown): ControllerError {
-  if (error instanceof EthernetIpError) return new ControllerError(error.kind, error.message, error.details);
-  return toControllerError(error);
+  if (!(error instanceof EthernetIpError)) return toControllerError(error);
+  const convertedError =
+    convertedErrors.get(error) ?? new ControllerError(error.kind, error.message, error.details);
+  convertedErrors.set(error, convertedError);
+  return convertedError;
 }
 
 function rethrowError(error: unknown): never {

@@ -63,12 +63,27 @@ function findDescription(code: string) {
   return STATUS_DESCRIPTIONS.find(([codes]) => codes.includes(code));
 }
 
-export function createStatusError({ status, extendedStatus }: ReplyStatus): EthernetIpError {
+function describeStatus(status: number, extendedCode: number): EthernetIpError {
   const generalCode = `0x${formatHex(status, 2)}`;
-  const statusCode = extendedStatus[0] ? `${generalCode}/0x${formatHex(extendedStatus[0], 4)}` : generalCode;
+  const statusCode = extendedCode === 0 ? generalCode : `${generalCode}/0x${formatHex(extendedCode, 4)}`;
   const [, message = 'The device refused the request', cause] =
     findDescription(statusCode) ?? findDescription(generalCode) ?? [];
   return new EthernetIpError('protocol', message, { statusCode, cause });
+}
+
+const MAX_SHARED_ERROR_COUNT = 256;
+/** One cycle can meet the same status thousands of times, and each new Error captures a stack trace. */
+const sharedErrors = new Map<number, EthernetIpError>();
+
+export function createStatusError({ status, extendedStatus }: ReplyStatus): EthernetIpError {
+  const extendedCode = extendedStatus[0] ?? 0;
+  const key = (status << 16) | extendedCode;
+  let error = sharedErrors.get(key);
+  if (!error) {
+    if (sharedErrors.size >= MAX_SHARED_ERROR_COUNT) sharedErrors.clear();
+    sharedErrors.set(key, (error = describeStatus(status, extendedCode)));
+  }
+  return error;
 }
 
 /** True for success and for a partial transfer. */

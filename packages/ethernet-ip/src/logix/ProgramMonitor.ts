@@ -37,8 +37,6 @@ export class ProgramMonitor {
   changeCount = 0;
   /** The query to append to each read packet. Undefined until the controller has answered it once. */
   changeDetectionQuery?: BatchItem;
-  /** The paths that were not found. A value for one of them shows that the tags have changed. */
-  readonly missingPaths = new Set<string>();
   private unsentDetection?: Promise<void>;
 
   constructor(
@@ -61,7 +59,7 @@ export class ProgramMonitor {
   compareFingerprint(program: ProgramCache, reply: CipReply): void {
     const fingerprint = decodeFingerprint(reply);
     if (program !== this.program || fingerprint === program.fingerprint) return;
-    this.missingPaths.clear();
+
     this.program = this.createProgram(fingerprint);
     this.changeCount += 1;
     this.onProgramChanged();

@@ -65,7 +65,7 @@ export function defineRawType(typeField: number, byteSize?: number): DataType {
   };
 }
 
-function encodeText(value: ScalarValue, type: Extract<TagType, { kind: 'string' }>): Uint8Array {
+export function encodeText(value: ScalarValue, type: Extract<TagType, { kind: 'string' }>): Uint8Array {
   if (typeof value !== 'string' || value.length > type.maxByteLength || /[\u0100-\uffff]/.test(value))
     throw createValueError(value, type);
   return latin1fromString(value);

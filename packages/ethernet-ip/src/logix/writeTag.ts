@@ -16,6 +16,21 @@ interface TagWrite {
   value: ScalarValue;
 }
 
+const TIMER_MEMBER_PATTERN = /^(.+)\.(?:PRE|ACC)(\.31)?$/i;
+
+/** A timer instruction that executes with a negative preset or accumulator causes a major fault. */
+async function checkTimerValue(reader: TagReader, { path, value }: TagWrite): Promise<void> {
+  const [, structurePath, signBit] = TIMER_MEMBER_PATTERN.exec(path) ?? [];
+  if (structurePath === undefined || !(signBit ? value === true : Number(value) < 0)) return;
+  // A COUNTER also has PRE and ACC, which may be negative, but it has no TT.
+  const [timingBit] = (await reader.readTags([`${structurePath}.TT`], 'read')) as [ReadResult];
+  if (timingBit.error?.details.cause !== 'missing')
+    throw new EthernetIpError(
+      'protocol',
+      'A negative timer value would stop the controller with a major fault',
+    );
+}
+
 /**
  * Reads the tag first. Only its current type tells which element a path names, and Read-Modify-Write has no type
  * field that the controller could check.
@@ -25,6 +40,7 @@ async function prepareRequests(
   reader: TagReader,
   { path, type, value }: TagWrite,
 ): Promise<number[][]> {
+  await checkTimerValue(reader, { path, type, value });
   const [current] = (await reader.readTags([path], 'read')) as [ReadResult];
   if (current.error) throw current.error;
   if (typeof current.value === 'object')
@@ -34,7 +50,7 @@ async function prepareRequests(
 
   const { variables, batcher } = monitor.program;
   const target = variables.getTarget(path);
-  const dataType = target?.hasValue ? target.variable.dataType : undefined;
+  const dataType = target?.exists ? target.variable.dataType : undefined;
   if (!target || !dataType) throw new EthernetIpError('protocol', 'The program changed before the write');
   const requestPath = getElementPath(target.variable, getElementIndex(dataType, target.index));
   const bitIndex = dataType === BOOL_ARRAY_WORD ? target.index % BITS_PER_WORD : target.bitIndex;

@@ -13,14 +13,12 @@ import { encodeReadTag, MAX_ELEMENT_COUNT, MAX_TYPE_FIELD_SIZE, STRUCTURE_FIELD_
 import { getElementIndex, groupBy, mergeMembers, READ_OVERHEAD, type Selection } from './mergeMembers';
 import { getElementPath, type Variable } from './VariableTable';
 
-export const INVALID_PATH_ERROR = new EthernetIpError('protocol', 'Not a valid tag path', {
-  cause: 'missing',
-});
+const INVALID_PATH_ERROR = new EthernetIpError('protocol', 'Not a valid tag path', { cause: 'missing' });
 
 /** Without change detection, a large plan confirms this often that its scalars have not become arrays. */
 export const PROBE_INTERVAL_MS = 15_000;
-/** A plan with this much packet space per variable has room to probe in every cycle. */
-const SPARE_SIZE_PER_VARIABLE = 100;
+/** A plan whose reads take less than this fraction of one packet has room to probe in every cycle. */
+const SMALL_PLAN_FRACTION = 0.3;
 const ASSUMED_ELEMENT_SIZE = 4;
 const ASSUMED_VARIABLE_SIZE = 84;
 
@@ -49,12 +47,19 @@ function estimateElementSize(dataType: DataType | undefined): number {
   return dataType ? (dataType.byteSize ?? ASSUMED_VARIABLE_SIZE) : ASSUMED_ELEMENT_SIZE;
 }
 
+function findArrayWithoutIndex(variable: Variable | undefined): Variable | undefined {
+  return !variable || variable.elementCount ? variable : findArrayWithoutIndex(variable.parent);
+}
+
 /** The encoded packets that read a set of paths, given what one revision of a ProgramCache knows. */
 export class ReadPlan {
   readonly operations: ReadOperation[] = [];
   readonly packets: Packet<ReadOperation>[];
   readonly checks = new Set<DefinitionCheck>();
-  readonly invalidIndices: number[] = [];
+  /** The errors of the paths that cannot be read, by result index. */
+  readonly pathErrors = new Map<number, EthernetIpError>();
+  /** Probes of the structures that enclose a member. A controller may serve `Motor.Speed` from `Motor[0]`. */
+  readonly enclosureProbes = new Map<Variable, ReadOperation>();
   probeCount = 0;
   private readonly revision: number;
   private readonly createdAtMs = performance.now();
@@ -74,16 +79,18 @@ export class ReadPlan {
       mergeMembers(this.selectTargets(paths, resultIndices)),
       ({ variable }) => variable,
     );
-    const variableCount = selectionsByVariable.size;
+    let readSize = 0;
+    selectionsByVariable.forEach((_, { path }) => (readSize += READ_OVERHEAD + path.length));
     const replyOverhead =
       EMPTY_PACKET_REPLY_SIZE + OFFSET_FIELD_SIZE * 2 + REPLY_HEADER_SIZE + MAX_TYPE_FIELD_SIZE;
     this.revision = program.revision;
     this.maxRangeSize = maxMessageSize - replyOverhead - (trailer?.replySize ?? 0);
     this.probesEveryCycle =
-      variableCount === 1 ||
-      (batcher.supportsBatching && variableCount * SPARE_SIZE_PER_VARIABLE <= maxMessageSize);
+      selectionsByVariable.size === 1 ||
+      (batcher.supportsBatching && readSize <= maxMessageSize * SMALL_PLAN_FRACTION);
     selectionsByVariable.forEach((selections, variable) => {
       variable.checks?.forEach((check) => this.checks.add(check));
+      if (variable.parent) this.planEnclosureProbes(variable.parent);
       if (variable.indexCount === 0) this.planWholeVariable(variable, selections);
       else this.planElements(variable, selections);
     });
@@ -102,10 +109,17 @@ export class ReadPlan {
     for (const resultIndex of resultIndices) {
       const target = program.variables.getTarget(paths[resultIndex] as string);
       if (!target) {
-        this.invalidIndices.push(resultIndex);
+        this.pathErrors.set(resultIndex, INVALID_PATH_ERROR);
         continue;
       }
       if (usesDeclarations) this.applyLoadedDeclarations(target.variable);
+      const array = findArrayWithoutIndex(target.variable.parent);
+      if (array) {
+        const message = `${array.name} is an array; add an index`;
+        this.pathErrors.set(resultIndex, new EthernetIpError('protocol', message, { cause: 'missing' }));
+        array.checks?.forEach((check) => this.checks.add(check));
+        continue;
+      }
       selections.push({
         resultIndex,
         target,
@@ -123,12 +137,21 @@ export class ReadPlan {
     if (declaration) this.program.applyDeclaration(variable, declaration);
   }
 
+  private needsProbe({ elementCount, checks, probedAtMs }: Variable): boolean {
+    if (elementCount === undefined) return true;
+    if (checks || this.program.hasChangeDetection) return false;
+    return this.probesEveryCycle || this.createdAtMs - probedAtMs >= PROBE_INTERVAL_MS;
+  }
+
+  private planEnclosureProbes(structure: Variable): void {
+    if (structure.parent) this.planEnclosureProbes(structure.parent);
+    if (structure.indexCount === 0 && !this.enclosureProbes.has(structure) && this.needsProbe(structure))
+      this.enclosureProbes.set(structure, this.addOperation(structure, 0, 2, []));
+  }
+
   private planWholeVariable(variable: Variable, selections: readonly Selection[]): void {
-    const { elementCount, checks, probedAtMs } = variable;
-    const isProbeDue = this.probesEveryCycle || this.createdAtMs - probedAtMs >= PROBE_INTERVAL_MS;
-    const needsProbe =
-      elementCount === undefined || (!checks && !this.program.hasChangeDetection && isProbeDue);
-    const probe = needsProbe ? this.addOperation(variable, 0, 2, []) : undefined;
+    const { elementCount } = variable;
+    const probe = this.needsProbe(variable) ? this.addOperation(variable, 0, 2, []) : undefined;
     // An array that no request can cover is read at its first element, which shows that it still exists.
     this.addOperation(
       variable,

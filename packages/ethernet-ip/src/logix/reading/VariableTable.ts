@@ -5,7 +5,7 @@ import type { DefinitionCheck } from '../definitions/DefinitionCheck';
 import { CONTROLLER_SCOPE, PROGRAM_SCOPE_PATTERN, type ListedSymbol } from '../definitions/SymbolTable';
 
 /** The table starts over beyond this many paths, so that browsing for days does not grow it without bound. */
-export const MAX_PATH_COUNT = 100_000;
+const MAX_PATH_COUNT = 100_000;
 /** Leaves space for the last index and the parameters of any tag service in the smallest message. */
 const MAX_ENCODED_PATH_SIZE = 460;
 
@@ -53,7 +53,8 @@ export interface Target {
   /** The last index of the subscript; 0 without one. */
   readonly index: number;
   readonly bitIndex: number | undefined;
-  hasValue: boolean;
+  /** Whether the controller found the path; undefined until it is read. A change implies a download. */
+  exists: boolean | undefined;
   /** True while the target is read apart from its neighbours, because a merged read failed. */
   isIsolated: boolean;
   isolationCount: number;
@@ -87,7 +88,15 @@ export class VariableTable {
       index = segment.indices.at(-1) ?? 0;
     }
     if (!variable) return undefined;
-    const target = { path, variable, index, bitIndex, hasValue: false, isIsolated: false, isolationCount: 0 };
+    const target = {
+      path,
+      variable,
+      index,
+      bitIndex,
+      exists: undefined,
+      isIsolated: false,
+      isolationCount: 0,
+    };
     this.targets.set(path, target);
     return target;
   }

@@ -1,5 +1,5 @@
 import type { CipReply } from '../../cip/message';
-import { createStatusError, GeneralStatus, isOverflowStatus } from '../../cip/status';
+import { createStatusError, GeneralStatus, isOverflowStatus, isResourceShortage } from '../../cip/status';
 import { toRequestError, type EthernetIpError } from '../../errors';
 import type { Packet } from '../../transport/Batcher';
 import type { Priority } from '../../transport/RequestQueue';
@@ -22,7 +22,7 @@ export async function executePlan(
   const { program } = monitor;
   const { batcher } = program;
   const outcomes = new Array<ReadOutcome>(plan.operations.length);
-  let hasUncheckedData = false;
+  let hasUncheckedData = plan.packets.length === 0;
 
   async function completeOperation(operation: ReadOperation, reply: CipReply): Promise<void> {
     hasUncheckedData = true;
@@ -36,7 +36,8 @@ export async function executePlan(
       return;
     }
     const trailerReply = replies[packet.items.length];
-    if (trailerReply && !isOverflowStatus(trailerReply)) monitor.compareFingerprint(program, trailerReply);
+    if (trailerReply && !isOverflowStatus(trailerReply) && !isResourceShortage(trailerReply))
+      monitor.compareFingerprint(program, trailerReply);
     else hasUncheckedData = true;
     const completions: Promise<void>[] = [];
     packet.items.forEach((operation, index) => {

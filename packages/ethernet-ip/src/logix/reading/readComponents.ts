@@ -6,7 +6,7 @@ import type { Declaration, Target } from './VariableTable';
 /** Each element takes one read per member. */
 const MAX_ARRAY_LENGTH = 1000;
 
-function listSubscripts([length, ...innerDimensions]: readonly number[]): number[][] {
+export function listSubscripts([length, ...innerDimensions]: readonly number[]): number[][] {
   if (length === undefined) return [[]];
   const innerSubscripts = listSubscripts(innerDimensions);
   return Array.from({ length }, (_, index) => innerSubscripts.map((inner) => [index, ...inner])).flat();

@@ -8,7 +8,7 @@ const LOOKUP_PENDING_ERROR = new EthernetIpError('protocol', 'The data type is s
  * take as long as the listing, so it continues after the timeout while the other paths are polled.
  */
 export async function runLookup(
-  variable: Variable,
+  variable: Pick<Variable, 'pendingLookup'>,
   timeoutMs: number,
   lookUp: () => Promise<unknown>,
 ): Promise<void> {
