@@ -1,0 +1,91 @@
+import { defineStructure } from '@ferrule/mobile/src/controller/simulator/dataTypes';
+
+import { DATA_TYPES } from '../../../../../dev/SimController/dataTypes';
+import { connectToController, defineTags, listScalarPaths, Service } from '../../__tests__/testHarness';
+
+const { DINT } = DATA_TYPES;
+const PATHS = listScalarPaths(700);
+const VALUES = PATHS.map((_, index) => index);
+
+describe('a download', () => {
+  it('that reassigns instance IDs between two packets yields no value of another tag', async () => {
+    const { client, controller, listener, readValues } = await connectToController({ tagCount: 700 });
+    await client.listTags();
+    await readValues(PATHS);
+    let readCount = 0;
+    controller.setOptions({
+      onRequest: ({ service }) =>
+        service === Service.readTag && ++readCount === 650 ? controller.downloadProgram() : undefined,
+    });
+    expect(await readValues(PATHS)).toEqual(VALUES);
+    expect(listener.onProgramChanged).toHaveBeenCalledTimes(1);
+  });
+
+  it('while disconnected leaves no cached instance ID', async () => {
+    const { client, connect, controller, readValues } = await connectToController({ tagCount: 700 });
+    await client.listTags();
+    await readValues(PATHS);
+    await client.disconnect();
+    controller.downloadProgram();
+    await connect();
+    expect(await readValues(PATHS)).toEqual(VALUES);
+  });
+
+  it('is detected by the status read while nothing is polled', async () => {
+    const { client, controller, listener } = await connectToController();
+    await client.getIdentity();
+    expect(listener.onProgramChanged).not.toHaveBeenCalled();
+    controller.downloadProgram();
+    await client.getIdentity();
+    expect(listener.onProgramChanged).toHaveBeenCalledTimes(1);
+  });
+
+  it('fails the listing that it interrupts', async () => {
+    const { client, controller, listener } = await connectToController({ tagCount: 700 });
+    await expect(client.listTags(() => controller.downloadProgram())).rejects.toThrow('The program changed');
+    expect(listener.onProgramChanged).toHaveBeenCalled();
+  });
+});
+
+describe.each([true, false])('a download (change detection: %s)', (supportsChangeDetection) => {
+  it('in progress gives errors, and reports a change at its start and at its end', async () => {
+    const { controller, listener, readValues } = await connectToController({ supportsChangeDetection });
+    const paths = ['Batch_Target', 'Recipe[1]', 'Recipe[2]'];
+    await readValues(paths);
+    controller.setOptions({ isDownloading: true });
+    for (let cycleCount = 0; cycleCount < 3; cycleCount += 1)
+      expect(await readValues(paths)).toEqual(paths.map(() => ({ error: '0x04' })));
+    expect(listener.onProgramChanged).toHaveBeenCalledTimes(1);
+    controller.setOptions({ isDownloading: false });
+    expect(await readValues(paths)).toEqual([24000, 12, 85]);
+    expect(listener.onProgramChanged).toHaveBeenCalledTimes(2);
+  });
+
+  it('that swaps members but keeps the template ID, handle and size is noticed', async () => {
+    // The simulator derives the ID and the handle of a predefined type from its name.
+    const { controller, memory, readValues } = await connectToController(
+      { supportsChangeDetection },
+      { Pair: defineStructure('COUNTER', { A: DINT, B: DINT }) },
+    );
+    const paths = ['Pair', 'Pair.A', 'Pair.B'];
+    await readValues(paths);
+    controller.downloadProgram(() =>
+      defineTags(memory, { Pair: defineStructure('COUNTER', { B: DINT, A: DINT }) }),
+    );
+    memory.setValue('Pair.A', 1);
+    expect(await readValues(paths)).toEqual([{ A: 1, B: 0 }, 1, 0]);
+  });
+
+  it('that resizes an array or turns a scalar into one is noticed', async () => {
+    const { controller, memory, readValues } = await connectToController(
+      { supportsChangeDetection },
+      { Subject: DINT },
+    );
+    const paths = ['Subject', 'Fill_Volume'];
+    await readValues(paths);
+    for (const length of [2, 4, 3]) {
+      controller.downloadProgram(() => defineTags(memory, { Subject: [DINT, length] }));
+      expect(await readValues(paths)).toEqual([new Array(length).fill(0), 500]);
+    }
+  });
+});
