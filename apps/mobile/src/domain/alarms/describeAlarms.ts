@@ -6,15 +6,16 @@ function formatComparison({ level, limit }: { level: AlarmLevel; limit: number }
   return `${level === 'digital' ? '=' : isHighLevel(level) ? '≥' : '≤'} ${limit}`;
 }
 
-/** "= 1", or "L ≤ 10 · H ≥ 80". */
+/** "Door_Open = 1", or the tag above its limits: "L ≤ 10 · H ≥ 80". A line never breaks inside a comparison. */
 export function describeConditions(definition: AlarmDefinitionFields): string {
-  return joinDetails(
-    ...listConditions(definition).map((condition) =>
-      condition.level === 'digital'
-        ? formatComparison(condition)
-        : `${condition.level.toUpperCase()} ${formatComparison(condition)}`,
+  const isDigital = definition.kind === 'digital';
+  const comparisons = listConditions(definition).map((condition) =>
+    `${isDigital ? '' : `${condition.level.toUpperCase()} `}${formatComparison(condition)}`.replaceAll(
+      ' ',
+      '\u00a0',
     ),
   );
+  return `${definition.tagPath}${isDigital ? ' ' : '\n'}${joinDetails(...comparisons)}`;
 }
 
 /** "Raises at ≥ 80, clears below 78". */

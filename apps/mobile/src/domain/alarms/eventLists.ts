@@ -1,3 +1,4 @@
+import { createTextMatcher } from '../changes/filterChanges';
 import { formatDateTime, joinDetails } from '../common/format';
 import { ALARM_SEVERITIES, ALARM_SEVERITY_LABELS, type AlarmEvent, type AlarmSeverity } from './types';
 
@@ -53,12 +54,9 @@ export function searchAlarms<Item extends { text: string; tagPath: string }>(
   items: readonly Item[],
   query: string,
 ): readonly Item[] {
-  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
-  if (words.length === 0) return items;
-  return items.filter(({ text, tagPath }) => {
-    const searchText = `${text} ${tagPath}`.toLowerCase();
-    return words.every((word) => searchText.includes(word));
-  });
+  if (query === '') return items;
+  const matchesQuery = createTextMatcher(query);
+  return items.filter(({ text, tagPath }) => matchesQuery(`${text} ${tagPath}`));
 }
 
 export function filterHistory(events: readonly AlarmEvent[], filter: HistoryFilter): AlarmEvent[] {

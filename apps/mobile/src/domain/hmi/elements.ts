@@ -41,10 +41,17 @@ export function createPointTemplate(point: IoPoint): ElementTemplate {
   };
 }
 
+const pointIndexCache = new WeakMap<readonly IoPoint[], Map<string, IoPoint>>();
+
+function indexPoints(points: readonly IoPoint[]): ReadonlyMap<string, IoPoint> {
+  const pointsById = pointIndexCache.get(points) ?? new Map(points.map((point) => [point.id, point]));
+  pointIndexCache.set(points, pointsById);
+  return pointsById;
+}
+
 /** Gives each element the current path of its I/O point. An unchanged element keeps its identity. */
 export function resolveTagPaths(elements: readonly HmiElement[], points: readonly IoPoint[]): HmiElement[] {
-  const boundIds = new Set(elements.map(({ ioPointId }) => ioPointId));
-  const pointsById = new Map(points.filter(({ id }) => boundIds.has(id)).map((point) => [point.id, point]));
+  const pointsById = indexPoints(points);
   return elements.map((element) => {
     const point = pointsById.get(element.ioPointId ?? '');
     const tagPath = point ? (getLivePath(point) ?? '') : element.tagPath;
@@ -56,7 +63,7 @@ export function findBoundPoint(
   { ioPointId, tagPath }: Pick<HmiElement, 'ioPointId' | 'tagPath'>,
   points: readonly IoPoint[],
 ): IoPoint | undefined {
-  return points.find(({ id }) => id === ioPointId) ?? findPointByPath(points, tagPath);
+  return indexPoints(points).get(ioPointId ?? '') ?? findPointByPath(points, tagPath);
 }
 
 export function getElementTitle({ label, tagPath, kind }: HmiElement): string {

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RowGroupItem } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { isEventMonitored, type AlarmCoverage } from '../../domain/alarms/eventLists';
 import { formatDate } from '../../domain/common/format';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -44,21 +44,16 @@ export function EventList({ items, header, historyHeader, coverage, onSelect }: 
     );
   };
   return (
-    <FlashList
-      tabIndex={0}
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       ListHeaderComponent={header}
-      showsVerticalScrollIndicator={false}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
   dateHeading: { paddingVertical: spacing.sm },
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -54,7 +55,7 @@ function StatePills({ event: { state, ackAt, isWithdrawn }, isMonitored }: Event
   );
 }
 
-export function EventRow({ event, isMonitored, onSelect }: EventRowProps) {
+export const EventRow = memo(function EventRow({ event, isMonitored, onSelect }: EventRowProps) {
   const { alarms } = useSession();
   const isCleared = event.state === 'cleared';
   return (
@@ -87,7 +88,7 @@ export function EventRow({ event, isMonitored, onSelect }: EventRowProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },

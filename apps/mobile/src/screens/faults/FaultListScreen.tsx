@@ -88,7 +88,7 @@ export function FaultListScreen() {
           <Row
             hasChevron={!isTablet}
             title={definition.text}
-            subtitle={`${definition.tagPath}\n${joinDetails(ALARM_SEVERITY_LABELS[definition.severity], describeConditions(definition))}`}
+            subtitle={joinDetails(ALARM_SEVERITY_LABELS[definition.severity], describeConditions(definition))}
             leading={<SeverityIcon severity={definition.severity} />}
             isSelected={isTablet && definition === selected}
             onPress={() => (isTablet ? setSelectedId(definition.id) : setEditor({ definition }))}

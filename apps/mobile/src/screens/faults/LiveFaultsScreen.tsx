@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -31,9 +31,10 @@ export function LiveFaultsScreen() {
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
   const filter = useDeferredValue(draftFilter);
-  const matches = filterHistory(history, filter);
-  const activeItems = createEventItems(active);
-  const historyItems = createHistoryItems(matches);
+  const matches = useMemo(() => filterHistory(history, filter), [history, filter]);
+  const activeItems = useMemo(() => createEventItems(active), [active]);
+  const historyItems = useMemo(() => createHistoryItems(matches), [matches]);
+  const allItems = useMemo(() => activeItems.concat(historyItems), [activeItems, historyItems]);
   const selectedEvent = events.find(({ id }) => id === selectedId);
   const isEmpty = coverage.definitionCount === 0 && events.length === 0;
 
@@ -81,12 +82,7 @@ export function LiveFaultsScreen() {
         </EmptyState>
       )}
       {!isEmpty && !isTablet && (
-        <EventList
-          {...listProps}
-          items={[...activeItems, ...historyItems]}
-          header={activeHeader}
-          historyHeader={historyHeader}
-        />
+        <EventList {...listProps} items={allItems} header={activeHeader} historyHeader={historyHeader} />
       )}
       {!isEmpty && isTablet && (
         <SplitView sidebar={<EventList {...listProps} items={activeItems} header={activeHeader} />}>

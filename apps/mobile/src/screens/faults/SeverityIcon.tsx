@@ -1,10 +1,12 @@
-import { Icon } from '../../components/Icon';
+import Ionicons from '@expo/vector-icons/Ionicons';
+
 import type { AlarmSeverity } from '../../domain/alarms/types';
+import { useTheme } from '../../theme';
 
 const SEVERITY_ICONS = {
-  info: { name: 'information-circle', color: 'neutral' },
-  warning: { name: 'warning', color: 'warning' },
-  fault: { name: 'alert-circle', color: 'error' },
+  info: { name: 'information-circle', tone: 'neutral' },
+  warning: { name: 'warning', tone: 'warning' },
+  fault: { name: 'alert-circle', tone: 'error' },
 } as const;
 
 interface SeverityIconProps {
@@ -13,7 +15,16 @@ interface SeverityIconProps {
   isActive?: boolean;
 }
 
+/** Uses the solid status colours, because their text shades are hard to tell apart in the light theme. */
 export function SeverityIcon({ severity, isActive }: SeverityIconProps) {
-  const { name, color } = SEVERITY_ICONS[severity];
-  return <Icon name={isActive ? name : `${name}-outline`} size={22} color={isActive ? color : 'muted'} />;
+  const { colors, tones } = useTheme();
+  const { name, tone } = SEVERITY_ICONS[severity];
+  return (
+    <Ionicons
+      aria-hidden
+      name={isActive ? name : `${name}-outline`}
+      size={22}
+      color={isActive ? tones[tone].solid : colors.mutedText}
+    />
+  );
 }

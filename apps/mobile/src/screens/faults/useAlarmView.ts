@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { listOutstandingEvents, partitionEvents, type AlarmCoverage } from '../../domain/alarms/eventLists';
@@ -21,9 +21,11 @@ export function useAlarmView() {
   const definitionCount = useProjectState((state) => state.alarmDefinitions.length);
   const unmonitoredReasons = useStore(useSession().alarms.state, (state) => state.unmonitoredReasons);
   const coverage: AlarmCoverage = { isSimulated, definitionCount, unmonitoredReasons };
-  const { active, history } = partitionEvents(events, isSimulated);
-  const unacknowledgedIds = listOutstandingEvents(events, isSimulated)
-    .filter(({ ackAt }) => !ackAt)
-    .map(({ id }) => id);
-  return { events, active, history, unacknowledgedIds, coverage };
+  const lists = useMemo(() => {
+    const unacknowledgedIds = listOutstandingEvents(events, isSimulated)
+      .filter(({ ackAt }) => !ackAt)
+      .map(({ id }) => id);
+    return { ...partitionEvents(events, isSimulated), unacknowledgedIds };
+  }, [events, isSimulated]);
+  return { ...lists, events, coverage };
 }

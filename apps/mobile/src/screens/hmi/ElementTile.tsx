@@ -54,7 +54,7 @@ function ButtonContent({ element, display, scale }: ElementTileProps) {
   const stateText = display.status === 'stale' ? 'stale' : (display.note ?? display.text);
   const hasState =
     display.status !== 'design' && (element.writeText === undefined || isValueUnknown(display));
-  const color = isValueUnknown(display) ? 'stale' : display.isLit ? 'main' : 'onAccent';
+  const color = isValueUnknown(display) ? 'stale' : 'main';
   return (
     <>
       <Text
@@ -139,7 +139,7 @@ function IndicatorContent({ element, display, scale }: ElementTileProps) {
           </View>
         )}
         {readAtMs !== undefined && (
-          <Text numberOfLines={1} style={{ lineHeight }}>
+          <Text numberOfLines={1} style={{ lineHeight, marginRight: -PADDING_X }}>
             <StaleLabel readAtMs={readAtMs} />
           </Text>
         )}
@@ -165,12 +165,14 @@ export function ElementTile(props: ElementTileProps) {
         styles.tile,
         isButton && styles.button,
         isValueUnknown(display) && styles.unknown,
-        display.isLit && {
-          borderColor: applyAlpha(colour, 0.7),
-          backgroundColor: applyAlpha(colour, isButton ? 0.5 : 0.16),
-        },
+        display.isLit && { borderColor: applyAlpha(colour, 0.8) },
       ]}
     >
+      {display.isLit && (
+        <View
+          style={[StyleSheet.absoluteFill, { backgroundColor: applyAlpha(colour, isButton ? 0.4 : 0.14) }]}
+        />
+      )}
       {isButton ? <ButtonContent {...props} /> : <IndicatorContent {...props} />}
     </View>
   );
@@ -193,8 +195,10 @@ const createStyles = ({ colors }: Theme) =>
     button: {
       justifyContent: 'center',
       paddingVertical: 0,
+      borderWidth: 2,
+      borderBottomWidth: 4,
       borderColor: colors.accent,
-      backgroundColor: colors.accent,
+      backgroundColor: colors.input,
     },
     unknown: { borderStyle: 'dashed', borderColor: colors.staleText, backgroundColor: colors.screen },
     centeredText: { textAlign: 'center' },

@@ -1,4 +1,12 @@
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  startTransition,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -15,6 +23,7 @@ import type { HmiElement } from '../../domain/hmi/types';
 
 /** Elements further than this outside the viewport are neither mounted nor polled. */
 const OVERSCAN = 200;
+const OFFSET_STEP = 80;
 
 export interface HmiCanvasHandle {
   /** Scrolls just enough to show `rectangle`, which is in canvas units. */
@@ -82,7 +91,8 @@ export function HmiCanvas({
   const scrollOffsetRef = useRef(0);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [roundedOffset, setRoundedOffset] = useState(0);
-  const scale = computeCanvasScale(width);
+  // A stable identity lets unchanged elements skip rendering.
+  const scale = useMemo(() => computeCanvasScale(width), [width]);
   const contentHeight = Math.max(height, (measureContentHeight(elements) + extraHeight) * scale.y);
   const viewportTop = Math.min(roundedOffset, contentHeight - height);
   const top = Math.max(0, viewportTop - OVERSCAN);
@@ -102,7 +112,7 @@ export function HmiCanvas({
     // A hidden tab reports a width of 0, which must not reset the scroll position.
     <View
       style={styles.container}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && startTransition(() => setSize(layout))}
     >
       <ScrollView
         ref={scrollViewRef}
@@ -111,7 +121,7 @@ export function HmiCanvas({
         scrollEventThrottle={16}
         onScroll={({ nativeEvent: { contentOffset } }) => {
           scrollOffsetRef.current = contentOffset.y;
-          setRoundedOffset(Math.round(contentOffset.y / OVERSCAN) * OVERSCAN);
+          setRoundedOffset(Math.round(contentOffset.y / OFFSET_STEP) * OFFSET_STEP);
         }}
       >
         {width > 0 && (

@@ -11,19 +11,16 @@ import {
 import { findBoundPoint, getElementTitle } from '../../domain/hmi/elements';
 import type { Vector } from '../../domain/hmi/layout';
 import type { HmiElement } from '../../domain/hmi/types';
-import type { TagReading } from '../../domain/tags/types';
 import { useProjectState } from '../../hooks/useSession';
 import { useTagReading } from '../../hooks/useTagReading';
 import { ElementTile } from './ElementTile';
 import { createFrameStyle } from './HmiCanvas';
+import type { ElementActions } from './useElementActions';
 
 interface LiveElementProps {
   element: HmiElement;
   scale: Vector;
-  isSimulating: boolean;
-  /** `reading` is the one that the user saw. */
-  onPressButton: (element: HmiElement, reading: TagReading) => void;
-  onShowDetails: (element: HmiElement) => void;
+  actions: ElementActions;
 }
 
 function describeElement(element: HmiElement, { status, text, note }: ElementDisplay): string {
@@ -37,13 +34,8 @@ function describeElement(element: HmiElement, { status, text, note }: ElementDis
 }
 
 /** Polls its own tag, so that a changed value re-renders this element only. During Simulation it polls nothing. */
-export function LiveElement({
-  element,
-  scale,
-  isSimulating,
-  onPressButton,
-  onShowDetails,
-}: LiveElementProps) {
+export function LiveElement({ element, scale, actions }: LiveElementProps) {
+  const { isSimulating, requestWrite, showDetails } = actions;
   const reading = useTagReading(isSimulating ? undefined : element.tagPath);
   const points = useProjectState((state) => state.ioPoints);
   const display = isSimulating ? createSimulatedDisplay(element) : createReadingDisplay(element, reading);
@@ -53,7 +45,7 @@ export function LiveElement({
     <View style={[createFrameStyle(element, scale), styles.frame]}>
       <Touchable
         aria-label={describeElement(element, display)}
-        onPress={() => (isButton ? onPressButton(element, reading) : onShowDetails(element))}
+        onPress={() => (isButton ? requestWrite(element, reading) : showDetails(element))}
         style={styles.tile}
       >
         <ElementTile element={element} display={display} scale={scale} />
@@ -62,7 +54,7 @@ export function LiveElement({
         <IconButton
           icon="information-circle-outline"
           label={`I/O point ${buttonPoint.tag}`}
-          onPress={() => onShowDetails(element)}
+          onPress={() => showDetails(element)}
         />
       )}
     </View>

@@ -9,7 +9,6 @@ import { GroupedList } from '../../components/GroupedList';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { LiveScreen } from '../../components/live/LiveScreen';
-import { WriteSheet } from '../../components/live/WriteSheet';
 import { showMenu } from '../../components/overlay/dialogs';
 import { Row } from '../../components/Row';
 import { SplitView } from '../../components/SplitView';
@@ -21,8 +20,9 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { useProjectState } from '../../hooks/useSession';
 import { spacing, TOUCH_TARGET } from '../../theme';
 import { NoScreensState } from './CreateScreenButtons';
-import { LiveCanvas, type WriteProposal } from './LiveCanvas';
+import { LiveCanvas } from './LiveCanvas';
 import { openEditor } from './navigation';
+import { useElementActions } from './useElementActions';
 import { usePrintScreens } from './usePrintScreens';
 
 function selectScreen(screenId: string): void {
@@ -36,8 +36,9 @@ export function LiveHmiScreen() {
   const isTablet = useIsTablet();
   const printScreens = usePrintScreens();
   const [simulatedScreenId, setSimulatedScreenId] = useState<string>();
-  const [writeProposal, setWriteProposal] = useState<WriteProposal>();
   const screen = screens.find(({ id }) => id === screenId) ?? screens[0];
+  const isSimulating = simulatedScreenId === screen?.id;
+  const { actions, sheets } = useElementActions(isSimulating);
   if (!screen) {
     return (
       <LiveScreen href="/live/hmi">
@@ -46,7 +47,6 @@ export function LiveHmiScreen() {
     );
   }
 
-  const isSimulating = simulatedScreenId === screen.id;
   const hasChoice = screens.length > 1;
   const showScreenMenu = () =>
     showMenu(
@@ -81,12 +81,7 @@ export function LiveHmiScreen() {
         />
       </View>
       {screen.elements.length > 0 ? (
-        <LiveCanvas
-          key={screen.id}
-          elements={resolveTagPaths(screen.elements, points)}
-          isSimulating={isSimulating}
-          onRequestWrite={setWriteProposal}
-        />
+        <LiveCanvas key={screen.id} elements={resolveTagPaths(screen.elements, points)} actions={actions} />
       ) : (
         <EmptyState icon="speedometer-outline" title="This screen is empty">
           <Button variant="primary" label="Add elements" onPress={() => openEditor(screen.id)} />
@@ -125,7 +120,7 @@ export function LiveHmiScreen() {
       }
     >
       {hasChoice && isTablet ? <SplitView sidebar={sidebar}>{content}</SplitView> : content}
-      {writeProposal && <WriteSheet {...writeProposal} onClose={() => setWriteProposal(undefined)} />}
+      {sheets}
     </LiveScreen>
   );
 }

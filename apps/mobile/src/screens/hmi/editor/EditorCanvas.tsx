@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { memo, type Ref } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
@@ -29,7 +29,11 @@ interface SelectableElementProps extends Pick<EditorCanvasProps, 'onSelect'> {
   scale: Vector;
 }
 
-function SelectableElement({ element, scale, onSelect }: SelectableElementProps) {
+const SelectableElement = memo(function SelectableElement({
+  element,
+  scale,
+  onSelect,
+}: SelectableElementProps) {
   return (
     <Touchable
       aria-label={`${HMI_KIND_LABELS[element.kind]}: ${getElementTitle(element)}`}
@@ -39,7 +43,7 @@ function SelectableElement({ element, scale, onSelect }: SelectableElementProps)
       <ElementTile element={element} display={createDesignDisplay(element)} scale={scale} />
     </Touchable>
   );
-}
+});
 
 function listGridOffsets(start: number, end: number, step: number): number[] {
   const firstIndex = Math.ceil(start / step);

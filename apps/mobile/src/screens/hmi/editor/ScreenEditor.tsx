@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Chip, ChipGroup } from '../../../components/Chip';
@@ -24,6 +24,7 @@ import type { HmiCanvasHandle } from '../HmiCanvas';
 import { LiveCanvas } from '../LiveCanvas';
 import { openLiveView } from '../navigation';
 import { PointPickerSheet } from '../PointPickerSheet';
+import { useElementActions } from '../useElementActions';
 import { useScreenMenu } from '../useScreenMenu';
 import { EditorCanvas } from './EditorCanvas';
 import { EditorToolbar } from './EditorToolbar';
@@ -47,11 +48,16 @@ export function ScreenEditor({ screen }: ScreenEditorProps) {
   const [openSheet, setOpenSheet] = useState<'inspector' | 'points'>();
   const [isSnapping, setIsSnapping] = useState(true);
   const [isSimulating, setIsSimulating] = useState(false);
-  const elements = resolveTagPaths(screen.elements, points);
+  const simulation = useElementActions(true);
+  const elements = useMemo(() => resolveTagPaths(screen.elements, points), [screen.elements, points]);
   const selected = elements.find(({ id }) => id === selectedId);
   const snapStep = isSnapping ? GRID_SIZE : FINE_STEP;
 
   const closeSheet = () => setOpenSheet(undefined);
+  const toggleSimulation = () => {
+    setSelectedId(undefined);
+    setIsSimulating(!isSimulating);
+  };
   const addElements = (templates: readonly ElementTemplate[]) =>
     runAction('Nothing was added', () => {
       const element = editor.addElements(templates);
@@ -73,7 +79,7 @@ export function ScreenEditor({ screen }: ScreenEditorProps) {
     />
   );
   const canvas = isSimulating ? (
-    <LiveCanvas isSimulating elements={elements} />
+    <LiveCanvas elements={elements} actions={simulation.actions} />
   ) : (
     <EditorCanvas
       ref={canvasRef}
@@ -134,12 +140,7 @@ export function ScreenEditor({ screen }: ScreenEditorProps) {
             isSelected={isSnapping}
             onPress={() => setIsSnapping(!isSnapping)}
           />
-          <Chip
-            icon="bulb-outline"
-            label="Simulation"
-            isSelected={isSimulating}
-            onPress={() => setIsSimulating(!isSimulating)}
-          />
+          <Chip icon="bulb-outline" label="Simulation" isSelected={isSimulating} onPress={toggleSimulation} />
           <Chip icon="pulse" label="Live" onPress={() => openLiveView(screen.id)} />
         </ChipGroup>
       }
@@ -169,6 +170,7 @@ export function ScreenEditor({ screen }: ScreenEditorProps) {
           {inspector}
         </Sheet>
       )}
+      {simulation.sheets}
       {openSheet === 'points' && (
         <PointPickerSheet
           capacity={MAX_ELEMENT_COUNT - elements.length}
