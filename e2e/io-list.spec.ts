@@ -152,6 +152,18 @@ test('the detail logs each finished edit once, on a phone and beside the list', 
   await expect(app.getText('This point has been deleted')).toBeVisible();
 });
 
+test('a long list keeps its position and few mounted rows behind the detail', async ({ app, page }) => {
+  await app.openProject('/project/io', { collections: { ioPoints: createPoints(600) } });
+  await app.getButton(/^PE_1 /).hover();
+  await page.mouse.wheel(0, 1500);
+  await app.pressButtons(/^PE_21 /);
+  await app.selectSegment('N/A');
+  await expect(app.getText('PE_21 · Status: Open → N/A')).toBeAttached();
+  expect(await page.getByText(/^PE_\d+$/).count()).toBeLessThan(60);
+  await app.pressButtons('Back');
+  await expect(app.getButton(/^PE_21 .*N\/A$/)).toBeInViewport();
+});
+
 test('acceptance 11: the I/O report has landscape pages, statistics and a change log', async ({
   app,
   page,

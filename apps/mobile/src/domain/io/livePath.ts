@@ -1,3 +1,4 @@
+import { isTagPath } from '../tags/isTagPath';
 import { memoizeByPoint } from './memoizeByPoint';
 import type { IoPoint } from './types';
 
@@ -5,11 +6,10 @@ import type { IoPoint } from './types';
 const SIEMENS_ADDRESS_PATTERN =
   /^(?:[IEQAM]X? *\d+\.[0-7]|P?[IEQAM][BWD] *\d+|DB\d+\.DB[XBWD] *[\d.]+)(?::P)?$/i;
 const PATH_START_PATTERN = /^[\p{L}_]/u;
-const PATH_PATTERN = /^[\p{L}_](?:[\p{L}\p{N}_:./]|\[[\d, ]+\])*$/u;
 
 const selectLivePath = memoizeByPoint(({ address, tag }) => {
   if (PATH_START_PATTERN.test(address) && !SIEMENS_ADDRESS_PATTERN.test(address)) return address;
-  return PATH_PATTERN.test(tag) && !SIEMENS_ADDRESS_PATTERN.test(tag) ? tag : '';
+  return isTagPath(tag) && !SIEMENS_ADDRESS_PATTERN.test(tag) ? tag : '';
 });
 
 /**

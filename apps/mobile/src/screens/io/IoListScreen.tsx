@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import { Button, ButtonRow } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ChangedOutputsNotice } from '../../components/io/ChangedOutputs';
 import { IoFilterSheet } from '../../components/io/IoFilterSheet';
@@ -18,7 +18,7 @@ import { sortPoints } from '../../domain/io/sortPoints';
 import { countIoStatuses } from '../../domain/io/statusCounts';
 import type { IoPoint } from '../../domain/io/types';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { useProjectState, useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/useSession';
 import { AddPointSheet } from './AddPointSheet';
 import { IoDetailPane } from './IoDetailPane';
 import { IoPointList } from './IoPointList';
@@ -26,6 +26,7 @@ import { IoQueryBar } from './IoQueryBar';
 import { IoReportSheet } from './IoReportSheet';
 import { getLastQuery, setLastQuery } from './queryCache';
 import { SelectionActions } from './SelectionActions';
+import { useListedPoints } from './useListedPoints';
 import { useMissingPaths } from './useMissingPaths';
 import { usePointActions } from './usePointActions';
 
@@ -60,7 +61,7 @@ export function IoListScreen() {
   /** Undefined outside the selection mode. */
   const [selection, setSelection] = useState<ReadonlySet<string>>();
 
-  const allPoints = useDeferredValue(useProjectState((state) => state.ioPoints));
+  const { allPoints, isLoading } = useListedPoints();
   const listQuery = useDeferredValue(query);
   const sortedPoints = useMemo(
     () => sortPoints(allPoints, listQuery.sortField),
@@ -164,7 +165,8 @@ export function IoListScreen() {
       }
     >
       <ChangedOutputsNotice />
-      {allPoints.length === 0 && (
+      {isLoading && <LoadingState label="Loading the list…" />}
+      {!isLoading && allPoints.length === 0 && (
         <ScrollColumn>
           <EmptyState
             icon="list"

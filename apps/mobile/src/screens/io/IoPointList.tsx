@@ -1,11 +1,12 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
 import { WarningLink } from '../../components/io/WarningLink';
+import { ListSuspender } from '../../components/ListSuspender';
 import { ScrollColumn } from '../../components/Screen';
+import type { VirtualListRef } from '../../components/VirtualList';
 import { formatInteger, joinDetails } from '../../domain/common/format';
 import { findDuplicatePointIds } from '../../domain/io/duplicateAddresses';
 import { clearFilters, isPathMissing, type IoQuery } from '../../domain/io/pointQuery';
@@ -35,7 +36,7 @@ export function IoPointList({
   onPressPoint,
   onLongPressPoint,
 }: IoPointListProps) {
-  const listRef = useRef<FlashListRef<IoPoint>>(null);
+  const listRef = useRef<VirtualListRef<IoPoint>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
   const duplicateIds = useMemo(() => findDuplicatePointIds(allPoints), [allPoints]);
   const missingCount = useMemo(
@@ -55,21 +56,23 @@ export function IoPointList({
         />
       )}
       {filteredPoints.length > 0 ? (
-        <GroupedList
-          ref={listRef}
-          data={filteredPoints}
-          keyExtractor={({ id }) => id}
-          renderRow={(point) => (
-            <IoPointRow
-              point={point}
-              isDuplicate={duplicateIds.has(point.id)}
-              isSelecting={isSelecting}
-              isSelected={isPointSelected(point.id)}
-              onPress={onPressPoint}
-              onLongPress={onLongPressPoint}
-            />
-          )}
-        />
+        <ListSuspender>
+          <GroupedList
+            ref={listRef}
+            data={filteredPoints}
+            keyExtractor={({ id }) => id}
+            renderRow={(point) => (
+              <IoPointRow
+                point={point}
+                isDuplicate={duplicateIds.has(point.id)}
+                isSelecting={isSelecting}
+                isSelected={isPointSelected(point.id)}
+                onPress={onPressPoint}
+                onLongPress={onLongPressPoint}
+              />
+            )}
+          />
+        </ListSuspender>
       ) : (
         <ScrollColumn>
           <EmptyState icon="search" title="No points match" message="Try other words, or fewer filters.">

@@ -1,9 +1,10 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 
 import { GroupedList } from '../../components/GroupedList';
 import { IoStatusIcon } from '../../components/io/IoStatusIcon';
+import { ListSuspender } from '../../components/ListSuspender';
 import { Row } from '../../components/Row';
+import type { VirtualListRef } from '../../components/VirtualList';
 import { joinDetails } from '../../domain/common/format';
 import type { CheckSequence } from '../../domain/io/loop-check/checkSequence';
 import { IO_STATUS_LABELS, type IoPoint } from '../../domain/io/types';
@@ -15,7 +16,7 @@ interface SequenceListProps {
 
 /** The points of the loop check. It keeps the current one in view. */
 export function SequenceList({ sequence: { points, index }, onSelect }: SequenceListProps) {
-  const listRef = useRef<FlashListRef<IoPoint>>(null);
+  const listRef = useRef<VirtualListRef<IoPoint>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const hasCurrentPoint = index < points.length;
   useEffect(() => {
@@ -23,22 +24,24 @@ export function SequenceList({ sequence: { points, index }, onSelect }: Sequence
       void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   }, [isLoaded, hasCurrentPoint, index]);
   return (
-    <GroupedList
-      ref={listRef}
-      data={points}
-      keyExtractor={({ id }) => id}
-      onLoad={() => setIsLoaded(true)}
-      renderRow={({ tag, kind, terminal, status }, rowIndex) => (
-        <Row
-          title={tag}
-          subtitle={joinDetails(kind, terminal)}
-          accessibilityLabel={joinDetails(tag, terminal, IO_STATUS_LABELS[status])}
-          leading={<IoStatusIcon status={status} />}
-          value={rowIndex === index ? 'Now' : undefined}
-          isSelected={rowIndex === index}
-          onPress={() => onSelect(rowIndex)}
-        />
-      )}
-    />
+    <ListSuspender>
+      <GroupedList
+        ref={listRef}
+        data={points}
+        keyExtractor={({ id }) => id}
+        onLoad={() => setIsLoaded(true)}
+        renderRow={({ tag, kind, terminal, status }, rowIndex) => (
+          <Row
+            title={tag}
+            subtitle={joinDetails(kind, terminal)}
+            accessibilityLabel={joinDetails(tag, terminal, IO_STATUS_LABELS[status])}
+            leading={<IoStatusIcon status={status} />}
+            value={rowIndex === index ? 'Now' : undefined}
+            isSelected={rowIndex === index}
+            onPress={() => onSelect(rowIndex)}
+          />
+        )}
+      />
+    </ListSuspender>
   );
 }
