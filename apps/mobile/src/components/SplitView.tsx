@@ -5,15 +5,17 @@ import { SIDEBAR_WIDTH, spacing } from '../theme';
 
 interface SplitViewProps {
   sidebar: ReactNode;
+  /** Shows the sidebar alone at full width. It keeps its state when this changes, as on rotation. */
+  isCollapsed?: boolean;
   children: ReactNode;
 }
 
 /** The tablet layout: a list in a fixed-width sidebar, and its detail beside it. Use it in a `fill` Screen. */
-export function SplitView({ sidebar, children }: SplitViewProps) {
+export function SplitView({ sidebar, isCollapsed, children }: SplitViewProps) {
   return (
     <View style={styles.container}>
-      <View style={styles.sidebar}>{sidebar}</View>
-      <View style={styles.detail}>{children}</View>
+      <View style={isCollapsed ? styles.detail : styles.sidebar}>{sidebar}</View>
+      {!isCollapsed && <View style={styles.detail}>{children}</View>}
     </View>
   );
 }

@@ -1,8 +1,24 @@
 import { Stack } from 'expo-router';
+import { Dimensions, useWindowDimensions } from 'react-native';
 
 import { useTheme } from '../../theme';
 
+/** On a smaller screen, the bars would leave no room for content in landscape. */
+const LANDSCAPE_MIN_HEIGHT = 600;
+
 export function StackLayout() {
   const { colors } = useTheme();
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.screen } }} />;
+  // The window size also changes when a foldable opens; the screen size covers a tablet's split view.
+  const allowsLandscape = [useWindowDimensions(), Dimensions.get('screen')].some(
+    ({ width, height }) => Math.min(width, height) >= LANDSCAPE_MIN_HEIGHT,
+  );
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        orientation: allowsLandscape ? 'default' : 'portrait_up',
+        contentStyle: { backgroundColor: colors.screen },
+      }}
+    />
+  );
 }

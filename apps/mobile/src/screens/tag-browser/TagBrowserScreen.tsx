@@ -137,24 +137,20 @@ export function TagBrowserScreen() {
         </>
       }
     >
-      {isTablet ? (
-        <SplitView sidebar={list}>
-          <ScrollColumn>
-            {selectedNode ? (
-              <Text variant="sheetTitle">{selectedNode.path}</Text>
-            ) : (
-              <EmptyState
-                icon="pricetag-outline"
-                title="No tag selected"
-                message="Select a tag to watch, pin or write it."
-              />
-            )}
-            {detail}
-          </ScrollColumn>
-        </SplitView>
-      ) : (
-        list
-      )}
+      <SplitView sidebar={list} isCollapsed={!isTablet}>
+        <ScrollColumn>
+          {selectedNode ? (
+            <Text variant="sheetTitle">{selectedNode.path}</Text>
+          ) : (
+            <EmptyState
+              icon="pricetag-outline"
+              title="No tag selected"
+              message="Select a tag to watch, pin or write it."
+            />
+          )}
+          {detail}
+        </ScrollColumn>
+      </SplitView>
       {selectedNode && !isTablet && !isWriting && (
         <Sheet label="Tag" title={selectedNode.path} onClose={() => setSelectedNode(undefined)}>
           {detail}
