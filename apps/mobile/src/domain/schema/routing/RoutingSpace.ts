@@ -10,9 +10,12 @@ export class RoutingAxis {
   readonly segments = new SpanIndex();
   /** In order of preference. */
   readonly lattices: readonly LatticeTracks[];
+  /** The first lattice without the segments. */
+  readonly emptyLattice: LatticeTracks;
   private edgeTracks?: EdgeTracks;
 
-  constructor(latticeOptions: readonly LatticeOptions[]) {
+  constructor(latticeOptions: readonly [LatticeOptions, ...LatticeOptions[]]) {
+    this.emptyLattice = new LatticeTracks(this.blocks, new SpanIndex(), latticeOptions[0]);
     this.lattices = latticeOptions.map((options) => new LatticeTracks(this.blocks, this.segments, options));
   }
 
@@ -20,7 +23,9 @@ export class RoutingAxis {
   addSpan(indexName: 'blocks' | 'segments', span: Span): () => void {
     const invalidateTracks = () => {
       for (const lattice of this.lattices) lattice.invalidateTracks(span);
-      if (indexName === 'blocks') this.edgeTracks = undefined;
+      if (indexName !== 'blocks') return;
+      this.emptyLattice.invalidateTracks(span);
+      this.edgeTracks = undefined;
     };
     this[indexName].addSpan(span);
     invalidateTracks();

@@ -8,10 +8,13 @@ import { findIntervalOffset, type TrackSet } from './TrackSet';
 
 /** The preferred distance from a port to the first bend. */
 const EXIT_LENGTH = 24;
+const MIN_NUDGED_SPACING = TRACK_PITCH / 2;
+/** A detour with more additional bends is harder to follow than a tightly spaced run. */
+const MAX_DETOUR_BEND_COUNT = 4;
 const MAX_ROW_ATTEMPTS = 128;
 const LATTICE_SEARCH_MARGIN = 288;
-const MAX_LATTICE_PROBES = 6000;
-const MAX_EDGE_PROBES = 200_000;
+const MAX_LATTICE_PROBES = 10_000;
+const MAX_EDGE_PROBES = 400_000;
 
 /** Depends on the two terminals only, and staggers the links of one block so that they nest. */
 function computePreferredY({ source, target }: RouteRequest): number {
@@ -78,21 +81,28 @@ function findPath(space: RoutingSpace, request: RouteRequest, totalBudget: Probe
     totalBudget.probeCount -= probeCount - Math.max(0, budget.probeCount);
     return path;
   };
+  const searchLattice = (rows: TrackSet, columns: TrackSet) =>
+    searchTracks(rows, columns, LATTICE_SEARCH_MARGIN, MAX_LATTICE_PROBES);
+
+  const simplePath = findSimplePath(request, horizontal.lattices[0]!, preferredY);
+  if (simplePath) return simplePath;
+  // A course chosen without regard to other links does not change when they move; only its tracks may shift.
+  const independentPath = searchLattice(horizontal.emptyLattice, vertical.emptyLattice);
+  const nudgedPath = independentPath && nudgePath(space, request, independentPath, MIN_NUDGED_SPACING);
+  if (nudgedPath) return nudgedPath;
+  // A channel on that course is full, so the link looks for a way around the others.
   for (const [level, rows] of horizontal.lattices.entries()) {
-    const path =
-      findSimplePath(request, rows, preferredY) ??
-      searchTracks(rows, vertical.lattices[level]!, LATTICE_SEARCH_MARGIN, MAX_LATTICE_PROBES);
+    const path = findSimplePath(request, rows, preferredY) ?? searchLattice(rows, vertical.lattices[level]!);
+    if (path && independentPath && path.length > independentPath.length + MAX_DETOUR_BEND_COUNT)
+      return nudgePath(space, request, independentPath, MIN_NUDGED_SPACING / 2) ?? path;
     if (path) return path;
-    if (totalBudget.probeCount <= 0) return createDirectPath(request);
+    if (totalBudget.probeCount <= 0) return independentPath ?? createDirectPath(request);
   }
-  const edgePath = searchTracks(
-    horizontal.getEdgeTracks(),
-    vertical.getEdgeTracks(),
-    Infinity,
-    MAX_EDGE_PROBES,
-  );
-  // No path exists if overlapping blocks enclose a port.
-  return nudgePath(space, request, edgePath ?? createDirectPath(request));
+  // The edge tracks hold no path only if overlapping blocks enclose a port.
+  const path =
+    searchTracks(horizontal.getEdgeTracks(), vertical.getEdgeTracks(), Infinity, MAX_EDGE_PROBES) ??
+    createDirectPath(request);
+  return nudgePath(space, request, path, 0) ?? path;
 }
 
 /** Returns the endpoints and bends of a route. Once `budget` is spent, the route may ignore obstacles. */

@@ -24,8 +24,14 @@ function findWidestGap(boundaries: Float64Array, preferred: number) {
 /**
  * Shifts each inner segment of a path that ignores other links into the widest gap between the segments in its
  * channel. Coordinates are real numbers, so a gap exists however full the channel is.
+ * Returns undefined if a segment cannot keep `minSpacing` from its neighbours.
  */
-export function nudgePath(space: RoutingSpace, request: RouteRequest, originalPath: Path): Path {
+export function nudgePath(
+  space: RoutingSpace,
+  request: RouteRequest,
+  originalPath: Path,
+  minSpacing: number,
+): Path | undefined {
   const path = [...originalPath];
   let previousSpacing = 0;
   for (let index = 1; index < path.length - 1; index += 1) {
@@ -68,12 +74,15 @@ export function nudgePath(space: RoutingSpace, request: RouteRequest, originalPa
       applyLimit(coordinate + direction * castRay(crossAxis.segments, ray));
     }
 
-    const inset = Math.min(index % 2 === 1 ? PORT_SIZE / 2 : 0, (max - min) / 8);
+    // Rows stay clear of the ports that protrude into their channel.
+    const rowInset = minSpacing > 0 ? TRACK_PITCH : Math.min(PORT_SIZE / 2, (max - min) / 8);
+    const inset = index % 2 === 1 ? Math.min(rowInset, (max - min) / 2) : 0;
     const boundaries = axis.segments
       .findSpans(min + inset, max - inset, start - TRACK_PITCH, end + TRACK_PITCH)
       .map(({ low }) => low);
     boundaries.push(min + inset, max - inset);
     const gap = findWidestGap(new Float64Array(boundaries).sort(), coordinate);
+    if (gap.spacing < minSpacing) return undefined;
     path[index] = gap.coordinate;
     previousSpacing = gap.spacing;
   }

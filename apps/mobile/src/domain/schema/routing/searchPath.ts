@@ -10,6 +10,8 @@ const BEND_COST = 160;
 const REMAINING_DISTANCE_WEIGHT = 1;
 /** Breaks ties between paths of equal length, independently of the order in which they are found. */
 const TIE_BREAK_WEIGHT = 0.01;
+/** Queueing a node takes about as long as this many probes. */
+const PROBES_PER_NODE = 4;
 
 /**
  * The coordinates of a route's segments, which alternate between vertical (x) and horizontal (y). The first
@@ -100,6 +102,7 @@ export function searchPath(request: RouteRequest, options: SearchOptions): Path 
   const expandedKeys = new Set<number>();
 
   const enqueueNode = (parent: SearchNode, tracks: TrackSet, index: number, min: number, max: number) => {
+    budget.probeCount -= PROBES_PER_NODE;
     const isHorizontal = !parent.isHorizontal;
     const entry = parent.coordinate;
     // Offsets are even, which leaves the lowest bit for the orientation.
@@ -141,6 +144,7 @@ export function searchPath(request: RouteRequest, options: SearchOptions): Path 
     budget.probeCount -= Math.max(1, lastIndex - firstIndex);
     if (budget.probeCount < 0) return;
     const position = node.coordinate;
+    let offset = -1;
     let runIndex = firstIndex;
     let runMin = 0;
     let runMax = 0;
@@ -150,7 +154,14 @@ export function searchPath(request: RouteRequest, options: SearchOptions): Path 
       let max = 0;
       if (index <= lastIndex) {
         const intervals = tracks.getFreeIntervals(index);
-        const offset = findIntervalOffset(intervals, position);
+        // Adjacent tracks mostly have the interval at the same offset, which saves the binary search.
+        if (
+          offset < 0 ||
+          offset >= intervals.length ||
+          intervals[offset]! > position ||
+          intervals[offset + 1]! < position
+        )
+          offset = findIntervalOffset(intervals, position);
         if (offset >= 0) {
           min = intervals[offset]!;
           max = intervals[offset + 1]!;
