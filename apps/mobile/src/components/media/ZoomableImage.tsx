@@ -9,6 +9,7 @@ import { useSession } from '../../hooks/useSession';
 import { radius, spacing, useStyles, type Theme } from '../../theme';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
+import { usePinchGesture } from '../usePinchGesture';
 
 const MAX_SCALE = 10;
 const ZOOM_STEP = 1.8;
@@ -41,17 +42,19 @@ export function ZoomableImage({ mediaFile, label }: { mediaFile: string; label: 
       y: clamp(focalY + (previous.y - focalY) * ratio + deltaY, -maxY, maxY),
     });
   };
-  const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange((event) => {
+  const { pinch, touchPair } = usePinchGesture({
+    onChange: (factor, { x, y }, centre) => {
       'worklet';
-      if (event.numberOfPointers > 1)
-        transformViewport(event.scaleChange, event.focalX - width / 2, event.focalY - height / 2, 0, 0);
-    }),
+      transformViewport(factor, x - width / 2, y - height / 2, centre.x - x, centre.y - y);
+    },
+  });
+  const gesture = Gesture.Simultaneous(
+    pinch,
     Gesture.Pan()
       .averageTouches(true)
       .onChange((event) => {
         'worklet';
-        transformViewport(1, 0, 0, event.changeX, event.changeY);
+        if (!touchPair.get()) transformViewport(1, 0, 0, event.changeX, event.changeY);
       }),
   );
   const transformStyle = useAnimatedStyle(() => {

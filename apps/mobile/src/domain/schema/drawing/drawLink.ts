@@ -71,7 +71,10 @@ export function drawLinkLabel({ label }: Link, { points, bridges }: Route, palet
       const startY = from.y + (index === 1 ? inset : 0);
       const endY = to.y - (index === points.length - 1 ? inset : 0);
       const length = (endY - startY) * Math.sign(inset);
-      if (length > column.length) column = { x: from.x, y: (startY + endY) / 2, length };
+      // Other links cross mostly in the middle between two blocks, so the label keeps close to a port.
+      const offset = (Math.sign(inset) * Math.min(width + 2 * LABEL_PADDING, length)) / 2;
+      const y = index === points.length - 1 ? endY - offset : startY + offset;
+      if (length >= column.length) column = { x: from.x, y, length };
       continue;
     }
     listStops(from, to, bridges).forEach((x, stopIndex, stops) => {

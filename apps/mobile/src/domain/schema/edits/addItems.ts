@@ -1,6 +1,6 @@
 import type { EditContext } from '../../common/EditContext';
 import { formatInteger } from '../../common/format';
-import { getBlockBounds, GRID_SIZE, measureBlock } from '../blockGeometry';
+import { GRID_SIZE, measureBlock } from '../blockGeometry';
 import { createBlock, createLink, createZone } from '../createItems';
 import { describeItems, describeLink, getBlock, listFreePorts, listItems } from '../items';
 import { computeBoundingBox, inflateRectangle } from '../rectangles';
@@ -13,10 +13,10 @@ import {
   type NetworkSchema,
   type Point,
 } from '../types';
-import { findFreePosition, generateUniqueName, snapToGrid } from './placement';
+import { findChildPosition, findFreePosition, generateUniqueName, snapToGrid } from './placement';
 import type { SchemaEdit } from './SchemaEdit';
 
-const LINKED_BLOCK_GAP = 128;
+const ROW_ALIGNMENT_DISTANCE = 128;
 const IMAGE_EDGE_LENGTH = 288;
 
 export type NewBlockFields = Pick<Block, 'type'> & Partial<Pick<Block, 'name' | 'ports'>>;
@@ -62,7 +62,7 @@ export function addBlock(
   return insertBlock(schema, context, fields, (size) => {
     const preferred = centreRectangle(centre, size);
     // Blocks that share a row leave straight channels for links.
-    const rowPeer = schema.blocks.find(({ y }) => Math.abs(y - preferred.y) <= LINKED_BLOCK_GAP);
+    const rowPeer = schema.blocks.find(({ y }) => Math.abs(y - preferred.y) <= ROW_ALIGNMENT_DISTANCE);
     return findFreePosition(schema, { ...preferred, y: rowPeer?.y ?? preferred.y });
   });
 }
@@ -96,9 +96,8 @@ export function addLinkedBlock(
 ): SchemaEdit | undefined {
   const [fromPort] = listFreePorts(schema, fromBlock);
   if (fromPort === undefined) return undefined;
-  const { x, y, w, h } = getBlockBounds(getBlock(schema, fromBlock));
   const edit = insertBlock(schema, context, fields, (size) =>
-    findFreePosition(schema, { x: x + (w - size.w) / 2, y: y + h + LINKED_BLOCK_GAP, ...size }, 'below'),
+    findChildPosition(schema, getBlock(schema, fromBlock), size),
   );
   const linkEdit = addLink(edit.schema, context, { fromBlock, fromPort, toBlock: edit.itemId, toPort: 1 });
   return { ...edit, schema: linkEdit.schema, text: `${edit.text}. ${linkEdit.text}` };

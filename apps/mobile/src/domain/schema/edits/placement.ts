@@ -1,53 +1,71 @@
 import type { Rectangle } from '../../common/fields';
 import { MAX_NAME_LENGTH } from '../../project/types';
 import { getBlockBounds, GRID_SIZE } from '../blockGeometry';
-import type { NetworkSchema, Point } from '../types';
+import { clampNumber, computeBoundingBox } from '../rectangles';
+import type { Block, NetworkSchema, Point } from '../types';
 
-const COLUMN_GAP = 48;
+const COLUMN_GAP = 32;
+const COLUMN_PITCH = 160;
 /** Leaves room for links, and for a block to grow when its fields are filled in. */
 const ROW_GAP = 96;
 const ROW_PITCH = 176;
 const MAX_ROW_OFFSET = 12;
+/** A drawing of this width prints on one page. */
+const PAGE_WIDTH = 1232;
 
 export function snapToGrid(value: number): number {
   // Adding 0 normalizes negative zero.
   return Math.round(value / GRID_SIZE) * GRID_SIZE + 0;
 }
 
-/**
- * Returns the grid position nearest to `preferred` at which that rectangle is clear of all blocks and images.
- * `below` keeps to the preferred row and those under it, and fills wider rows.
- */
-export function findFreePosition(
-  schema: NetworkSchema,
-  preferred: Rectangle,
-  searchArea: 'around' | 'below' = 'around',
-): Point {
-  const obstacles = [...schema.blocks.map(getBlockBounds), ...schema.images];
+/** Shifts `area` horizontally by whole grid steps until it is clear of all blocks and images. Returns its x. */
+function findFreeX(schema: NetworkSchema, area: Rectangle, direction: 1 | -1): number {
+  const obstacles = [...schema.blocks.map(getBlockBounds), ...schema.images].filter(
+    ({ y, h }) => y < area.y + area.h + ROW_GAP && area.y < y + h + ROW_GAP,
+  );
+  const findObstacle = (left: number) =>
+    obstacles.find(({ x, w }) => x < left + area.w + COLUMN_GAP && left < x + w + COLUMN_GAP);
+  let { x } = area;
+  for (let obstacle = findObstacle(x); obstacle; obstacle = findObstacle(x)) {
+    const clearX = direction > 0 ? obstacle.x + obstacle.w + COLUMN_GAP : obstacle.x - area.w - COLUMN_GAP;
+    x += direction * GRID_SIZE * Math.max(1, Math.ceil(Math.abs(clearX - x) / GRID_SIZE));
+  }
+  return x;
+}
+
+/** Returns a free grid position for `preferred` that is near its own. */
+export function findFreePosition(schema: NetworkSchema, preferred: Rectangle): Point {
   const origin = { x: snapToGrid(preferred.x), y: snapToGrid(preferred.y) };
-  const rowCost = ROW_PITCH * (searchArea === 'below' ? 3 : 0.9);
-  let best = { ...origin, cost: Infinity };
-  for (let row = MAX_ROW_OFFSET; row >= (searchArea === 'below' ? 0 : -MAX_ROW_OFFSET); row -= 1) {
-    const y = origin.y + row * ROW_PITCH;
-    const rowObstacles = obstacles.filter(
-      (obstacle) => obstacle.y < y + preferred.h + ROW_GAP && y < obstacle.y + obstacle.h + ROW_GAP,
-    );
-    const findObstacle = (x: number) =>
-      rowObstacles.find(
-        (obstacle) => obstacle.x < x + preferred.w + COLUMN_GAP && x < obstacle.x + obstacle.w + COLUMN_GAP,
-      );
-    for (const direction of [1, -1]) {
-      let { x } = origin;
-      for (let obstacle = findObstacle(x); obstacle; obstacle = findObstacle(x)) {
-        const clearX =
-          direction > 0 ? obstacle.x + obstacle.w + COLUMN_GAP : obstacle.x - preferred.w - COLUMN_GAP;
-        x += direction * GRID_SIZE * Math.max(1, Math.ceil(Math.abs(clearX - x) / GRID_SIZE));
+  let best = { ...origin, distance: Infinity };
+  for (let row = 0; row <= MAX_ROW_OFFSET && row * ROW_PITCH < best.distance; row += 1) {
+    for (const y of new Set([origin.y + row * ROW_PITCH, origin.y - row * ROW_PITCH])) {
+      for (const direction of [1, -1] as const) {
+        const x = findFreeX(schema, { ...preferred, x: origin.x, y }, direction);
+        const distance = Math.hypot(x - origin.x, y - origin.y);
+        if (distance < best.distance) best = { x, y, distance };
       }
-      const cost = Math.hypot(x - origin.x, row * rowCost);
-      if (cost < best.cost) best = { x, y, cost };
     }
   }
   return { x: best.x, y: best.y };
+}
+
+/** Fills the rows under `parent` from left to right, the order of its ports, so that its links do not cross. */
+export function findChildPosition(
+  schema: NetworkSchema,
+  parent: Block,
+  size: { w: number; h: number },
+): Point {
+  const bounds = getBlockBounds(parent);
+  const drawing = computeBoundingBox(schema.blocks.map(getBlockBounds)) ?? bounds;
+  const rowWidth = Math.max(size.w, Math.min(PAGE_WIDTH, parent.ports * COLUMN_PITCH));
+  let left = bounds.x + (bounds.w - rowWidth) / 2;
+  if (drawing.w <= PAGE_WIDTH)
+    left = clampNumber(left, drawing.x + drawing.w - PAGE_WIDTH, drawing.x + PAGE_WIDTH - rowWidth);
+  left = snapToGrid(left);
+  for (let y = snapToGrid(bounds.y + bounds.h) + ROW_GAP + 2 * GRID_SIZE; ; y += ROW_PITCH) {
+    const x = findFreeX(schema, { x: left, y, ...size }, 1);
+    if (x + size.w <= left + rowWidth) return { x, y };
+  }
 }
 
 /** Counts up the trailing number of `name`, or appends one, until `usedNames` lacks the result. */

@@ -13,25 +13,22 @@ import type { EditorProps } from '../SchemaEditor';
 import { useSelection } from '../useSelection';
 import { ToolBar, ToolButton } from './ToolBar';
 
-function ModeBar({ editor, hint }: EditorProps & { hint: string }) {
-  return (
-    <ToolBar label="Mode" style={styles.modeBar}>
-      <Text role="status" variant="caption" color="main" numberOfLines={3} style={styles.hint}>
-        {hint}
-      </Text>
-      <Button variant="primary" label="Done" onPress={() => editor.selectItems([])} />
-    </ToolBar>
-  );
-}
-
 /** The actions for the selected items. */
 export function SelectionBar({ editor }: EditorProps) {
   const isTablet = useIsTablet();
   const { selectedIds, items, title } = useSelection(editor);
   const mode = useStore(editor.state, (state) => state.mode);
   if (items.length === 0) return null;
-  if (mode === 'connect')
-    return <ModeBar editor={editor} hint={`Tap a block, or add one below, to link it to ${title}`} />;
+  if (mode === 'connect') {
+    return (
+      <ToolBar label="Connect" style={styles.connectBar}>
+        <Text role="status" variant="caption" color="main" numberOfLines={3} style={styles.hint}>
+          {`Tap a block, or add one below, to link it to ${title}`}
+        </Text>
+        <Button variant="primary" label="Done" onPress={() => editor.selectItems([])} />
+      </ToolBar>
+    );
+  }
 
   const groupIds = items.flatMap((item) => (item.kind === 'block' ? [item.block.groupId] : []));
   const isOneGroup = groupIds[0] !== undefined && groupIds.every((groupId) => groupId === groupIds[0]);
@@ -39,7 +36,11 @@ export function SelectionBar({ editor }: EditorProps) {
   return (
     <>
       {isMultiSelect && (
-        <ModeBar editor={editor} hint={`${items.length} selected. Tap more, or add a zone around them.`} />
+        <ToolBar label="Selection" style={styles.countBar}>
+          <Text role="status" variant="caption" color="main">
+            {`${items.length} selected. Tap to add or remove.`}
+          </Text>
+        </ToolBar>
       )}
       <ToolBar label={`Selected: ${title}`}>
         {!isTablet && (
@@ -89,12 +90,16 @@ export function SelectionBar({ editor }: EditorProps) {
           color="error"
           onPress={() => deleteSelection(editor)}
         />
+        {isMultiSelect && (
+          <ToolButton icon="checkmark-circle" label="Done" onPress={() => editor.selectItems([])} />
+        )}
       </ToolBar>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  modeBar: { gap: spacing.sm, padding: spacing.xs, paddingLeft: spacing.md },
+  countBar: { alignSelf: 'center', paddingHorizontal: spacing.md, pointerEvents: 'none' },
+  connectBar: { gap: spacing.sm, padding: spacing.xs, paddingLeft: spacing.md },
   hint: { flex: 1 },
 });

@@ -69,6 +69,8 @@ export function SchemaCanvas({ editor, size }: EditorProps & { size: CanvasSize 
           role="img"
           aria-label="Schema drawing"
           collapsable={false}
+          // A tap can open a sheet under the finger, which must not receive a click from the same touch.
+          onTouchEnd={(event) => event.cancelable && event.preventDefault()}
           style={[StyleSheet.absoluteFill, styles.canvas]}
         >
           <Animated.View style={[StyleSheet.absoluteFill, styles.drawing, transformStyle]}>

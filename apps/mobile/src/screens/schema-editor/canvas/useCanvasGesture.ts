@@ -2,6 +2,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { usePinchGesture } from '../../../components/usePinchGesture';
 import type { Point } from '../../../domain/schema/types';
 import type { CanvasHandlers } from './createCanvasHandlers';
 import { classifyDrag, type Drag, type DragTargets } from './dragTargets';
@@ -22,9 +23,8 @@ interface CanvasGestureOptions {
 
 export function useCanvasGesture({ viewport, targets, drag, requestRender, handlers }: CanvasGestureOptions) {
   const { handleTap, handleLongPress, handleDragUpdate, handleDrop, handleDragCancel } = handlers;
-  const touchDownPoint = useSharedValue<Point>({ x: 0, y: 0 });
-  /** The drawing point between the fingers, and the scale at a gesture scale of 1. */
-  const pinchOrigin = useSharedValue<{ anchor: Point; scale: number } | undefined>(undefined);
+  /** Undefined once a second finger has touched, so that the rest of the gesture picks up no item. */
+  const touchDownPoint = useSharedValue<Point | undefined>(undefined);
 
   const cancelDrag = () => {
     'worklet';
@@ -32,6 +32,26 @@ export function useCanvasGesture({ viewport, targets, drag, requestRender, handl
     drag.set(undefined);
     scheduleOnRN(handleDragCancel);
   };
+
+  const { pinch, touchPair } = usePinchGesture({
+    onStart: () => {
+      'worklet';
+      cancelDrag();
+      touchDownPoint.set(undefined);
+    },
+    onChange: (factor, previousCentre, centre) => {
+      'worklet';
+      const previous = viewport.get();
+      viewport.set(
+        createAnchoredViewport(
+          convertToDrawingPoint(previous, previousCentre),
+          centre,
+          previous.scale * factor,
+        ),
+      );
+    },
+    onEnd: requestRender,
+  });
 
   const pan = Gesture.Pan()
     .minDistance(TOUCH_SLOP)
@@ -42,19 +62,19 @@ export function useCanvasGesture({ viewport, targets, drag, requestRender, handl
     })
     .onStart((event) => {
       'worklet';
-      if (event.numberOfPointers === 1 && !pinchOrigin.get())
-        drag.set(classifyDrag(targets.get(), touchDownPoint.get(), viewport.get().scale));
+      const point = touchDownPoint.get();
+      if (point && event.numberOfPointers === 1)
+        drag.set(classifyDrag(targets.get(), point, viewport.get().scale));
     })
     .onChange((event) => {
       'worklet';
-      if (event.numberOfPointers > 1) cancelDrag();
       const activeDrag = drag.get();
       const { x, y, scale } = viewport.get();
       if (activeDrag) {
         const nextDrag = { ...activeDrag, current: convertToDrawingPoint({ x, y, scale }, event) };
         drag.set(nextDrag);
         if (nextDrag.kind !== 'link') scheduleOnRN(handleDragUpdate, nextDrag);
-      } else if (event.numberOfPointers === 1 || !pinchOrigin.get()) {
+      } else if (!touchPair.get()) {
         viewport.set({ x: x + event.changeX, y: y + event.changeY, scale });
       }
     })
@@ -67,36 +87,6 @@ export function useCanvasGesture({ viewport, targets, drag, requestRender, handl
         drag.set(undefined);
         scheduleOnRN(handleDrop, activeDrag, viewport.get().scale);
       }
-    });
-
-  const pinch = Gesture.Pinch()
-    .onStart((event) => {
-      'worklet';
-      cancelDrag();
-      pinchOrigin.set({
-        anchor: convertToDrawingPoint(viewport.get(), { x: event.focalX, y: event.focalY }),
-        scale: viewport.get().scale / event.scale,
-      });
-    })
-    .onUpdate((event) => {
-      'worklet';
-      const origin = pinchOrigin.get();
-      // When one finger lifts, the focal point jumps to the other.
-      if (!origin || event.numberOfPointers < 2) return;
-      viewport.set(
-        createAnchoredViewport(
-          origin.anchor,
-          { x: event.focalX, y: event.focalY },
-          origin.scale * event.scale,
-        ),
-      );
-    })
-    .onEnd(() => {
-      'worklet';
-      pinchOrigin.set(undefined);
-      // The remaining finger may still start the pan, which must not pick up an item.
-      touchDownPoint.set({ x: Infinity, y: Infinity });
-      requestRender();
     });
 
   const tap = Gesture.Tap()

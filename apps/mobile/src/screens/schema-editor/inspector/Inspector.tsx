@@ -58,14 +58,15 @@ export function Inspector({ editor, schema, items }: InspectorProps) {
   const groupSize = item ? expandToGroups(schema, ids).length : 0;
   return (
     <>
-      {warnings.map(({ message }) => (
-        <Notice key={message} tone="warning" title={message} />
-      ))}
       {item?.kind === 'block' && <BlockInspector key={item.id} editor={editor} block={item.block} />}
       {item?.kind === 'link' && (
         <LinkInspector key={item.id} editor={editor} topology={schema} link={item.link} />
       )}
       {item?.kind === 'zone' && <ZoneInspector key={item.id} editor={editor} zone={item.zone} />}
+      {/* Below the fields, so that a new warning does not shift the one that is being tapped. */}
+      {warnings.map(({ message }) => (
+        <Notice key={message} tone="warning" title={message} />
+      ))}
       {colours.length > 0 && (
         <ColourPicker
           value={colours.length === 1 ? colours[0] : undefined}
