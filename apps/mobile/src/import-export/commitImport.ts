@@ -4,6 +4,7 @@ import { buildEditTransaction } from '../domain/io/pointEdits';
 import type { IoPoint } from '../domain/io/types';
 import type { Collections } from '../domain/project/collections';
 import type { Transaction } from '../domain/project/transaction';
+import { generateUniqueName } from '../domain/schema/edits/placement';
 import type { FileStore } from '../storage/FileStore';
 import type { ProjectStore } from '../storage/ProjectStore';
 import type { ImportPlan, ImportPreview } from './buildPreview';
@@ -32,10 +33,7 @@ function buildIoTransaction({ rows }: IoPlan, points: readonly IoPoint[], contex
 /** An import never replaces a schema, so a name in use gets a number. */
 function createSchemaName(fileName: string, schemas: Collections['schemas']): string {
   const baseName = fileName.replace(/\.\w+$/, '').trim() || 'Imported schema';
-  const usedNames = new Set(schemas.map(({ name }) => name));
-  let name = baseName;
-  for (let suffix = 2; usedNames.has(name); suffix += 1) name = `${baseName} (${suffix})`;
-  return name;
+  return generateUniqueName(baseName, new Set(schemas.map(({ name }) => name)));
 }
 
 type EditedCollections = Pick<Collections, 'ioPoints' | 'schemas'>;

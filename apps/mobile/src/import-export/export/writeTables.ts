@@ -1,3 +1,4 @@
+import { unzipSync, zipSync } from 'fflate';
 import type { CellObject } from 'xlsx';
 
 import { NULL_TASK_MONITOR, type TaskMonitor } from '../../domain/common/task';
@@ -67,9 +68,9 @@ async function writeWorkbook(tables: readonly ExportTable[]): Promise<Uint8Array
     };
     utils.book_append_sheet(workbook, sheet, name);
   }
-  return new Uint8Array(
-    write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true, compression: true }),
-  );
+  const archive = new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }));
+  // The writer's own compression gives files of over twice the size, which a long list could not import again.
+  return zipSync(unzipSync(archive), { level: 1 });
 }
 
 export function writeTables(

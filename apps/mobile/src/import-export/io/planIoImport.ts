@@ -5,6 +5,7 @@ import { describeChanges, matchRecords, type PlannedRow } from '../table/matchRe
 import { describeLocation, forEachRow, parseRows, SkippedRow, type ParseContext } from '../table/parseRows';
 import { quoteCell, RowError } from '../table/RowReader';
 import type { RowLocation } from '../table/types';
+import { foldText } from '../table/vocabulary';
 import { IO_TABLE, type IoColumn } from './ioTable';
 import { parseIoRow, type ImportedPoint, type IoRow } from './parseIoRow';
 
@@ -18,11 +19,11 @@ export interface IoPlan {
 }
 
 function getTagKey({ tag }: IoRow): string {
-  return tag.toLowerCase();
+  return foldText(tag);
 }
 
 function getIdentity({ tag, address = '' }: IoRow): string {
-  return `${tag}\0${address}`.toLowerCase();
+  return foldText(`${tag}\0${address}`);
 }
 
 /** An empty cell never erases what the project holds. */

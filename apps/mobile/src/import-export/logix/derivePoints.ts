@@ -61,11 +61,12 @@ function createAliasResolver(symbols: readonly LogixSymbol[]) {
 export function derivePoints(
   symbols: readonly LogixSymbol[],
   outputEchoTags: ReadonlySet<string>,
+  invalidRows: readonly FixedRow<IoColumn>[] = [],
 ): { layout: TableLayout; tagDescriptions: TagDescription[] } {
   const resolveAliases = createAliasResolver(symbols);
   const pointsByAddress = new Map<string, DerivedPoint>();
   const descriptionsById = new Map<string, TagDescription>();
-  const rows: FixedRow<IoColumn>[] = [];
+  const rows = [...invalidRows];
   const addDescription = (path: string, description: string | undefined) => {
     const id = path.toLowerCase();
     if (id && description && !descriptionsById.has(id)) descriptionsById.set(id, { id, path, description });

@@ -2,11 +2,14 @@ import type { TaskMonitor } from '../../domain/common/task';
 import { collapseWhitespace } from '../read/cleanCellText';
 import { parseCsvRows } from '../read/readCsv';
 import type { ToolExport } from '../read/types';
+import type { FixedRow } from '../table/createFixedLayout';
+import { quoteCell } from '../table/RowReader';
+import { createTermLookup } from '../table/vocabulary';
 import { derivePoints, type LogixSymbol } from './derivePoints';
 
-const HEADER_PATTERN = /^[" ]*TYPE[" ]*([,;\t|])[" ]*SCOPE[" ]*\1.*(SPECIFIER|OWNING_ELEMENT)/im;
+const HEADER_PATTERN =
+  /^(?=.*\bTYPE\b)(?=.*\bSCOPE\b)(?=.*\b(?:SPECIFIER|OWNING_ELEMENT)\b)[^,;\t|]*([,;\t|])/im;
 const HEADER_SEARCH_LENGTH = 16_384;
-const SYMBOL_TYPES = new Set(['TAG', 'ALIAS', 'COMMENT']);
 const ESCAPE_PATTERN = /\$([\da-f]{4}|[$'QNLRTP])/gi;
 const ESCAPED_CHARACTERS: Record<string, string> = {
   $: '$',
@@ -20,6 +23,13 @@ const ESCAPED_CHARACTERS: Record<string, string> = {
 };
 /** Matches `AB:1756_DO:I:0` and `AB:1756_OF8_Float:I:0`, but not a card with inputs as well. */
 const OUTPUT_ECHO_TYPE_PATTERN = /^\w+:[a-z\d]+_(S?[DA]O|O[ABFGHVWX])(?!\w*([DA]I\d|XI))\w*:S?I\d?:/i;
+
+const parseRecordType = createTermLookup({
+  TAG: 'TAG',
+  ALIAS: 'ALIAS',
+  COMMENT: 'COMMENT',
+  other: 'remark, RCOMMENT, TEXTBOX',
+});
 
 /** Returns undefined unless `text` is a Studio 5000 tag export. */
 export function findTagCsvDelimiter(text: string): string | undefined {
@@ -36,23 +46,30 @@ function decodeEscapes(text: string): string {
 export async function readTagCsv(text: string, delimiter: string, monitor: TaskMonitor): Promise<ToolExport> {
   const symbols: LogixSymbol[] = [];
   const outputEchoTags = new Set<string>();
+  const invalidRows: FixedRow<'tag'>[] = [];
   let headers: string[] = [];
   // Old versions write a quotation mark as `$"`, which is not valid CSV.
   const validText = text.replace(/\$[$"]/g, (escape) => (escape === '$"' ? '$Q' : escape));
 
   await parseCsvRows(validText, delimiter, monitor, ({ rowNumber, cells, error }) => {
-    const recordType = cells[0]?.toUpperCase() ?? '';
-    if (recordType === 'TYPE') headers = cells.map((cell) => cell.toUpperCase());
-    if (!SYMBOL_TYPES.has(recordType)) return;
-    if (error) throw new Error(`Row ${rowNumber}: ${error}`);
     const getCell = (header: string) => cells[headers.indexOf(header)] ?? '';
+    const recordType = parseRecordType(getCell('TYPE')) ?? parseRecordType(cells[0] ?? '');
+    const rejectRow = (message: string) =>
+      invalidRows.push({ rowNumber, error: message, values: { tag: getCell('NAME') } });
+    if (recordType === undefined) {
+      const upperCaseCells = cells.map((cell) => cell.toUpperCase());
+      if (upperCaseCells.includes('TYPE') && upperCaseCells.includes('SCOPE')) headers = upperCaseCells;
+      else if (getCell('NAME') !== '')
+        rejectRow(`The record type ${quoteCell(getCell('TYPE'))} is not TAG, ALIAS or COMMENT.`);
+      return;
+    }
     const programName = getCell('SCOPE');
-    if (/:AOI$/i.test(programName)) return;
+    if (recordType === 'other' || /:AOI$/i.test(programName)) return;
+    if (error || (recordType !== 'TAG' && getCell('SPECIFIER') === '')) {
+      rejectRow(error ?? 'SPECIFIER is missing.');
+      return;
+    }
     if (OUTPUT_ECHO_TYPE_PATTERN.test(getCell('DATATYPE'))) outputEchoTags.add(getCell('NAME').toLowerCase());
-    if (recordType !== 'TAG' && getCell('SPECIFIER') === '')
-      throw new Error(
-        `Row ${rowNumber} has no SPECIFIER, so it is cut off or its cells are shifted. Export the tags again.`,
-      );
     symbols.push({
       rowNumber,
       programName,
@@ -61,6 +78,6 @@ export async function readTagCsv(text: string, delimiter: string, monitor: TaskM
       aliasTarget: recordType === 'ALIAS' ? getCell('SPECIFIER') : undefined,
     });
   });
-  const { layout, tagDescriptions } = derivePoints(symbols, outputEchoTags);
+  const { layout, tagDescriptions } = derivePoints(symbols, outputEchoTags, invalidRows);
   return { formatName: 'Studio 5000 tag export', layouts: { io: layout }, tagDescriptions };
 }

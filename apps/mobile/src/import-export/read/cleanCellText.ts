@@ -1,5 +1,5 @@
-/** Zero-width spaces and direction marks arrive with text that was pasted from a web page or a PDF. */
-const INVISIBLE_PATTERN = /[\u200B\u200E\u200F\u2060\uFEFF]/g;
+/** NUL, zero-width spaces and direction marks arrive with text that was pasted from a web page or a PDF. */
+const INVISIBLE_PATTERN = /[\0\u200B\u200E\u200F\u2060\uFEFF]/g;
 
 export function cleanCellText(text: string): string {
   return text && text.replace(INVISIBLE_PATTERN, '').trim();

@@ -13,7 +13,8 @@ import type { FileContent, ImportFile } from './types';
 const PREFIX_BYTE_COUNT = 4096;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
-const BINARY_PATTERN = /^(%PDF|\{\\rtf)|[\0-\x08]/;
+/** One stray control character does not make a file binary. */
+const BINARY_PATTERN = /^(%PDF|\{\\rtf)|([\0-\x08][^\0-\x08]{0,40}){4}/;
 const JSON_PATTERN = /^\s*(\[\s*)?\{\s*"/;
 const XML_PROLOG_PATTERN = /<\?[^]*?\?>|<!--[^]*?-->|<!DOCTYPE[^>[]*(\[[^]*?\])?\s*>/gi;
 const SUPPORTED_FORMATS =
@@ -26,13 +27,8 @@ const XML_READERS = new Map([
 ]);
 
 async function readText(file: ImportFile): Promise<string> {
-  const { chardet } = await import('jschardet');
-  const bytes = file.readBytes();
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ['utf-8', 'windows-1252'],
-    maxBytes: bytes.length,
-  });
-  return legacyHookDecode(bytes, encoding ?? undefined);
+  const { decodeText } = await import('./decodeText');
+  return decodeText(file.readBytes());
 }
 
 async function readMarkup(file: ImportFile, rootName: string, monitor: TaskMonitor): Promise<FileContent> {

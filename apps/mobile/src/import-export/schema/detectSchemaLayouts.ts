@@ -44,7 +44,8 @@ function splitSections(sheet: Sheet): Sheet[] {
   const sections = [section];
   for (const row of sheet.rows) {
     const cells = row.cells.filter(Boolean);
-    const titledTable = cells.length === 1 ? findTableByTitle(cells[0] ?? '') : undefined;
+    const isTitle = cells.length === 1 || (cells.length === 2 && cells[0]?.startsWith('['));
+    const titledTable = isTitle ? findTableByTitle(cells[0] ?? '') : undefined;
     const nextTable = titledTable ?? (table && section.rows.length === 0 ? table : findTableByHeader(row));
     if (nextTable && nextTable !== table) {
       table = nextTable;

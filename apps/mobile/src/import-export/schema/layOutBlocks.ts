@@ -1,5 +1,6 @@
 import type { Rectangle } from '../../domain/common/fields';
-import { GRID_SIZE, measureBlock } from '../../domain/schema/blockGeometry';
+import { measureBlock } from '../../domain/schema/blockGeometry';
+import { snapToGrid } from '../../domain/schema/edits/placement';
 import { computeBoundingBox } from '../../domain/schema/rectangles';
 import type { Block, Link, Point } from '../../domain/schema/types';
 
@@ -18,10 +19,6 @@ interface Subtree extends Rectangle {
 }
 
 type Neighbours = ReadonlyMap<Block, readonly Block[]>;
-
-function snapToGrid(value: number): number {
-  return Math.round(value / GRID_SIZE) * GRID_SIZE;
-}
 
 /** Each block's neighbours are in the order of its ports, so that the links of a fan-out do not cross. */
 function listNeighbours(blocks: readonly Block[], links: readonly Link[]): Neighbours {

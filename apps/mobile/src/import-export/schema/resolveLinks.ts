@@ -3,6 +3,7 @@ import { MAX_PORT_COUNT, type Link } from '../../domain/schema/types';
 import { parseRows, type ParseContext } from '../table/parseRows';
 import { quoteCell, RowError, type RowReader } from '../table/RowReader';
 import type { ParsedRow } from '../table/types';
+import { foldText } from '../table/vocabulary';
 import { readColour, type BlockRow } from './parseSchemaRows';
 import { LINK_TABLE, type LinkColumn } from './schemaTables';
 import { parseMedium, parsePortNumber } from './schemaValues';
@@ -17,7 +18,7 @@ type Side = 'from' | 'to';
 
 /** Returns a lookup of the blocks with a given text: the exact matches, or else those that differ in case or spaces. */
 function createBlockIndex(blocks: readonly BlockRow[], getText: (block: BlockRow) => string | undefined) {
-  const createKeys = (text: string) => [`exact:${text}`, `folded:${text.toLowerCase().replace(/\s+/g, '')}`];
+  const createKeys = (text: string) => [`exact:${text}`, `folded:${foldText(text).replace(/\s+/g, '')}`];
   const blocksByKey = new Map<string, BlockRow[]>();
   for (const block of blocks) {
     const text = getText(block);

@@ -1,4 +1,4 @@
-import { EXACT_SCORE, matchHeader, type HeaderMatch } from './matchHeader';
+import { countKnownHeaders, EXACT_SCORE, matchHeader, type HeaderMatch } from './matchHeader';
 import type { ColumnDefinition, Sheet, SheetRow, TableDefinition, TableLayout } from './types';
 import { isPlaceholder } from './vocabulary';
 
@@ -78,6 +78,30 @@ function canContinueHeader(row: SheetRow, upperRow: SheetRow): boolean {
   );
 }
 
+/** Includes subheaders that add no field but tell columns apart, such as "Type" and "No." below "Cable". */
+function appendSubheaders(
+  headerRows: SheetRow[],
+  rows: readonly SheetRow[],
+  definition: TableDefinition,
+): SheetRow[] {
+  const lastRow = headerRows.at(-1);
+  const nextRow = lastRow && rows[rows.indexOf(lastRow) + 1];
+  if (
+    !nextRow ||
+    !canContinueHeader(nextRow, lastRow) ||
+    nextRow.cells.some((cell, index) => /\d/.test(cell) && cell !== lastRow.cells[index])
+  )
+    return headerRows;
+  const countFields = (candidateRows: SheetRow[]) =>
+    Object.keys(mapColumns(joinHeaderRows(candidateRows), definition).columnIndexes).length;
+  const extendedRows = [...headerRows, nextRow];
+  // Without a merged cell, only an empty first cell and a known header tell a subheader from a record.
+  const isSubheader =
+    nextRow.mergedColumnIndexes !== undefined ||
+    (!nextRow.cells[0] && countKnownHeaders(nextRow.cells, [definition]) > 0);
+  return isSubheader && countFields(extendedRows) >= countFields(headerRows) ? extendedRows : headerRows;
+}
+
 /** Returns the first filled cells of a column. */
 export function listSampleValues(
   { sheet, headerRowNumber, headers }: Pick<TableLayout, 'sheet' | 'headerRowNumber' | 'headers'>,
@@ -138,7 +162,10 @@ export function detectLayout(
       if (isPlausible && totalScore > best.score) best = { score: totalScore, headerRows };
     }
   }
-  return { layout: createLayout(sheet, definition, best.headerRows), score: best.score };
+  return {
+    layout: createLayout(sheet, definition, appendSubheaders(best.headerRows, rows, definition)),
+    score: best.score,
+  };
 }
 
 /** Returns the labels of the required columns that `layout` does not map. */

@@ -10,9 +10,11 @@ const AMBIGUOUS_PATTERN = /^[+-]?[1-9]\d{0,2}([.,])\d{3}$/;
 
 function extractNumberText(text: string): string {
   return text
+    .replace(/[！-～]/g, (character) => character.normalize('NFKC'))
     .replace(/^(=+\s*|')/, '')
     .replace(/^[−–]/, '-')
-    .replace(UNIT_PATTERN, '$1');
+    .replace(UNIT_PATTERN, '$1')
+    .replace(/^([\d.,]+)-$/, '-$1');
 }
 
 function removeGrouping(text: string): string {

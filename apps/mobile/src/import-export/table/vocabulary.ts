@@ -1,11 +1,15 @@
-const TRANSLITERATIONS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss', '\u0308': 'e' };
-const UMLAUT_PATTERN = /[äöüß]|\u0308/g;
+const TRANSLITERATIONS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
+const UMLAUT_PATTERN = /[äöüß]/g;
 const SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~°º–—]+/;
+
+/** Makes text comparable regardless of letter case, composed accents, no-break spaces and full-width forms. */
+export function foldText(text: string): string {
+  return (/[^\0-~]/.test(text) ? text.normalize('NFKC') : text).toLowerCase();
+}
 
 /** Splits text into lower-case words without punctuation, with umlauts spelled as `ae`, `oe` and `ue`. */
 export function splitWords(text: string): string[] {
-  return text
-    .toLowerCase()
+  return foldText(text)
     .replace(UMLAUT_PATTERN, (character) => TRANSLITERATIONS[character] ?? character)
     .split(SEPARATOR_PATTERN)
     .filter(Boolean);

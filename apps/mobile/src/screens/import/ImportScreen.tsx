@@ -32,8 +32,16 @@ export function ImportScreen() {
   const parameters = useLocalSearchParams<{ type?: string }>();
   const type = LIST_TYPES.find((candidate) => candidate === parameters.type) ?? 'io';
   const { showTemplateMenu } = useExportList();
-  const { draft, lastImport, chooseFile, changeSettings, discardDraft, importDraft, undoLastImport } =
-    useImport();
+  const {
+    draft,
+    lastImport,
+    isLastImportNew,
+    chooseFile,
+    changeSettings,
+    discardDraft,
+    importDraft,
+    undoLastImport,
+  } = useImport();
 
   if (draft)
     return (
@@ -44,20 +52,25 @@ export function ImportScreen() {
         onCancel={discardDraft}
       />
     );
+  const lastImportSection = lastImport && (
+    <Section title="Last import">
+      <LastImportNotice
+        lastImport={lastImport}
+        isNew={isLastImportNew}
+        onUndo={() => undoLastImport(lastImport)}
+      />
+    </Section>
+  );
   return (
     <Screen title="Import / Export" backHref="/project">
-      {lastImport && (
-        <Section title="Last import">
-          <LastImportNotice lastImport={lastImport} onUndo={() => undoLastImport(lastImport)} />
-        </Section>
-      )}
+      {isLastImportNew && lastImportSection}
       <Section title="Import">
         <ListTypeControl value={type} onChange={(newType) => router.setParams({ type: newType })} />
         <HeroButton
           icon="document-attach-outline"
           title="Choose file"
           subtitle={HINTS[type].formats}
-          isPrimary={!lastImport}
+          isPrimary={!isLastImportNew}
           onPress={() => chooseFile(type)}
         />
         <RowGroup>
@@ -71,6 +84,7 @@ export function ImportScreen() {
           />
         </RowGroup>
       </Section>
+      {!isLastImportNew && lastImportSection}
       <ExportSection />
     </Screen>
   );

@@ -9,6 +9,8 @@ const OPEN_LABELS = { io: 'Open I/O list', faults: 'Open fault list', schema: 'O
 
 interface LastImportNoticeProps {
   lastImport: LastImport;
+  /** True directly after the import, when opening its result is the main action. */
+  isNew: boolean;
   onUndo: () => void;
 }
 
@@ -19,15 +21,21 @@ function openResult({ type, schemaId, hasOnlyDescriptions }: LastImport): void {
   else router.dismissTo(`/project/${type}`);
 }
 
-export function LastImportNotice({ lastImport, onUndo }: LastImportNoticeProps) {
+export function LastImportNotice({ lastImport, isNew, onUndo }: LastImportNoticeProps) {
   const { type, fileName, outcome, at } = lastImport;
   return (
-    <Notice tone="success" title={outcome} message={`From ${fileName}\n${formatDateTime(at)}`}>
-      <Button
-        variant="primary"
-        label={lastImport.hasOnlyDescriptions ? 'Open Tag Browser' : OPEN_LABELS[type]}
-        onPress={() => openResult(lastImport)}
-      />
+    <Notice
+      tone={isNew ? 'success' : 'neutral'}
+      title={outcome}
+      message={`From ${fileName}\n${formatDateTime(at)}`}
+    >
+      {isNew && (
+        <Button
+          variant="primary"
+          label={lastImport.hasOnlyDescriptions ? 'Open Tag Browser' : OPEN_LABELS[type]}
+          onPress={() => openResult(lastImport)}
+        />
+      )}
       <Button icon="arrow-undo-outline" label="Undo import" onPress={onUndo} />
     </Notice>
   );

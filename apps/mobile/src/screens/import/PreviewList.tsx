@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Section } from '../../components/Card';
 import { GroupedList } from '../../components/GroupedList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
@@ -53,7 +54,8 @@ export function PreviewList({ preview, header }: PreviewListProps) {
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          {category && (
+          {categories.length === 1 && <Section title={categories[0]?.label ?? ''} />}
+          {category && categories.length > 1 && (
             <SegmentedControl
               label="Rows to show"
               options={categories}

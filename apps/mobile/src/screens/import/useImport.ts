@@ -66,7 +66,8 @@ export function useImport() {
   const { files, pickers } = useServices();
   const { store } = useSession();
   const [draft, setDraft] = useState<ImportDraft>();
-  const [lastImport, setLastImport] = useState(() => loadLastImport(store, files));
+  const [storedImport] = useState(() => loadLastImport(store, files));
+  const [lastImport, setLastImport] = useState(storedImport);
 
   const chooseFile = async (type: ListType) => {
     const file = await runAction('The file could not be opened', () => pickers.pickDocument());
@@ -121,6 +122,7 @@ export function useImport() {
   return {
     draft,
     lastImport,
+    isLastImportNew: lastImport !== undefined && lastImport !== storedImport,
     chooseFile,
     changeSettings,
     discardDraft: () => setDraft(undefined),
