@@ -4,7 +4,6 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
 import { WarningLink } from '../../components/io/WarningLink';
-import { ListSuspender } from '../../components/ListSuspender';
 import { ScrollColumn } from '../../components/Screen';
 import type { VirtualListRef } from '../../components/VirtualList';
 import { formatInteger, joinDetails } from '../../domain/common/format';
@@ -56,23 +55,21 @@ export function IoPointList({
         />
       )}
       {filteredPoints.length > 0 ? (
-        <ListSuspender>
-          <GroupedList
-            ref={listRef}
-            data={filteredPoints}
-            keyExtractor={({ id }) => id}
-            renderRow={(point) => (
-              <IoPointRow
-                point={point}
-                isDuplicate={duplicateIds.has(point.id)}
-                isSelecting={isSelecting}
-                isSelected={isPointSelected(point.id)}
-                onPress={onPressPoint}
-                onLongPress={onLongPressPoint}
-              />
-            )}
-          />
-        </ListSuspender>
+        <GroupedList
+          ref={listRef}
+          data={filteredPoints}
+          keyExtractor={({ id }) => id}
+          renderRow={(point) => (
+            <IoPointRow
+              point={point}
+              isDuplicate={duplicateIds.has(point.id)}
+              isSelecting={isSelecting}
+              isSelected={isPointSelected(point.id)}
+              onPress={onPressPoint}
+              onLongPress={onLongPressPoint}
+            />
+          )}
+        />
       ) : (
         <ScrollColumn>
           <EmptyState icon="search" title="No points match" message="Try other words, or fewer filters.">

@@ -2,7 +2,6 @@ import { useEffect, useRef, useState } from 'react';
 
 import { GroupedList } from '../../components/GroupedList';
 import { IoStatusIcon } from '../../components/io/IoStatusIcon';
-import { ListSuspender } from '../../components/ListSuspender';
 import { Row } from '../../components/Row';
 import type { VirtualListRef } from '../../components/VirtualList';
 import { joinDetails } from '../../domain/common/format';
@@ -24,24 +23,22 @@ export function SequenceList({ sequence: { points, index }, onSelect }: Sequence
       void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   }, [isLoaded, hasCurrentPoint, index]);
   return (
-    <ListSuspender>
-      <GroupedList
-        ref={listRef}
-        data={points}
-        keyExtractor={({ id }) => id}
-        onLoad={() => setIsLoaded(true)}
-        renderRow={({ tag, kind, terminal, status }, rowIndex) => (
-          <Row
-            title={tag}
-            subtitle={joinDetails(kind, terminal)}
-            accessibilityLabel={joinDetails(tag, terminal, IO_STATUS_LABELS[status])}
-            leading={<IoStatusIcon status={status} />}
-            value={rowIndex === index ? 'Now' : undefined}
-            isSelected={rowIndex === index}
-            onPress={() => onSelect(rowIndex)}
-          />
-        )}
-      />
-    </ListSuspender>
+    <GroupedList
+      ref={listRef}
+      data={points}
+      keyExtractor={({ id }) => id}
+      onLoad={() => setIsLoaded(true)}
+      renderRow={({ tag, kind, terminal, status }, rowIndex) => (
+        <Row
+          title={tag}
+          subtitle={joinDetails(kind, terminal)}
+          accessibilityLabel={joinDetails(tag, terminal, IO_STATUS_LABELS[status])}
+          leading={<IoStatusIcon status={status} />}
+          value={rowIndex === index ? 'Now' : undefined}
+          isSelected={rowIndex === index}
+          onPress={() => onSelect(rowIndex)}
+        />
+      )}
+    />
   );
 }
