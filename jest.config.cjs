@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 /** Dependencies that are published as ES modules only. */
-const ES_MODULES = 'd3-|internmap|flatqueue|@exodus/bytes|jschardet';
+const ES_MODULES = 'd3-|internmap|flatqueue|@exodus/bytes|ensure-string';
 
 const nodeProject = {
   testEnvironment: 'node',
