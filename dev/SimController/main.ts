@@ -2,16 +2,11 @@ import { parseArgs } from 'node:util';
 
 import { getErrorMessage } from '../../apps/mobile/src/domain/common/format';
 import { LOOPBACK_HOST } from '../bridge/listenOnLoopback';
+import { parseIntegerOption } from '../cli/parseIntegerOption';
 import { startSimController } from './SimController';
 
 /** Keeps every symbol instance ID within 16 bits. */
 const MAX_TAG_COUNT = 50_000;
-
-function parseIntegerOption(name: string, text: string, max: number): number {
-  if (!/^\d+$/.test(text) || Number(text) > max)
-    throw new Error(`--${name} must be an integer from 0 to ${max}, received "${text}"`);
-  return Number(text);
-}
 
 async function runSimController(): Promise<void> {
   const { values } = parseArgs({
@@ -22,9 +17,9 @@ async function runSimController(): Promise<void> {
     },
   });
   const controller = await startSimController({
-    port: parseIntegerOption('port', values.port, 65_535),
-    tagCount: parseIntegerOption('tag-count', values['tag-count'], MAX_TAG_COUNT),
-    latencyMs: parseIntegerOption('latency-ms', values['latency-ms'], 60_000),
+    port: parseIntegerOption('port', values.port, 0, 65_535),
+    tagCount: parseIntegerOption('tag-count', values['tag-count'], 0, MAX_TAG_COUNT),
+    latencyMs: parseIntegerOption('latency-ms', values['latency-ms'], 0, 60_000),
   });
   console.log(`SimController is listening on ${LOOPBACK_HOST}:${controller.port}`);
 }

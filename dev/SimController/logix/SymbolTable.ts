@@ -12,7 +12,7 @@ export interface SymbolEntry {
 }
 
 /** The symbols of the controller or of one program. */
-export interface Scope {
+interface Scope {
   /** In ascending order of instance ID. */
   symbols: SymbolEntry[];
   /** Keyed by lower-case name and by instance ID. */
@@ -32,10 +32,20 @@ const CONTROLLER_SYSTEM_SYMBOLS: UnnumberedSymbol[] = [
 const PROGRAM_SYSTEM_SYMBOLS: UnnumberedSymbol[] = [{ name: 'Routine:MainRoutine', symbolType: 0x106d }];
 
 /** IDs are sparse, and fit 16 bits for up to 52,000 symbols. */
+const FIRST_INSTANCE_ID = 3;
+const INSTANCE_ID_STEP = 1.25;
+
+/** The index in `Scope.symbols` of the first symbol whose ID is at least `instanceId`. */
+export function getSymbolIndex(instanceId: number): number {
+  return Math.max(0, Math.ceil((instanceId - FIRST_INSTANCE_ID) / INSTANCE_ID_STEP));
+}
+
 function createScope(unnumberedSymbols: UnnumberedSymbol[]): Scope {
-  const symbols = unnumberedSymbols.map((symbol, index) => ({
-    ...symbol,
-    instanceId: 3 + Math.floor(index * 1.25),
+  const symbols = unnumberedSymbols.map(({ name, symbolType, tag }, index) => ({
+    name,
+    symbolType,
+    tag,
+    instanceId: FIRST_INSTANCE_ID + Math.floor(index * INSTANCE_ID_STEP),
   }));
   const symbolsByKey: Scope['symbolsByKey'] = new Map();
   for (const symbol of symbols)

@@ -14,15 +14,6 @@ import {
   type Variable,
 } from './valueCodecs';
 
-/** The elements from the addressed one to the end of its array. A scalar has one element. */
-export interface Target {
-  layout: TypeLayout;
-  elementCount: number;
-  isReadOnly: boolean;
-  getValue(index: number): TagValue;
-  setValue(index: number, value: TagValue): void;
-}
-
 const MIN_INSTANCE_ADDRESSING_REVISION = 21;
 
 function createNotFoundError(): StatusError {
@@ -38,27 +29,38 @@ function computeFlatIndex({ dimensions }: Variable, indices: readonly number[]):
   }, 0);
 }
 
-function selectElements(
-  variable: Variable,
-  indices: readonly number[],
-  loadValue: () => TagValue,
-  storeValue: (value: TagValue) => void,
-): Target {
-  const startIndex = computeFlatIndex(variable, indices);
-  const isArray = variable.dimensions.length > 0;
-  return {
-    layout: variable.layout,
-    elementCount: countElements(variable) - startIndex,
-    isReadOnly: variable.isReadOnly ?? false,
-    getValue: (index) =>
-      isArray ? getElement(variable, loadValue() as TagValue[], startIndex + index) : loadValue(),
-    setValue(index, value) {
-      if (!isArray) return storeValue(value);
-      const elements = loadValue() as TagValue[];
-      setElement(variable, elements, startIndex + index, value);
-      storeValue(elements);
-    },
-  };
+/** The elements of `container[key]` from the addressed one to the end of its array. A scalar has one element. */
+export class Target {
+  readonly layout: TypeLayout;
+  readonly elementCount: number;
+  isReadOnly: boolean;
+  onChange?: () => void;
+  private readonly startIndex: number;
+
+  constructor(
+    private readonly variable: Variable,
+    indices: readonly number[],
+    private readonly container: StructureValue,
+    private readonly key: string | number,
+  ) {
+    this.startIndex = computeFlatIndex(variable, indices);
+    this.layout = variable.layout;
+    this.elementCount = countElements(variable) - this.startIndex;
+    this.isReadOnly = variable.isReadOnly ?? false;
+  }
+
+  getValue(index: number): TagValue {
+    const { variable, container, key } = this;
+    if (variable.dimensions.length === 0) return container[key] as TagValue;
+    return getElement(variable, container[key] as TagValue[], this.startIndex + index);
+  }
+
+  setValue(index: number, value: TagValue): void {
+    const { variable, container, key } = this;
+    if (variable.dimensions.length === 0) container[key] = value;
+    else setElement(variable, container[key] as TagValue[], this.startIndex + index, value);
+    this.onChange?.();
+  }
 }
 
 function convertValue(value: TagValue, sourceCodec: ValueCodec, targetCodec: ValueCodec): TagValue {
@@ -77,14 +79,9 @@ function selectMember(parent: Target, { name, indices }: SymbolSegment, options:
     throw new StatusError(GeneralStatus.privilegeViolation);
   // TagMemory holds a string as text, so LEN and DATA are converted on each access.
   const structureCodec = layout.maxTextLength === undefined ? layout : createStructureCodec(template);
-  const loadStructure = () => convertValue(parent.getValue(0), layout, structureCodec) as StructureValue;
-  const target = selectElements(
-    member,
-    indices,
-    () => loadStructure()[member.name] as TagValue,
-    (value) =>
-      parent.setValue(0, convertValue({ ...loadStructure(), [member.name]: value }, structureCodec, layout)),
-  );
+  const structure = convertValue(parent.getValue(0), layout, structureCodec) as StructureValue;
+  const target = new Target(member, indices, structure, member.name);
+  target.onChange = () => parent.setValue(0, convertValue(structure, structureCodec, layout));
   target.isReadOnly ||= parent.isReadOnly;
   return target;
 }
@@ -123,12 +120,7 @@ export function resolveTarget(
     throw new StatusError(GeneralStatus.privilegeViolation);
 
   const { container, key } = tag.reference;
-  let target = selectElements(
-    tag.variable,
-    base.indices,
-    () => container[key] as TagValue,
-    (value) => (container[key] = value),
-  );
+  let target = new Target(tag.variable, base.indices, container, key);
   for (const member of members) target = selectMember(target, member, options);
   if (hasDeniedMember(target.layout, options.deniedNames))
     throw new StatusError(GeneralStatus.privilegeViolation);

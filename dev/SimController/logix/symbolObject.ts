@@ -2,7 +2,7 @@ import { decodeUint16List, encodeString, encodeUint16, encodeUint32 } from '../s
 import type { CipReply, CipRequest } from '../server/messages';
 import { GeneralStatus, StatusError } from '../server/status';
 import { getMajorRevision, type LogixOptions } from './options';
-import type { SymbolEntry, SymbolTable } from './SymbolTable';
+import { getSymbolIndex, type SymbolEntry, type SymbolTable } from './SymbolTable';
 
 const BASE_TAG_FLAG = 1 << 26;
 const EXTERNAL_ACCESS_ATTRIBUTE = 10;
@@ -55,8 +55,9 @@ export function listSymbols(
 
   const records: Buffer[] = [];
   let pageLength = 0;
-  for (const symbol of scope.symbols) {
-    if (symbol.instanceId < (path.instanceId ?? 0) || !isListed(symbol, options)) continue;
+  for (let index = getSymbolIndex(path.instanceId ?? 0); index < scope.symbols.length; index += 1) {
+    const symbol = scope.symbols[index] as SymbolEntry;
+    if (!isListed(symbol, options)) continue;
     const record = Buffer.concat([
       encodeUint32(symbol.instanceId),
       ...attributeIds.map((id) => encodeAttribute(symbol, id)),

@@ -19,13 +19,14 @@ function isShortString({ layout }: Target): boolean {
 }
 
 /** Encodes the whole elements that overlap a byte range. `bytes` is that range within `elementBytes`. */
-function encodeRange({ layout, getValue }: Target, offset: number, length: number) {
+function encodeRange(target: Target, offset: number, length: number) {
+  const { layout } = target;
   const { byteSize } = layout;
   const startIndex = Math.floor(offset / byteSize);
   const endIndex = Math.ceil((offset + length) / byteSize);
   const elementBytes = Buffer.allocUnsafe((endIndex - startIndex) * byteSize).fill(0);
   for (let index = startIndex; index < endIndex; index += 1)
-    layout.encodeValue(getValue(index), elementBytes, (index - startIndex) * byteSize);
+    layout.encodeValue(target.getValue(index), elementBytes, (index - startIndex) * byteSize);
   return { startIndex, endIndex, elementBytes, bytes: sliceExactly(elementBytes, offset % byteSize, length) };
 }
 

@@ -19,15 +19,14 @@ export const GeneralStatus = {
   vendorSpecific: 0xff,
 } as const;
 
-/** Thrown by a request handler to reply with an error status. */
-export class StatusError extends Error {
+/** Thrown by a request handler to reply with an error status. It has no stack trace, which would cost more than the request. */
+export class StatusError {
   readonly extendedStatus: number[];
 
   constructor(
     readonly status: number,
     ...extendedStatus: number[]
   ) {
-    super(`CIP general status 0x${status.toString(16)}`);
     this.extendedStatus = extendedStatus;
   }
 }

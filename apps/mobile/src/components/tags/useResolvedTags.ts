@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { detectNotation } from '../../domain/tags/detectNotation';
 import type { TagInfo, TagType, TypedValue } from '../../domain/tags/types';
 import { useConnectionState } from '../../hooks/useConnection';
 import { useSession } from '../../hooks/useSession';
@@ -12,7 +13,14 @@ export const UNRESOLVED_TYPE: TagType = { kind: 'raw', name: '' };
 
 function describePath(path: string, typedValue?: TypedValue): TagInfo {
   const dimensions = Array.isArray(typedValue?.value) ? [typedValue.value.length] : [];
-  return { path, name: path, type: typedValue?.type ?? UNRESOLVED_TYPE, dimensions, isReadOnly: false };
+  return {
+    path,
+    name: path,
+    type: typedValue?.type ?? UNRESOLVED_TYPE,
+    dimensions,
+    notation: detectNotation(path),
+    isReadOnly: false,
+  };
 }
 
 /** Describes paths that the listing does not contain, from one read of each or from their last known value. */
