@@ -1,5 +1,5 @@
 import type { Socket } from 'node:net';
-import { clearTimeout, setTimeout } from 'node:timers';
+import { clearTimeout } from 'node:timers';
 
 import { alignOffset, encodeUint16, encodeUint32, sliceExactly } from './bytes';
 import {
@@ -12,6 +12,7 @@ import {
   type RequestHandler,
 } from './messages';
 import { decodeRequestPath } from './requestPath';
+import { startTimer } from './startTimer';
 import { GeneralStatus, StatusError } from './status';
 import type { Device, ServerOptions } from './types';
 
@@ -165,7 +166,7 @@ export class ConnectionManager {
       maxRequestLength: requestSize - SEQUENCE_COUNT_LENGTH,
       maxReplyLength: replySize - SEQUENCE_COUNT_LENGTH,
       handleRequest,
-      idleTimer: setTimeout(() => this.expireConnection(connection), Math.min(timeoutMs, MAX_TIMER_DELAY_MS)),
+      idleTimer: startTimer(() => this.expireConnection(connection), Math.min(timeoutMs, MAX_TIMER_DELAY_MS)),
       pendingReplyCount: 0,
     };
     this.connectionsById.set(connection.id, connection);

@@ -1,9 +1,9 @@
 import type { Socket } from 'node:net';
-import { setTimeout } from 'node:timers';
 
 import { EMPTY_BUFFER, encodeUint16, encodeUint32, isRangeError, sliceExactly } from './bytes';
 import type { Connection, ConnectionManager } from './ConnectionManager';
 import { encodeIpAddress, getIdentityAttributes } from './standardObjects';
+import { startTimer } from './startTimer';
 import type { Device, ServerOptions } from './types';
 
 const HEADER_LENGTH = 24;
@@ -105,7 +105,7 @@ export class EncapsulationSession {
       if (reply && this.socket.writable) this.socket.write(reply);
     };
     if (connection) connection.pendingReplyCount += 1;
-    if (latencyMs + delayMs > 0) setTimeout(writeReply, latencyMs + delayMs).unref();
+    if (latencyMs + delayMs > 0) startTimer(writeReply, latencyMs + delayMs);
     else writeReply();
   }
 

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { startOmronServer } from '../../../../../dev/SimController/omron/OmronDevice';
-import { connectDriverClient, replaceCipMessage } from '../../../../../dev/testing/driverTesting';
 import { resolveInteropPath } from '../../../../../dev/testing/interopDirectory';
+import { createTestClient } from '../../__tests__/testHarness';
 import { BOOL_TYPE } from '../../cip/elementaryTypes';
 import { decodeConnectedPayload } from '../../encapsulation/commonPacketFormat';
 import {
@@ -15,6 +15,7 @@ import { defineIntField } from '../../pccc/fileTypes';
 import { removeRequestorId } from '../../pccc/PcccChannel';
 import { prepareWrite } from '../../pccc/prepareWrite';
 import { decodeProcessorStatus } from '../../pccc/processorStatus';
+import { replaceCipMessage } from './mutatedReplies';
 
 const DH_PLUS_HEADER_LENGTH = 8;
 
@@ -50,7 +51,8 @@ it('accepts the write reply of a MicroLogix 1400 only for its own transaction', 
 it('accepts the write reply of an Omron controller', async () => {
   const recordedMessage = getConnectedMessage(loadCapture('write-connected-omron').replyHex);
   const { server, device } = await startOmronServer();
-  const client = await connectDriverClient(server.port);
+  const { client, connect } = createTestClient(server);
+  await connect();
   server.setOptions({
     onFrame: ({ reply }) =>
       device.receivedWrites.length > 0 ? { reply: replaceCipMessage(reply, () => recordedMessage) } : {},

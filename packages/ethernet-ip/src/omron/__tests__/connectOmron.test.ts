@@ -6,9 +6,8 @@ import {
   REAL,
 } from '../../../../../apps/mobile/src/controller/simulator/dataTypes';
 import { startOmronServer, type OmronOptions } from '../../../../../dev/SimController/omron/OmronDevice';
-import { checkMutatedReplies } from '../../../../../dev/testing/checkMutatedReplies';
-import { connectDriverClient, pollValues } from '../../../../../dev/testing/driverTesting';
-import type { EthernetIpClient } from '../../EthernetIpClient';
+import { createTestClient } from '../../__tests__/testHarness';
+import { checkMutatedReplies } from '../../drivers/__tests__/mutatedReplies';
 import type { ScalarValue } from '../../types';
 
 const REPLY_DATA_TOO_LARGE = 0x11;
@@ -54,17 +53,13 @@ const EXPECTED_VALUES = {
 };
 
 let { server, device } = {} as Awaited<ReturnType<typeof startOmronServer>>;
-let client: EthernetIpClient;
-const onProgramChanged = jest.fn();
+let { client, connect, listener, readValues, writeValue } = {} as ReturnType<typeof createTestClient>;
 
 async function connectClient(options?: Partial<OmronOptions>): Promise<void> {
   ({ server, device } = await startOmronServer(options));
   for (const [path, value] of Object.entries(INITIAL_VALUES)) device.memory.setValue(path, value);
-  client = await connectDriverClient(server.port, onProgramChanged.mockClear());
-}
-
-async function writeValue(path: string, value: ScalarValue): Promise<void> {
-  await client.writeTag(path, (await client.readTag(path)).type, value);
+  ({ client, connect, listener, readValues, writeValue } = createTestClient(server));
+  await connect();
 }
 
 afterEach(async () => {
@@ -131,7 +126,7 @@ describe('listing', () => {
     await connectClient({ supportsListing: false });
     await expect(client.listTags()).rejects.toMatchObject({ kind: 'protocol' });
     await writeValue('Axes[3].Label', 'Y');
-    expect(await pollValues(client, ['Axes[3].Label', 'Running', 'Status.0', 'Zones'])).toEqual([
+    expect(await readValues(['Axes[3].Label', 'Running', 'Status.0', 'Zones'])).toEqual([
       'Y',
       true,
       true,
@@ -147,7 +142,7 @@ describe('reads', () => {
     ['no free connection', { maxConnectionCount: 0 }],
   ])('decodes every type with %s', async (_title, options) => {
     await connectClient(options);
-    expect(await pollValues(client, Object.keys(EXPECTED_VALUES))).toEqual(Object.values(EXPECTED_VALUES));
+    expect(await readValues(Object.keys(EXPECTED_VALUES))).toEqual(Object.values(EXPECTED_VALUES));
   });
 
   it('budgets batches by reply size and splits large variables', async () => {
@@ -156,7 +151,7 @@ describe('reads', () => {
     texts.forEach((text, index) => device.memory.setValue(`Messages[${index}]`, text));
     const statuses: unknown[] = [];
     server.setOptions({ onFrame: ({ reply }) => void statuses.push(reply[48]) });
-    const values = await pollValues(client, [
+    const values = await readValues([
       'History',
       'Messages',
       ...texts.map((_, index) => `Messages[${index}]`),
@@ -168,11 +163,7 @@ describe('reads', () => {
   it('splits a batch of undescribed variables whose reply is too large', async () => {
     await connectClient({ supportsListing: false });
     device.memory.setValue('Messages[0]', 'x'.repeat(255));
-    expect(await pollValues(client, ['Report', 'Messages[0]', 'Count'])).toEqual([
-      LONG_TEXT,
-      'x'.repeat(255),
-      -5,
-    ]);
+    expect(await readValues(['Report', 'Messages[0]', 'Count'])).toEqual([LONG_TEXT, 'x'.repeat(255), -5]);
   });
 
   it('reads all bits of a word with one request per cycle', async () => {
@@ -181,9 +172,7 @@ describe('reads', () => {
     await client.readTags(paths);
     const onRequest = jest.fn();
     server.setOptions({ onRequest });
-    expect(await pollValues(client, paths)).toEqual(
-      paths.map((_, bitIndex) => bitIndex === 0 || bitIndex === 15),
-    );
+    expect(await readValues(paths)).toEqual(paths.map((_, bitIndex) => bitIndex === 0 || bitIndex === 15));
     expect(onRequest).toHaveBeenCalledTimes(1);
   });
 
@@ -201,14 +190,12 @@ describe('reads', () => {
   it('gives the same results for batched and single reads', async () => {
     await connectClient({ supportsLargeForwardOpen: false });
     const candidatePaths = [...Object.keys(EXPECTED_VALUES), 'Axes', 'Missing', 'Grid[0,0]', 'Messages[3]'];
-    const singleValues = await Promise.all(
-      candidatePaths.map(async (path) => (await pollValues(client, [path]))[0]),
-    );
+    const singleValues = await Promise.all(candidatePaths.map(async (path) => (await readValues([path]))[0]));
     await fc.assert(
       fc.asyncProperty(
         fc.array(fc.constantFrom(...candidatePaths), { maxLength: 30, size: 'max' }),
         async (paths) => {
-          expect(await pollValues(client, paths)).toEqual(
+          expect(await readValues(paths)).toEqual(
             paths.map((path) => singleValues[candidatePaths.indexOf(path)]),
           );
         },
@@ -238,9 +225,8 @@ describe('downloads', () => {
     await client.readTags(paths);
     device.memory.defineTag(createTagDefinition('Count', REAL));
     device.memory.setValue('Count', 0.5);
-    for (let cycleIndex = 0; cycleIndex < 4; cycleIndex += 1)
-      expect(await pollValues(client, paths)).toEqual([0.5]);
-    expect(onProgramChanged).toHaveBeenCalledTimes(1);
+    for (let cycleIndex = 0; cycleIndex < 4; cycleIndex += 1) expect(await readValues(paths)).toEqual([0.5]);
+    expect(listener.onProgramChanged).toHaveBeenCalledTimes(1);
   });
 
   it('reloads declarations after the download status', async () => {
@@ -251,8 +237,8 @@ describe('downloads', () => {
     expect(await client.readTags(paths)).toMatchObject([{ error: { message: 'A download is in progress' } }]);
     device.memory.defineTag(createTagDefinition('Zones', REAL, { dimensions: [5] }));
     server.setOptions({ isDownloading: false });
-    expect(await pollValues(client, paths)).toEqual([[0, 0, 0, 0, 0]]);
-    expect(onProgramChanged).toHaveBeenCalledTimes(1);
+    expect(await readValues(paths)).toEqual([[0, 0, 0, 0, 0]]);
+    expect(listener.onProgramChanged).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -273,7 +259,7 @@ describe('writes', () => {
     expect(device.receivedWrites).toEqual([
       { path, service: 0x4d, data: Buffer.from(expectedHex.replaceAll(' ', ''), 'hex') },
     ]);
-    expect(await pollValues(client, [path])).toEqual([value]);
+    expect(await readValues([path])).toEqual([value]);
   });
 
   it.each<[string, ScalarValue]>([

@@ -1,21 +1,16 @@
 import fc from 'fast-check';
 
 import { startPcccServer, type PcccOptions } from '../../../../../dev/SimController/pccc/PcccDevice';
-import { checkMutatedReplies } from '../../../../../dev/testing/checkMutatedReplies';
-import { connectDriverClient, pollValues, replaceCipMessage } from '../../../../../dev/testing/driverTesting';
-import type { EthernetIpClient } from '../../EthernetIpClient';
+import { createTestClient } from '../../__tests__/testHarness';
+import { checkMutatedReplies, replaceCipMessage } from '../../drivers/__tests__/mutatedReplies';
 import type { ScalarValue } from '../../types';
 
 let { server, device } = {} as Awaited<ReturnType<typeof startPcccServer>>;
-let client: EthernetIpClient;
+let { client, connect, readValues, writeValue } = {} as ReturnType<typeof createTestClient>;
 let requestCount: number;
 
 function setFileBytes(fileNumber: number, offset: number, hex: string): void {
   device.getFileBytes(fileNumber).write(hex.replaceAll(' ', ''), offset, 'hex');
-}
-
-async function writeValue(path: string, value: ScalarValue): Promise<void> {
-  await client.writeTag(path, (await client.readTag(path)).type, value);
 }
 
 async function listFileNames(): Promise<string> {
@@ -44,7 +39,8 @@ const EXPECTED_VALUES = {
 
 beforeEach(async () => {
   ({ server, device } = await startPcccServer({ onRequest: () => void (requestCount += 1) }));
-  client = await connectDriverClient(server.port);
+  ({ client, connect, readValues, writeValue } = createTestClient(server));
+  await connect();
   requestCount = 0;
   setFileBytes(1, 4, '0200 0400');
   setFileBytes(3, 2, '1080');
@@ -89,24 +85,24 @@ describe('listing', () => {
   it('finds the default files without a directory, and still reads the others', async () => {
     server.setOptions({ supportsDirectory: false });
     expect(await listFileNames()).toBe(DEFAULT_FILE_NAMES);
-    expect(await pollValues(client, ['L10:1'])).toEqual([-65_536]);
+    expect(await readValues(['L10:1'])).toEqual([-65_536]);
   });
 
   it('lists members under paths that can be read', async () => {
     const paths = (await client.listMembers('T4:1')).map(({ path }) => path);
     expect(paths).toEqual(['T4:1.PRE', 'T4:1.ACC', 'T4:1/EN', 'T4:1/TT', 'T4:1/DN']);
-    expect(await pollValues(client, paths)).toEqual([500, 20, true, false, true]);
+    expect(await readValues(paths)).toEqual([500, 20, true, false, true]);
   });
 });
 
 describe('reads', () => {
   it('decodes every file type', async () => {
-    expect(await pollValues(client, Object.keys(EXPECTED_VALUES))).toEqual(Object.values(EXPECTED_VALUES));
+    expect(await readValues(Object.keys(EXPECTED_VALUES))).toEqual(Object.values(EXPECTED_VALUES));
   });
 
   it('merges the elements and bits of one file into replies of at most 220 bytes', async () => {
     const paths = Array.from({ length: 256 }, (_, index) => [`N7:${index}`, `B3/${index}`]).flat();
-    expect((await pollValues(client, paths)).filter(Boolean)).toEqual([-2, true, true, 258]);
+    expect((await readValues(paths)).filter(Boolean)).toEqual([-2, true, true, 258]);
     expect(requestCount).toBe(4);
   });
 
@@ -147,9 +143,9 @@ describe('reads', () => {
     await fc.assert(
       fc.asyncProperty(fc.array(path, { maxLength: 30, size: 'max' }), async (paths) => {
         const singleValues = await Promise.all(
-          paths.map(async (singlePath) => (await pollValues(client, [singlePath]))[0]),
+          paths.map(async (singlePath) => (await readValues([singlePath]))[0]),
         );
-        expect(await pollValues(client, paths)).toEqual(singleValues);
+        expect(await readValues(paths)).toEqual(singleValues);
       }),
     );
   });
@@ -186,7 +182,7 @@ describe('writes', () => {
     expect(device.receivedWrites.map((command) => command.toString('hex'))).toEqual([
       expectedHex.replaceAll(' ', ''),
     ]);
-    expect(await pollValues(client, [path])).toEqual([value]);
+    expect(await readValues([path])).toEqual([value]);
   });
 
   it.each<[string, ScalarValue, RegExp]>([
@@ -211,7 +207,7 @@ describe('writes', () => {
       message: 'The data file is protected',
       details: { statusCode: '0xF0/0x0B' },
     });
-    expect(await pollValues(client, ['N7:1'])).toEqual([-2]);
+    expect(await readValues(['N7:1'])).toEqual([-2]);
   });
 
   it.each([

@@ -1,8 +1,31 @@
-import type { EthernetIpClient } from '@ferrule/ethernet-ip';
 import fc from 'fast-check';
 
-import type { ServerOptions } from '../SimController/server/types';
-import { connectDriverClient, ignoreTypedError, pollValues, replaceCipMessage } from './driverTesting';
+import type { ServerOptions } from '../../../../../dev/SimController/server/types';
+import { createTestClient, SEND_UNIT_DATA } from '../../__tests__/testHarness';
+import { EthernetIpError } from '../../errors';
+import type { EthernetIpClient } from '../../EthernetIpClient';
+
+const HEADER_LENGTH = 24;
+
+/** Rethrows any error that is not an EthernetIpError. */
+function ignoreTypedError(error: unknown): undefined {
+  if (error instanceof EthernetIpError) return undefined;
+  throw error;
+}
+
+/** Replaces the CIP message of a reply frame and corrects the lengths, so that the change reaches the driver. */
+export function replaceCipMessage(frame: Buffer, mutateMessage: (message: Buffer) => Uint8Array): Buffer {
+  const isConnected = frame.readUInt16LE(0) === SEND_UNIT_DATA;
+  const itemOffset = isConnected ? 44 : 40;
+  const messageOffset = isConnected ? itemOffset + 2 : itemOffset;
+  const result = Buffer.concat([
+    frame.subarray(0, messageOffset),
+    mutateMessage(frame.subarray(messageOffset)),
+  ]);
+  result.writeUInt16LE(result.length - HEADER_LENGTH, 2);
+  result.writeUInt16LE(result.length - itemOffset, itemOffset - 2);
+  return result;
+}
 
 interface MutationCheck {
   server: { port: number; setOptions(changes: Partial<ServerOptions>): void };
@@ -27,7 +50,8 @@ export function checkMutatedReplies({
     maxLength: 30,
   });
   const property = fc.asyncProperty(fc.boolean(), mutationCycle, async (isTruncated, mutations) => {
-    const client = await connectDriverClient(server.port);
+    const { client, connect } = createTestClient(server);
+    await connect();
     let replyCount = 0;
     server.setOptions({
       onFrame({ reply }) {
@@ -42,10 +66,10 @@ export function checkMutatedReplies({
     });
     try {
       for (const runOperation of listOperations(client)) await runOperation().catch(ignoreTypedError);
-      const values = await pollValues(client, paths).catch(ignoreTypedError);
-      values?.forEach((value, index) => {
-        if (value instanceof Error) ignoreTypedError(value);
-        else if (isTruncated) expect(value).toEqual(Object.values(expectedValuesByPath)[index]);
+      const results = await client.readTags(paths).catch(ignoreTypedError);
+      results?.forEach((result, index) => {
+        if (result.error) ignoreTypedError(result.error);
+        else if (isTruncated) expect(result.value).toEqual(Object.values(expectedValuesByPath)[index]);
       });
     } finally {
       server.setOptions({ onFrame: undefined });
