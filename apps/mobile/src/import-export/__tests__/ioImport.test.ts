@@ -116,6 +116,9 @@ describe('headers and values', () => {
       { kind: 'DO', address: '%Q0.1', description: 'Lamp' },
     ],
     ['Tag,Description,Comment', 'A,Lamp,Loose', { description: 'Lamp', note: 'Loose' }],
+    ['Input Tag,Signal', 'A,24VDC', {}],
+    ['Tag,Type,I/O', 'A,Transmitter,AI', { kind: 'AI' }],
+    ['Signal;Richtung', 'A;Ausgang', { kind: 'DO' }],
     ['BMK;Signal', 'A;AO', { kind: 'AO' }],
     ['Tag,Direction,Data type', 'A,Output,REAL', { kind: 'AO' }],
     ['Tag,Type,Direction', 'A,Analog,In', { kind: 'AI' }],
@@ -170,6 +173,12 @@ describe('workbooks', () => {
       ]);
     },
   );
+
+  it('reads an HTML table that was saved as XLS', async () => {
+    const html =
+      '<html><body><table><tr><th>Tag</th><th>Terminal</th></tr><tr><td>Tür</td><td>007</td></tr></table></body></html>';
+    expect(await readPoints(html)).toMatchObject([{ tag: 'Tür', terminal: '007' }]);
+  });
 
   it('reads every visible sheet of a split list, but not its cover', async () => {
     const header = ['Tag', 'Description', 'Terminal'];

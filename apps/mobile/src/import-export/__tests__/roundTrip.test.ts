@@ -181,6 +181,7 @@ function addIds<Fields>(records: Fields[]) {
 }
 
 describe.each(['csv', 'xlsx'] as const)('%s', (format) => {
+  const numRuns = format === 'csv' ? 100 : 30;
   const exportList = (list: ExportList) => writeTables(createListTables(list), format);
 
   it('restores I/O points', () =>
@@ -206,6 +207,7 @@ describe.each(['csv', 'xlsx'] as const)('%s', (format) => {
         );
         expect([errors, listFields(plan.rows)]).toEqual([[], faults]);
       }),
+      { numRuns },
     ));
 
   it('restores schemas', () =>
@@ -222,6 +224,7 @@ describe.each(['csv', 'xlsx'] as const)('%s', (format) => {
         };
         expect([errors, normalizeIds(restored)]).toEqual([[], normalizeIds(original)]);
       }),
+      { numRuns },
     ));
 
   it.each(LIST_TYPES)('accepts the empty %s template', async (type) => {

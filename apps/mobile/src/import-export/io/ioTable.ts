@@ -11,8 +11,10 @@ export const IO_TABLE = {
       names:
         splitTerms(`Tag name, PLC tag, IO tag, DCS tag, Tag number, Tag no, Signal tag, Device tag, Instrument tag,
         Symbol, Symbol name, Symbolic address, Symbolische Adresse, Signal name, Variable, BMK,
-        Betriebsmittelkennzeichen, Name, Signal, Betriebsmittel, Messstelle`),
-      fallbackNames: splitTerms('Tags, Device, Instrument, Point name, Alias, Kennzeichen, Gerät, KKS, AKZ'),
+        Betriebsmittelkennzeichen, Betriebsmittel, Messstelle`),
+      fallbackNames: splitTerms(
+        'Name, Signal, Device, Instrument, Point name, Alias, Kennzeichen, Gerät, KKS, AKZ',
+      ),
     },
     address: {
       label: 'Address',
@@ -25,9 +27,9 @@ export const IO_TABLE = {
     kind: {
       label: 'Kind',
       names: splitTerms(
-        'Signal type, IO type, Signaltyp, Signalart, EA-Typ, Type, Typ, Direction, Richtung, Art',
+        'Signal type, IO type, Signaltyp, Signalart, EA-Typ, Type, Typ, Direction, Richtung, Art, IO, EA',
       ),
-      fallbackNames: splitTerms('IO, EA, Signal'),
+      fallbackNames: splitTerms('Signal'),
       matchesValue: (text) => !['digital', 'analog', undefined].includes(parseKindTerm(text)),
     },
     description: {

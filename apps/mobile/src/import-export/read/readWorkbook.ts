@@ -11,7 +11,11 @@ const SIGNIFICANT_DIGIT_COUNT = 15;
 /** A reference designation such as `=A1+S2-K1`, which a spreadsheet stores as a formula when it is typed. */
 const DESIGNATION_FORMULA_PATTERN = /^[\w.:+-]+$/;
 
-type DateFormatTest = (numberFormat: string | number) => boolean;
+/** The functions of the lazily loaded parser that convert a cell. */
+interface CellFormatter {
+  formatCell(cell: CellObject): string;
+  isDateFormat(numberFormat: string | number): boolean;
+}
 
 function runParser<Result>(parse: () => Result): Result {
   try {
@@ -55,29 +59,28 @@ function roundToCellPrecision(value: number): number {
   return Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
 }
 
-function getCellText({ t: type, v: value, w: displayText, f: formula, z: numberFormat }: CellObject): string {
+function getCellText(cell: CellObject, { formatCell }: CellFormatter): string {
+  const { t: type, v: value, f: formula, z: numberFormat } = cell;
   if (formula && (type === 'z' || type === 'e' || value === 0) && DESIGNATION_FORMULA_PATTERN.test(formula))
     return `=${formula}`;
   // A formula without a stored result, as scripts write them.
   if (type === 'z') return formula ? '#CALC!' : '';
-  if (type === 'e') return displayText ?? '#VALUE!';
+  if (type === 'e') return formatCell(cell) || '#VALUE!';
   // The General format abbreviates long numbers, which would change an identifier.
   if (typeof value === 'number' && (numberFormat ?? 'General') === 'General')
     return String(roundToCellPrecision(value));
-  return cleanCellText(
-    normalizeLineBreaks(typeof value === 'string' ? value : (displayText ?? String(value ?? ''))),
-  );
+  return cleanCellText(normalizeLineBreaks(typeof value === 'string' ? value : formatCell(cell)));
 }
 
-function convertRow(cells: readonly CellObject[], rowNumber: number, isDateFormat: DateFormatTest): SheetRow {
+function convertRow(cells: readonly CellObject[], rowNumber: number, formatter: CellFormatter): SheetRow {
   const row: SheetRow = { rowNumber, cells: [] };
   cells.forEach((cell, columnIndex) => {
-    const text = getCellText(cell);
+    const text = getCellText(cell, formatter);
     if (text === '') return;
     setCellText(row, columnIndex, text);
     if (cell.t !== 'n' || typeof cell.v !== 'number') return;
     const value = text.endsWith('%') ? roundToCellPrecision(cell.v * 100) : cell.v;
-    (row.typedValues ??= {})[columnIndex] = cell.z && isDateFormat(cell.z) ? 'date' : value;
+    (row.typedValues ??= {})[columnIndex] = cell.z && formatter.isDateFormat(cell.z) ? 'date' : value;
   });
   return row;
 }
@@ -104,10 +107,10 @@ function fillMergedCells(rowsByIndex: ReadonlyMap<number, SheetRow>, merges: rea
   }
 }
 
-function convertRows(sheet: WorkSheet | undefined, isDateFormat: DateFormatTest): SheetRow[] {
+function convertRows(sheet: WorkSheet | undefined, formatter: CellFormatter): SheetRow[] {
   const rowsByIndex = new Map<number, SheetRow>();
   sheet?.['!data']?.forEach((cells, rowIndex) => {
-    const row = convertRow(cells, rowIndex + 1, isDateFormat);
+    const row = convertRow(cells, rowIndex + 1, formatter);
     if (row.cells.length > 0) rowsByIndex.set(rowIndex, row);
   });
   fillMergedCells(rowsByIndex, sheet?.['!merges'] ?? []);
@@ -117,7 +120,7 @@ function convertRows(sheet: WorkSheet | undefined, isDateFormat: DateFormatTest)
 /** Reads XLSX, XLS or ODS bytes, or the text of an HTML table or an Excel 2003 XML file. */
 export async function readWorkbook(content: Uint8Array | string, isZipArchive: boolean): Promise<Sheet[]> {
   if (isZipArchive && typeof content !== 'string') assertArchiveLimits(content);
-  const { read, SSF } = await import('xlsx');
+  const { read, SSF, utils } = await import('xlsx');
   const workbook = runParser(() => {
     const parsedWorkbook = read(content, {
       type: typeof content === 'string' ? 'string' : 'array',
@@ -125,6 +128,7 @@ export async function readWorkbook(content: Uint8Array | string, isZipArchive: b
       raw: true,
       cellNF: true,
       cellHTML: false,
+      cellText: false,
       sheetStubs: true,
     });
     // The parser omits a sheet that it cannot read, without throwing.
@@ -134,7 +138,7 @@ export async function readWorkbook(content: Uint8Array | string, isZipArchive: b
   });
   return workbook.SheetNames.map((name, index) => ({
     name,
-    rows: convertRows(workbook.Sheets[name], SSF.is_date),
+    rows: convertRows(workbook.Sheets[name], { formatCell: utils.format_cell, isDateFormat: SSF.is_date }),
     isHidden: Boolean(workbook.Workbook?.Sheets?.[index]?.Hidden),
   }));
 }
