@@ -96,7 +96,7 @@ export function listNetworkFindings({ ports }: NetworkStatus, history: CounterHi
       findings.push({
         tone: 'warning',
         title: `Errors are rising on port ${port.portNumber}`,
-        message: `${increases.join(', ')} since you opened Diagnostics. Check the cable, its plugs and shield, and the switch port.`,
+        message: `${increases.join(', ')} since the first reading. Check the cable, its plugs and shield, and the switch port.`,
       });
     }
   }

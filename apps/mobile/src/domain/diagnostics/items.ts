@@ -1,6 +1,6 @@
 import type { DeviceIdentity } from './types';
 
-export type DiagnosticTone = 'success' | 'warning' | 'error' | 'muted';
+type DiagnosticTone = 'success' | 'warning' | 'error' | 'muted';
 
 /** One labelled value, for the screen and the report alike. */
 export interface DiagnosticItem {

@@ -53,7 +53,7 @@ export function TrendChart({ data, navigation, cursor, preferredHeight, children
                 <SvgText
                   key={index}
                   {...label}
-                  fontFamily={typography.caption.fontFamily ?? 'sans-serif'}
+                  fontFamily={typography.caption.fontFamily ?? 'system-ui'}
                   fontSize={CHART_FONT_SIZE}
                 >
                   {text}

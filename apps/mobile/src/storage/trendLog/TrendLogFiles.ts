@@ -7,7 +7,7 @@ import { getLogDirectory } from '../paths';
 import { LINE_END, parseLogRow, type LogRow } from './logFormat';
 
 const LINE_FEED = 0x0a;
-/** About 10 ms of parsing on a phone, and far more than the longest row. */
+/** Small enough to parse within one time slice, and far larger than the longest row. */
 const CHUNK_BYTE_SIZE = 32_768;
 
 type LogReference = Pick<TrendSession, 'logFile' | 'tagPaths'>;
@@ -18,7 +18,7 @@ export interface LogFileInfo {
 }
 
 /** A run of complete lines. */
-export interface LogChunk {
+interface LogChunk {
   path: string;
   offset: number;
   bytes: Uint8Array;

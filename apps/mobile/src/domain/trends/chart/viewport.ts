@@ -16,7 +16,7 @@ export interface Viewport {
   cursorMs?: number;
 }
 
-export interface ViewportBounds extends TimeRange {
+interface ViewportBounds extends TimeRange {
   defaultDurationMs: number;
   endsInGap: boolean;
   isLive: boolean;
