@@ -24,25 +24,26 @@ interface ToolbarProps {
 export function ChartToolbar({ navigation, data, children }: ToolbarProps & { children: ReactNode }) {
   const { range, cursorMs, panRange, zoomRange, setCursor, clearCursor } = navigation;
   const dataRange = data.range ?? range;
-  const centreMs = (Math.max(range.startMs, dataRange.startMs) + Math.min(range.endMs, dataRange.endMs)) / 2;
+  const isAtStart = range.startMs <= dataRange.startMs + 1;
+  const isAtEnd = range.endMs >= dataRange.endMs;
   return (
     <View style={styles.toolbar}>
       <IconButton
         icon="chevron-back"
         label="Earlier"
-        disabled={range.startMs <= dataRange.startMs + 1}
+        disabled={isAtStart}
         onPress={() => panRange(-PAN_FRACTION)}
       />
       <IconButton
         icon="chevron-forward"
         label="Later"
-        disabled={range.endMs >= dataRange.endMs}
+        disabled={isAtEnd}
         onPress={() => panRange(PAN_FRACTION)}
       />
       <IconButton icon="remove" label="Zoom out" onPress={() => zoomRange(1 / ZOOM_FACTOR)} />
       <IconButton icon="add" label="Zoom in" onPress={() => zoomRange(ZOOM_FACTOR)} />
       {cursorMs === undefined ? (
-        <IconButton icon="pin-outline" label="Show cursor" onPress={() => setCursor(centreMs)} />
+        <IconButton icon="pin-outline" label="Show cursor" onPress={() => setCursor()} />
       ) : (
         <IconButton icon="pin" label="Hide cursor" onPress={clearCursor} />
       )}

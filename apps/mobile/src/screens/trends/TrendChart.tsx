@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
@@ -14,6 +14,10 @@ import { useChartGesture } from './useChartGesture';
 import type { ChartNavigation } from './useChartNavigation';
 
 export const PHONE_CHART_HEIGHT = 220;
+
+/** Grid lines and most labels are equal in consecutive frames, and react-native-svg parses props on every render. */
+const MemoizedPath = memo(Path);
+const MemoizedText = memo(SvgText);
 
 interface TrendChartProps {
   data: TrendData;
@@ -46,18 +50,18 @@ export function TrendChart({ data, navigation, cursor, preferredHeight, children
             <Svg width={width} height={chart.height} style={styles.drawing}>
               <G fill="none" strokeLinecap="round" strokeLinejoin="round">
                 {chart.paths.map((path, index) => (
-                  <Path key={index} {...path} />
+                  <MemoizedPath key={index} {...path} />
                 ))}
               </G>
               {chart.labels.map(({ text, ...label }, index) => (
-                <SvgText
+                <MemoizedText
                   key={index}
                   {...label}
                   fontFamily={typography.caption.fontFamily ?? 'system-ui'}
                   fontSize={CHART_FONT_SIZE}
                 >
                   {text}
-                </SvgText>
+                </MemoizedText>
               ))}
             </Svg>
           )}

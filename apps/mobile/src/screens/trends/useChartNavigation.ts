@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useReducer } from 'react';
 
 import {
   focusViewport,
@@ -9,32 +9,48 @@ import {
   panViewport,
   zoomViewport,
   type Viewport,
+  type ViewportBounds,
 } from '../../domain/trends/chart/viewport';
 import type { TrendData } from '../../domain/trends/TrendHistory';
 import type { TimeRange } from '../../domain/trends/types';
 
+type ViewportUpdate = (viewport: Viewport, bounds: ViewportBounds) => Viewport;
+
 export type ChartNavigation = ReturnType<typeof useChartNavigation>;
+
+function createCommands(updateViewport: (update: ViewportUpdate) => void, intervalMs: number) {
+  return {
+    panRange: (fraction: number) =>
+      updateViewport((viewport, bounds) => panViewport(viewport, bounds, fraction)),
+    zoomRange: (factor: number, focusFraction?: number) =>
+      updateViewport((viewport, bounds) => zoomViewport(viewport, bounds, factor, focusFraction)),
+    /** The default is the centre of the visible samples. */
+    setCursor: (timeMs?: number) =>
+      updateViewport((viewport, bounds) => moveCursor(viewport, bounds, timeMs)),
+    clearCursor: () => updateViewport((viewport) => ({ ...viewport, cursorMs: undefined })),
+    pauseFollowing: () =>
+      updateViewport((viewport, bounds) => ({ ...viewport, endMs: getVisibleRange(viewport, bounds).endMs })),
+    resetViewport: () => updateViewport(() => ({})),
+    focusEvent: (event: TimeRange) => updateViewport(() => focusViewport(event, intervalMs)),
+  };
+}
 
 /** The visible range and cursor of a chart. Without `defaultDurationMs`, it starts by showing all of `data`. */
 export function useChartNavigation(data: TrendData, intervalMs: number, defaultDurationMs?: number) {
-  const [storedViewport, setViewport] = useState<Viewport>({});
   const bounds = getViewportBounds(data, defaultDurationMs);
+  // The reducer supplies the bounds, so that the commands keep their identity while samples arrive.
+  const [storedViewport, updateViewport] = useReducer(
+    (current: Viewport, update: ViewportUpdate) => update(normalizeViewport(current, bounds), bounds),
+    {},
+  );
+  const commands = useMemo(() => createCommands(updateViewport, intervalMs), [intervalMs]);
   const viewport = normalizeViewport(storedViewport, bounds);
   const range = getVisibleRange(viewport, bounds);
-  const updateViewport = (update: (current: Viewport) => Viewport) =>
-    setViewport((current) => update(normalizeViewport(current, bounds)));
   return {
+    ...commands,
     range,
     /** A cursor that was panned out of the range stays at its edge. */
     cursorMs: viewport.cursorMs && Math.min(Math.max(viewport.cursorMs, range.startMs), range.endMs),
     isFollowing: viewport.endMs === undefined,
-    panRange: (fraction: number) => updateViewport((current) => panViewport(current, bounds, fraction)),
-    zoomRange: (factor: number, focusFraction?: number) =>
-      updateViewport((current) => zoomViewport(current, bounds, factor, focusFraction)),
-    setCursor: (timeMs: number) => updateViewport((current) => moveCursor(current, bounds, timeMs)),
-    clearCursor: () => updateViewport((current) => ({ ...current, cursorMs: undefined })),
-    pauseFollowing: () => updateViewport((current) => ({ ...current, endMs: range.endMs })),
-    resetViewport: () => setViewport({}),
-    focusEvent: (event: TimeRange) => setViewport(focusViewport(event, intervalMs)),
   };
 }

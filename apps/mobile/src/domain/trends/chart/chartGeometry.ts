@@ -19,7 +19,7 @@ const LANE_HEIGHT = 18;
 const MIN_PLOT_HEIGHT = 40;
 const TIME_AXIS_HEIGHT = 26;
 const VALUE_TICK_SPACING = 28;
-const TIME_TICK_SPACING = 64;
+const TIME_TICK_SPACING = 58;
 const CURSOR_MARKER_RADIUS = 3.5;
 
 const DIGITAL_SCALE: ValueScale = {
@@ -196,8 +196,8 @@ export function buildChartGeometry(input: ChartInput): ChartGeometry {
   const bottom = panels.at(-1)?.bottom ?? 0;
   const chart: ChartGeometry = { height: bottom + TIME_AXIS_HEIGHT, timeAxis, paths: [], labels: [] };
   const source = { samples: data.samples, columns: listSampleColumns(data, timeAxis), timeAxis };
-  drawTimeAxis(chart, bottom, input);
   for (const panel of panels) drawPanel(chart, panel, source, input);
+  drawTimeAxis(chart, bottom, input);
   drawCursor(chart, panels, input);
   return { ...chart, paths: chart.paths.filter(({ d }) => d !== '') };
 }

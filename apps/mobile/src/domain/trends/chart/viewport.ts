@@ -16,7 +16,7 @@ export interface Viewport {
   cursorMs?: number;
 }
 
-interface ViewportBounds extends TimeRange {
+export interface ViewportBounds extends TimeRange {
   defaultDurationMs: number;
   endsInGap: boolean;
   isLive: boolean;
@@ -102,8 +102,9 @@ export function zoomViewport(
 }
 
 /** Stops following, and moves the window only as far as needed to contain the cursor. */
-export function moveCursor(viewport: Viewport, bounds: ViewportBounds, cursorMs: number): Viewport {
+export function moveCursor(viewport: Viewport, bounds: ViewportBounds, timeMs?: number): Viewport {
   const { startMs, endMs } = getVisibleRange(viewport, bounds);
+  const cursorMs = timeMs ?? (Math.max(startMs, bounds.startMs) + Math.min(endMs, bounds.endMs)) / 2;
   return { ...viewport, cursorMs, endMs: Math.min(Math.max(endMs, cursorMs), cursorMs + endMs - startMs) };
 }
 
