@@ -1,5 +1,6 @@
 import { addDocumentedProject } from '../dev/testing/addDocumentedProject';
 import type { AppDriver } from './support/AppDriver';
+import { TABLET_VIEWPORT } from './support/browser';
 import { capturePrintedReport } from './support/capturePrintedReport';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
@@ -114,6 +115,37 @@ test('a logic page from a photo gets a quick link, which says so once the page i
   await expect(app.getButton(/^Capper/)).toHaveCount(0);
   await app.pressButtons('Change Log');
   await expect(app.getText('Capper interlock · Image replaced')).toBeVisible();
+});
+
+test('on a tablet, a long plan is searched, rearranged and printed in ranges beside the open page', async ({
+  app,
+  page,
+}) => {
+  const planPages = Array.from({ length: 45 }, (_, index) => ({
+    id: `page-${index + 1}`,
+    name: `Sheet ${index + 1}`,
+    notes: index === 43 ? 'Capper drive' : '',
+  }));
+  await page.setViewportSize(TABLET_VIEWPORT);
+  await app.openProject('/project/plan/deleted-page', { collections: { planPages } });
+  await expect(app.getText('This page has been deleted')).toBeVisible();
+  await app.pressButtons('Show all pages');
+  await app.getField('Search pages').fill('capper');
+  await app.pressButtons('Open Sheet 44', 'More for Sheet 44', 'Move to…');
+  await app.getField('Page number').fill('2');
+  await app.pressButtons('Move', 'Clear search');
+  await expect(app.getText('2 of 45')).toBeVisible();
+  await app.pressButtons('Previous page', 'More for Sheet 1', 'Delete', 'Delete');
+  await expect(app.getField('Notes')).toHaveValue('Capper drive');
+  await app.pressButtons('Print distribution plan');
+  await app.getField('Pages').fill('1, 44');
+  const pageTexts = await capturePrintedReport(page, 'plan-range', () =>
+    app.pressButtons('Continue', 'Print'),
+  );
+  expect(pageTexts).toEqual([
+    expect.stringContaining('1. Sheet 44'),
+    expect.stringContaining('44. Sheet 45'),
+  ]);
 });
 
 test('datasheet rows and images are edited, logged and printed', async ({ app, page }) => {

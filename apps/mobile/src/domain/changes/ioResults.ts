@@ -2,7 +2,7 @@ import type { IoPoint } from '../io/types';
 import type { Transaction } from '../project/transaction';
 
 /** The fields of a point that commissioning fills in, as opposed to those that describe its wiring. */
-export type IoResult = Pick<IoPoint, 'status' | 'note' | 'photoFile' | 'check'>;
+type IoResult = Pick<IoPoint, 'status' | 'note' | 'photoFile' | 'check'>;
 
 export const EMPTY_IO_RESULT: IoResult = { status: 'open', note: '' };
 

@@ -131,7 +131,7 @@ export function* extractZipEntry(
   for (const bytes of decodeEntry(files, zipPath, entry)) {
     checksum.push(bytes);
     if (checksum.size > entry.byteSize) break;
-    files.appendFile(outputPath, bytes);
+    if (bytes.length > 0) files.appendFile(outputPath, bytes);
     yield bytes.length;
   }
   checksum.push(new Uint8Array(), true);

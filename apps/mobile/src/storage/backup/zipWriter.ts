@@ -37,7 +37,7 @@ export function* writeZip(
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
-    pendingChunks.push(bytes);
+    if (bytes.length > 0) pendingChunks.push(bytes);
   });
   const flushChunks = () => pendingChunks.splice(0).forEach((bytes) => files.appendFile(zipPath, bytes));
 

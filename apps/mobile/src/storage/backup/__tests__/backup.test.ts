@@ -13,6 +13,8 @@ const CANCELLING_MONITOR: TaskMonitor = {
     fraction > 0.5 ? Promise.reject(new TaskCancelledError()) : Promise.resolve(),
 };
 
+afterEach(() => jest.useRealTimers());
+
 test('a closed project restores identically, with files of several chunks and an empty log', async () => {
   const source = createDeviceWithProject(Uint8Array.from({ length: 256 * 1024 }, (_, index) => index % 251));
   const logRows = Array.from({ length: 40_000 }, (_, index) => `${index},${Math.sin(index)}\r\n`);
@@ -39,6 +41,24 @@ test('the backup of an open project holds its latest edit, and no cache or unref
   const target = createEmptyDevice();
   await target.restoreArchive(archive);
   expect(target.readContent().collections.ioPoints).toEqual(store.getState().ioPoints);
+});
+
+test('a running trend log is backed up to its latest row, and opens as stopped on the other device', async () => {
+  jest.useFakeTimers();
+  const source = createDeviceWithProject();
+  const session = source.runtime.projects.openProject(PROJECT_ID);
+  session.trends.updateSetup({ tagPaths: ['Tank_Level'] });
+  await session.connect({ useSimulator: true });
+  session.trends.startLog();
+  await jest.advanceTimersByTimeAsync(1550);
+  const target = createEmptyDevice();
+  await target.restoreArchive(await source.exportArchive());
+
+  const [log] = target.runtime.projects.openProject(PROJECT_ID).store.getState().trendSessions;
+  const valueRows = target.readContent().attachments[`logs/${log?.logFile}`]?.match(/Z,[\d.]+\r\n/g);
+  expect(valueRows).toHaveLength(session.trends.getSnapshot().loggedSampleCount);
+  expect(log?.stoppedAt).toBeDefined();
+  expect(session.store.getState().trendSessions[0]?.stoppedAt).toBeUndefined();
 });
 
 test.each(['/', '\\'])(
