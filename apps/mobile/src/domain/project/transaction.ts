@@ -23,13 +23,25 @@ export function applyCollectionEdits(
   edits: readonly CollectionEdit<Identified>[],
 ): readonly Identified[] {
   if (edits.length === 0) return records;
-  const recordsById = new Map<string, Identified>();
-  for (const record of records) recordsById.set(record.id, record);
+  // Only the edited IDs are indexed, so that a small edit of a large collection allocates little.
+  const removedIds = new Set<string>();
+  const putRecordsById = new Map<string, Identified>();
   for (const { put = [], remove = [] } of edits) {
-    for (const id of remove) recordsById.delete(id);
-    for (const record of put) recordsById.set(record.id, record);
+    for (const id of remove) {
+      removedIds.add(id);
+      putRecordsById.delete(id);
+    }
+    for (const record of put) putRecordsById.set(record.id, record);
   }
-  return Array.from(recordsById.values());
+  const result = removedIds.size > 0 ? records.filter(({ id }) => !removedIds.has(id)) : records.slice();
+  for (let index = 0; index < result.length && putRecordsById.size > 0; index += 1) {
+    const replacement = putRecordsById.get((result[index] as Identified).id);
+    if (!replacement) continue;
+    result[index] = replacement;
+    putRecordsById.delete(replacement.id);
+  }
+  for (const record of putRecordsById.values()) result.push(record);
+  return result;
 }
 
 /** Returns the edited collections only. */
