@@ -8,7 +8,8 @@ const COLUMN_GAP = 48;
 const MIN_ROW_GAP = 96;
 /** Each link of a fan-out needs its own horizontal track between two rows. */
 const TRACK_SPACING = 8;
-const MIN_WRAP_WIDTH = 1400;
+/** A wrapped row makes links pass the row above, so small networks stay unwrapped. */
+const MIN_WRAP_WIDTH = 2200;
 /** Near the proportions of a landscape page. */
 const ASPECT_RATIO = 2.5;
 

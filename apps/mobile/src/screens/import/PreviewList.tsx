@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Section } from '../../components/Card';
@@ -44,11 +44,12 @@ function listCategories({ plan, errors, warnings, skippedRows }: ImportPreview) 
 
 export function PreviewList({ preview, header }: PreviewListProps) {
   const [selectedValue, setSelectedValue] = useState('errors');
-  const categories = listCategories(preview);
+  const categories = useMemo(() => listCategories(preview), [preview]);
   const category = categories.find(({ value }) => value === selectedValue) ?? categories[0];
+  const items = useDeferredValue(category?.items);
   return (
     <GroupedList
-      data={category?.items ?? []}
+      data={items ?? []}
       keyExtractor={(_, index) => String(index)}
       renderRow={(item) => <PreviewRow item={item} />}
       ListHeaderComponent={
