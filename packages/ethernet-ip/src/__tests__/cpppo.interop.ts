@@ -23,6 +23,7 @@ const SCALARS = [
 const TAG_ARGUMENTS = [
   ...SCALARS.map(([typeName]) => `My_${typeName}=${typeName}`),
   'Word=DINT',
+  'Names=STRING[3]',
   'Table=DINT[300]',
   'Flags=BOOL[40]',
 ];
@@ -94,6 +95,13 @@ test('reads merged elements, bits and a fragmented whole array beside failing pa
       true,
       table,
     ]);
+});
+
+test('reads a whole array of padded strings', async () => {
+  const { readValues, writeValue } = await connectToCpppo();
+  await writeValue('Names[0]', 'odd');
+  await writeValue('Names[1]', 'even');
+  expect(await readValues(['Names'])).toEqual([['odd', 'even', '']]);
 });
 
 test('keeps reading and writing while the listing makes the server close the socket', async () => {

@@ -34,6 +34,8 @@ export interface Member {
   /** A BOOL array is counted in 32-bit words. */
   dimensions: readonly number[];
   offset: number;
+  /** True if the template places the member beyond the structure's data, so that it can be read only by name. */
+  isOutOfBounds?: boolean;
 }
 
 export function readBit(view: DataView, offset: number, bitIndex: number): boolean {
@@ -182,7 +184,8 @@ export function decodeElements(
   for (let offset = start; elements.length < elementCount;) {
     const element = dataType.decodeValue(view, offset, end);
     elements.push(element);
-    offset += byteSize ?? lengthPrefixSize + (element as string).length;
+    // A string is padded to a multiple of the size of its length field.
+    offset += byteSize ?? lengthPrefixSize * (1 + Math.ceil((element as string).length / lengthPrefixSize));
   }
   return dataType === BOOL_ARRAY_WORD ? (elements as boolean[][]).flat() : elements;
 }

@@ -1,5 +1,5 @@
 import type { Bytes } from '../bytes';
-import { checkReplyService, createStatusReply, type CipReply } from '../cip/message';
+import { checkReplyService, type CipReply } from '../cip/message';
 import {
   decodeMultipleServiceReply,
   EMPTY_PACKET_REPLY_SIZE,
@@ -64,8 +64,6 @@ export class Batcher {
 
   /** Resolves with one reply per request. A packet that the device refuses for its size is split. */
   async sendPacket({ requests, message }: Omit<Packet, 'items'>, priority: Priority): Promise<CipReply[]> {
-    if (message.length > this.transport.maxMessageSize)
-      return requests.map((request) => createStatusReply(request, GeneralStatus.requestPacketTooLarge));
     if (requests.length === 1) return [await this.transport.send(message, priority)];
     if (!this.supportsBatching)
       return Promise.all(requests.map((request) => this.transport.send(request, priority)));

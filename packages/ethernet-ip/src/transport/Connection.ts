@@ -16,6 +16,7 @@ import { createClosedError, Session } from './Session';
 
 const DUPLICATE_CONNECTION = 0x0100;
 const INVALID_CONNECTION_SIZE = 0x0109;
+const LINK_OFFLINE = 0x0800;
 const OUT_OF_CONNECTIONS: readonly (number | undefined)[] = [0x0113, 0x011a];
 
 const MAX_FORWARD_OPEN_COUNT = 8;
@@ -33,8 +34,8 @@ function selectRetrySizes(reply: CipReply, sizes: readonly number[]): readonly n
     if (offeredSize < MIN_CONNECTION_SIZE || offeredSize >= refusedSize) return smallerSizes;
     return [offeredSize, ...smallerSizes.filter((size) => size < offeredSize)];
   }
-  if (refusedSize <= MAX_STANDARD_CONNECTION_SIZE || createStatusError(reply).details.cause === 'route')
-    return [];
+  const isUnreachable = extendedCode === LINK_OFFLINE || createStatusError(reply).details.cause === 'route';
+  if (isUnreachable || refusedSize <= MAX_STANDARD_CONNECTION_SIZE) return [];
   return smallerSizes.filter((size) => size <= MAX_STANDARD_CONNECTION_SIZE);
 }
 

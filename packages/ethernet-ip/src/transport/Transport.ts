@@ -7,6 +7,7 @@ import { IDENTITY_REQUEST, type IdentityAttributes } from '../objects/identity';
 import type { SocketFactory } from '../socket';
 import type { Endpoint } from '../types';
 import { Connection } from './Connection';
+import { RejectionCache } from './RejectionCache';
 import { RequestQueue, type Priority } from './RequestQueue';
 import { createClosedError } from './Session';
 
@@ -56,8 +57,7 @@ export class Transport {
   private readonly primary: Channel;
   private readonly channels = new Set<Channel>();
   private readonly openedConnections: Connection[] = [];
-  /** Optional queries that cost the session when they were sent, and are therefore not sent again. */
-  private readonly rejectedQueries = new Map<string, CipReply>();
+  private readonly rejections = new RejectionCache();
   private device?: IdentityAttributes;
   /** Defined once a CIP connection is open. */
   private route?: Bytes;
@@ -123,6 +123,10 @@ export class Transport {
   }
 
   sendTimed(message: Bytes, priority: Priority): Promise<TimedReply> {
+    if (message.length > this.maxMessageSize)
+      return Promise.reject(
+        new EthernetIpError('protocol', 'The request is too long for this connection', { isUnsent: true }),
+      );
     return this.enqueueRequest({
       message,
       priority,
@@ -223,8 +227,7 @@ export class Transport {
   }
 
   private enqueueRequest(fields: Omit<QueuedRequest, 'resolve' | 'reject'>): Promise<TimedReply> {
-    const reply =
-      this.rejectedQueries.size > 0 && isQuery(fields) && this.rejectedQueries.get(fields.message.join());
+    const reply = this.rejections.findReply(fields.message);
     if (reply && !this.closeError) return Promise.resolve({ reply, roundTripMs: 0 });
     return new Promise((resolve, reject) => {
       this.queue.enqueue({ ...fields, resolve, reject });
@@ -286,14 +289,10 @@ export class Transport {
   }
 
   private replaceSession(channel: Channel, request: QueuedRequest, reply: CipReply): void {
-    if (isQuery(request)) this.rejectedQueries.set(request.message.join(), reply);
+    if (request.priority !== 'write') this.rejections.addReply(request.message, reply);
     const error = new TransportError('refused', 'The connection was interrupted');
     if (channel !== this.primary) return this.removeChannel(channel, error);
     this.rejectQueuedRequests(error, 'write');
     void this.openChannel(channel, (device) => channel.connection.replaceSession(device));
   }
-}
-
-function isQuery({ priority }: { priority: Priority }): boolean {
-  return priority === 'query' || priority === 'listing';
 }

@@ -3,7 +3,7 @@ import { defineStructure } from '@ferrule/mobile/src/controller/simulator/dataTy
 import { DATA_TYPES } from '../../../../../dev/SimController/dataTypes';
 import { connectToController, defineTags, listScalarPaths, Service } from '../../__tests__/testHarness';
 
-const { DINT } = DATA_TYPES;
+const { DINT, DWORD } = DATA_TYPES;
 const PATHS = listScalarPaths(700);
 const VALUES = PATHS.map((_, index) => index);
 
@@ -29,6 +29,14 @@ describe('a download', () => {
     controller.downloadProgram();
     await connect();
     expect(await readValues(PATHS)).toEqual(VALUES);
+  });
+
+  it('that turns an unlisted BOOL array of a Micro800 into a DWORD array is noticed', async () => {
+    const { controller, memory, readValues } = await connectToController({ profile: 'micro800' });
+    expect(await readValues(['Fault_Bits[33]'])).toEqual([false]);
+    controller.downloadProgram(() => defineTags(memory, { Fault_Bits: [DWORD, 64] }));
+    memory.setValue('Fault_Bits[33]', 7);
+    expect(await readValues(['Fault_Bits[33]'])).toEqual([7]);
   });
 
   it('is detected by the status read while nothing is polled', async () => {

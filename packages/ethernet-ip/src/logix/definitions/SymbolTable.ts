@@ -62,6 +62,11 @@ export class SymbolTable {
     return this.scopesByName.get(scopeName.toLowerCase())?.symbolsByName.get(name.toLowerCase());
   }
 
+  /** Lists the checks which show that a symbol is still absent from a completely loaded scope. */
+  listPageChecks(scopeName: string): DefinitionCheck[] {
+    return this.getScope(scopeName).pages.map(({ check }) => check);
+  }
+
   /** Loads pages until one contains the symbol. Resolves with undefined if it is not listed. */
   async loadSymbol(scopeName: string, name: string, priority: Priority): Promise<ListedSymbol | undefined> {
     const scope = this.getScope(scopeName);

@@ -1,7 +1,7 @@
 import { concatenateBytes } from '../../bytes';
 import { getReplyData, REPLY_HEADER_SIZE } from '../../cip/message';
 import { createStatusError, GeneralStatus, hasUsableData } from '../../cip/status';
-import { createMalformedReplyError, decodeOptional } from '../../errors';
+import { createMalformedReplyError } from '../../errors';
 import type { Batcher } from '../../transport/Batcher';
 import type { BatchItem } from '../../transport/packRequests';
 import type { Priority } from '../../transport/RequestQueue';
@@ -37,14 +37,13 @@ export class TemplateCache {
     return this.dataTypes.get(templateId)?.type ?? this.templates.get(templateId)?.tagType;
   }
 
-  /** Returns undefined unless the template and all nested ones are loaded and consistent. */
+  /** Returns undefined unless the template and all nested ones are loaded, and none contains itself. */
   findDataType(templateId: number, enclosingIds: readonly number[] = []): DataType | undefined {
     const template = this.templates.get(templateId);
     if (this.dataTypes.has(templateId) || !template || enclosingIds.includes(templateId))
       return this.dataTypes.get(templateId);
     const findNestedType = (nestedId: number) => this.findDataType(nestedId, [...enclosingIds, templateId]);
-    const dataType =
-      createStringType(template) ?? decodeOptional(() => createStructureType(template, findNestedType));
+    const dataType = createStringType(template) ?? createStructureType(template, findNestedType);
     if (dataType) this.dataTypes.set(templateId, dataType);
     return dataType;
   }

@@ -1,5 +1,4 @@
 import { BOOL_CODE } from '../../cip/elementaryTypes';
-import { createMalformedReplyError } from '../../errors';
 import type { TagValue } from '../../types';
 import {
   BOOL_ARRAY_WORD,
@@ -76,7 +75,7 @@ function createMember(template: Template, member: TemplateMember, nestedType?: D
   return { name, dataType: defineRawType(typeId, Math.max(1, byteSize)), dimensions, offset };
 }
 
-/** Returns undefined if a nested type is not loaded. Throws if a member lies outside the structure. */
+/** Returns undefined if a nested type is not loaded. */
 export function createStructureType(
   template: Template,
   findNestedType: (templateId: number) => DataType | undefined,
@@ -86,13 +85,10 @@ export function createStructureType(
     const nestedType = templateMember.isStructure ? findNestedType(templateMember.typeId) : undefined;
     if (templateMember.isStructure && !nestedType) return undefined;
     const member = createMember(template, templateMember, nestedType);
-    if (
-      member.offset + (member.dataType.byteSize || 1) * (countElements(member.dimensions) || 1) >
-      template.byteSize
-    )
-      throw createMalformedReplyError(`member ${member.name} lies outside ${template.name}`);
-    members.push(member);
+    const end = member.offset + (member.dataType.byteSize || 1) * (countElements(member.dimensions) || 1);
+    members.push({ ...member, isOutOfBounds: end > template.byteSize });
   }
+  const decodableMembers = members.filter(({ isOutOfBounds }) => !isOutOfBounds);
   return {
     typeField: STRUCTURE_FIELD_BASE + template.handle,
     type: { kind: 'structure', name: template.name },
@@ -101,7 +97,7 @@ export function createStructureType(
     allowsMerging: isUserDefined(template),
     decodeValue(view, start, end) {
       const value: Record<string, TagValue> = {};
-      for (const { name, dataType, dimensions, offset } of members)
+      for (const { name, dataType, dimensions, offset } of decodableMembers)
         value[name] = decodeElements(dataType, countElements(dimensions), view, start + offset, end);
       return value;
     },

@@ -46,9 +46,10 @@ function listAlternatives(selection: Selection): Alternatives {
     const parentDimensions = variable.parent.declaration?.dimensions;
     if (!variable.declaration || !parentDimensions || variable.parent.indexCount < parentDimensions.length)
       return [selection];
-    const { dataType, dimensions, offset: memberOffset } = variable.declaration;
+    const { dataType, dimensions, offset: memberOffset, isOutOfBounds } = variable.declaration;
     const elementIndex = getElementIndex(dataType, index);
-    if (variable.indexCount > dimensions.length || elementIndex >= (dimensions[0] ?? 1)) return [selection];
+    if (isOutOfBounds || variable.indexCount > dimensions.length || elementIndex >= (dimensions[0] ?? 1))
+      return [selection];
     offset += memberOffset + elementIndex * (dataType.byteSize ?? 0);
     alternatives.unshift({
       ...selection,

@@ -107,6 +107,8 @@ export async function resolveVariable(
   const dataType = await probeDataType(program, variable, path, typeField);
   // A declaration that contradicts the reply is probably obsolete, which its checks reveal.
   const checks = declaration ? program.listChecks(declaration) : [];
+  if (dataType === BOOL_ARRAY_WORD && program.profile.family === 'micro800')
+    checks.push(...program.symbols.listPageChecks(variable.scope));
   if (variable.indexCount === 0) {
     const length = await measureLength(program.batcher.transport, path);
     variable.elementCount = length === 1 && dataType !== BOOL_ARRAY_WORD ? 0 : length;
