@@ -73,10 +73,11 @@ export function buildHmiReport(
   points: readonly IoPoint[],
   source: ValueSource,
 ): ReportContent {
+  const isFromSimulator = source.mode === 'live' && source.project.useSimulator;
   const description =
     source.mode === 'live' ? describeDataSource(source.project) : MODE_DESCRIPTIONS[source.mode];
   return {
-    title: screens.length === 1 ? 'HMI screen' : 'HMI screens',
+    title: `${screens.length === 1 ? 'HMI screen' : 'HMI screens'}${isFromSimulator ? ' (simulator)' : ''}`,
     sections: screens.map(({ name, elements }) => ({
       title: name,
       startsNewPage: true,

@@ -10,6 +10,7 @@ import { MAX_HISTORY_EVENT_COUNT } from '../../domain/alarms/eventEdits';
 import { partitionEvents } from '../../domain/alarms/eventLists';
 import type { AlarmDefinition, AlarmEvent } from '../../domain/alarms/types';
 import type { ScalarValue } from '../../domain/tags/types';
+import { getJournalPath } from '../../storage/paths';
 
 const SETPOINT_PATH = 'Local:4:O.Ch0Data';
 const BIT_ALARM = createAlarmDefinition('Work_Light', { text: 'Light left on' });
@@ -167,6 +168,18 @@ test('commits one transaction for a cycle with changes and none for other cycles
   expect(getEvents()).toHaveLength(32);
   expect(commitTransaction).toHaveBeenCalledTimes(1);
   expect(playHaptic).toHaveBeenCalledTimes(1);
+});
+
+test('folds the journal into the collection file after 5,000 event writes', async () => {
+  const definitions = Array.from({ length: 500 }, (_, index) => ({
+    ...BIT_ALARM,
+    id: `definition-${index}`,
+  }));
+  const { services, store, holdValue } = await startMonitor(definitions);
+  for (let index = 0; index < 10; index += 1) {
+    await holdValue('Work_Light', index % 2 === 0);
+    expect(services.files.exists(getJournalPath(store.directory))).toBe(index < 9);
+  }
 });
 
 test('a chattering alarm evicts only its own cleared events, acknowledged ones first', async () => {

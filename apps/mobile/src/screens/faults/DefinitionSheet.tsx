@@ -6,6 +6,7 @@ import { NUMERIC_KEYBOARD } from '../../components/keyboardTypes';
 import { Sheet } from '../../components/overlay/Sheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TagField } from '../../components/tags/TagPicker';
+import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { createDefinitionForm, definitionFormSchema } from '../../domain/alarms/definitionForm';
 import {
@@ -48,6 +49,8 @@ export function DefinitionSheet({
   const { store } = useSession();
   const form = useForm(definitionFormSchema, createDefinitionForm(initialFields));
   const { kind, severity, text } = form.values;
+  // The field with the error can be scrolled out of view.
+  const hasErrors = (Object.keys(form.values) as (keyof typeof form.values)[]).some(form.getError);
   const suggestFields = (path: string, type: TagType | undefined) => {
     if (type?.kind === 'float') form.setValue('kind', 'analog');
     if (type?.kind === 'boolean') form.setValue('kind', 'digital');
@@ -60,15 +63,22 @@ export function DefinitionSheet({
       isDirty={form.isDirty}
       onClose={onClose}
       footer={
-        <ButtonRow>
-          {onDelete && (
-            <IconButton icon="trash-outline" color="error" label="Delete fault" onPress={onDelete} />
+        <>
+          {hasErrors && (
+            <Text variant="caption" color="error">
+              Not saved. Correct the fields marked above.
+            </Text>
           )}
-          {onDuplicate && (
-            <Button isStretched label="Save as copy" onPress={() => form.submitForm(onDuplicate)} />
-          )}
-          <Button isStretched variant="primary" label="Save" onPress={() => form.submitForm(onSave)} />
-        </ButtonRow>
+          <ButtonRow>
+            {onDelete && (
+              <IconButton icon="trash-outline" color="error" label="Delete fault" onPress={onDelete} />
+            )}
+            {onDuplicate && (
+              <Button isStretched label="Save as copy" onPress={() => form.submitForm(onDuplicate)} />
+            )}
+            <Button isStretched variant="primary" label="Save" onPress={() => form.submitForm(onSave)} />
+          </ButtonRow>
+        </>
       }
     >
       <TagField

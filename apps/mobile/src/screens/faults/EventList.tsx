@@ -18,6 +18,7 @@ interface EventListProps {
   historyHeader?: ReactElement;
   coverage: AlarmCoverage;
   onSelect: (eventId: string) => void;
+  onEndReached?: () => void;
 }
 
 function DateHeading({ date }: { date: string }) {
@@ -29,7 +30,14 @@ function DateHeading({ date }: { date: string }) {
   );
 }
 
-export function EventList({ items, header, historyHeader, coverage, onSelect }: EventListProps) {
+export function EventList({
+  items,
+  header,
+  historyHeader,
+  coverage,
+  onSelect,
+  onEndReached,
+}: EventListProps) {
   const renderItem = ({ item }: { item: EventListItem }) => {
     if (item.type === 'historyHeader') return <View>{historyHeader}</View>;
     if (item.type === 'date') return <DateHeading date={item.date} />;
@@ -50,6 +58,8 @@ export function EventList({ items, header, historyHeader, coverage, onSelect }: 
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       ListHeaderComponent={header}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={3}
     />
   );
 }

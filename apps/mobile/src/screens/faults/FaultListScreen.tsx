@@ -13,6 +13,7 @@ import { SplitView } from '../../components/SplitView';
 import { SearchField } from '../../components/TextField';
 import { useExportList } from '../../components/useExportList';
 import { usePrintReport } from '../../components/usePrintReport';
+import { createDeleteTransaction, createSaveTransaction } from '../../domain/alarms/definitionEdits';
 import { describeConditions } from '../../domain/alarms/describeAlarms';
 import { searchAlarms } from '../../domain/alarms/eventLists';
 import {
@@ -48,13 +49,15 @@ export function FaultListScreen() {
 
   const saveDefinition = (fields: AlarmDefinitionFields, existingId?: string) => {
     const id = existingId ?? store.context.generateId();
-    store.commitTransaction({ alarmDefinitions: { put: [{ ...fields, id }] } });
+    const previous = store.getState().alarmDefinitions.find((definition) => definition.id === id);
+    const transaction = createSaveTransaction(store.context, { ...fields, id }, previous);
+    if (transaction) store.commitTransaction(transaction);
     setEditor(undefined);
     setSelectedId(id);
     if (!existingId) showToast('Fault added');
   };
   const deleteDefinition = (definition: AlarmDefinition) => {
-    store.commitTransaction({ alarmDefinitions: { remove: [definition.id] } });
+    store.commitTransaction(createDeleteTransaction(store.context, definition));
     setEditor(undefined);
     showToast('Fault deleted', { label: 'Undo', onPress: () => saveDefinition(definition, definition.id) });
   };

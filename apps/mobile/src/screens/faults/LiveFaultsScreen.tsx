@@ -21,6 +21,9 @@ import { HistoryFilterSheet } from './HistoryFilterSheet';
 import { HistoryHeader } from './HistoryHeader';
 import { useAlarmView } from './useAlarmView';
 
+/** The list lays out all of its items again for each new event, so it receives the history in pages. */
+const HISTORY_PAGE_SIZE = 200;
+
 export function LiveFaultsScreen() {
   const { store } = useSession();
   const isTablet = useIsTablet();
@@ -30,10 +33,11 @@ export function LiveFaultsScreen() {
   const [draftFilter, setFilter] = useState(EMPTY_HISTORY_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
+  const [rowLimit, setRowLimit] = useState(HISTORY_PAGE_SIZE);
   const filter = useDeferredValue(draftFilter);
   const matches = useMemo(() => filterHistory(history, filter), [history, filter]);
   const activeItems = useMemo(() => createEventItems(active), [active]);
-  const historyItems = useMemo(() => createHistoryItems(matches), [matches]);
+  const historyItems = useMemo(() => createHistoryItems(matches.slice(0, rowLimit)), [matches, rowLimit]);
   const allItems = useMemo(() => activeItems.concat(historyItems), [activeItems, historyItems]);
   const selectedEvent = events.find(({ id }) => id === selectedId);
   const isEmpty = coverage.definitionCount === 0 && events.length === 0;
@@ -45,6 +49,7 @@ export function LiveFaultsScreen() {
     );
   };
 
+  const extendHistory = () => setRowLimit(Math.min(rowLimit, matches.length) + HISTORY_PAGE_SIZE);
   const listProps = { coverage, onSelect: setSelectedId };
   const activeHeader = (
     <ActiveHeader activeCount={active.length} unacknowledgedIds={unacknowledgedIds} coverage={coverage} />
@@ -82,11 +87,22 @@ export function LiveFaultsScreen() {
         </EmptyState>
       )}
       {!isEmpty && !isTablet && (
-        <EventList {...listProps} items={allItems} header={activeHeader} historyHeader={historyHeader} />
+        <EventList
+          {...listProps}
+          items={allItems}
+          header={activeHeader}
+          historyHeader={historyHeader}
+          onEndReached={extendHistory}
+        />
       )}
       {!isEmpty && isTablet && (
         <SplitView sidebar={<EventList {...listProps} items={activeItems} header={activeHeader} />}>
-          <EventList {...listProps} items={historyItems} historyHeader={historyHeader} />
+          <EventList
+            {...listProps}
+            items={historyItems}
+            historyHeader={historyHeader}
+            onEndReached={extendHistory}
+          />
         </SplitView>
       )}
       {isFilterOpen && (

@@ -75,7 +75,9 @@ function ButtonContent({ element, display, scale }: ElementTileProps) {
 
 function IndicatorContent({ element, display, scale }: ElementTileProps) {
   const styles = useStyles(createStyles);
-  const { status, text, note, readAtMs, barFraction } = display;
+  const { status, text, readAtMs, barFraction } = display;
+  // The editor shows the tag in the value row, so that the label wraps as it does live.
+  const note = status === 'design' ? undefined : display.note;
   const { width, height } = measureContent(element, scale);
   const textProps = createTextProps(scale, 12);
   const { lineHeight } = textProps.style;
@@ -83,12 +85,14 @@ function IndicatorContent({ element, display, scale }: ElementTileProps) {
   const freeHeight = height - valueHeight - (note || readAtMs !== undefined ? lineHeight : 0);
   const hasBar = barFraction !== undefined && freeHeight >= lineHeight + BAR_HEIGHT;
   const lampSize = element.kind === 'lamp' ? Math.round(valueHeight - 2) : 0;
-  const fontSize = fitFontSize(
-    text,
-    element.unit,
-    width - (lampSize && lampSize + spacing.sm),
-    valueHeight * (lampSize ? 0.66 : 0.86),
-  );
+  const fontSize =
+    status !== 'design' &&
+    fitFontSize(
+      text,
+      element.unit,
+      width - (lampSize && lampSize + spacing.sm),
+      valueHeight * (lampSize ? 0.66 : 0.86),
+    );
   const colour = getElementColour(element);
   const textColor = isValueUnknown(display) ? 'stale' : 'main';
   return (
@@ -122,8 +126,13 @@ function IndicatorContent({ element, display, scale }: ElementTileProps) {
               ) : null}
             </Text>
           ) : (
-            <Text {...textProps} color={textColor}>
-              Tap to read
+            <Text
+              {...createTextProps(scale, 10)}
+              color={isValueUnknown(display) ? 'stale' : 'muted'}
+              numberOfLines={2}
+              style={styles.substituteText}
+            >
+              {status === 'design' ? joinDetails(display.note, element.unit) : 'Tap to read'}
             </Text>
           )}
         </View>
@@ -200,7 +209,15 @@ const createStyles = ({ colors }: Theme) =>
       borderColor: colors.accent,
       backgroundColor: colors.input,
     },
-    unknown: { borderStyle: 'dashed', borderColor: colors.staleText, backgroundColor: colors.screen },
+    // iOS draws a dashed border only if all sides have the same width.
+    unknown: {
+      borderWidth: 1,
+      borderBottomWidth: 1,
+      borderStyle: 'dashed',
+      borderColor: colors.staleText,
+      backgroundColor: colors.screen,
+    },
+    substituteText: { flex: 1 },
     centeredText: { textAlign: 'center' },
     reading: { paddingBottom: 2 },
     valueRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
