@@ -16,6 +16,7 @@ const MIN_SCALE = 0.005;
 const MAX_SCALE = 3;
 /** From this scale, text is legible and a finger can start a link on a port. */
 export const DETAIL_SCALE = 0.5;
+const SIDE_INSET = 8;
 /** The heights that the floating bars cover. */
 const TOP_INSET = 56;
 const BOTTOM_INSET = 144;
@@ -47,7 +48,12 @@ export function getVisibleRegion(
 }
 
 function getUncoveredArea({ width, height }: CanvasSize): Rectangle {
-  return { x: 0, y: TOP_INSET, w: width, h: Math.max(height / 3, height - TOP_INSET - BOTTOM_INSET) };
+  return {
+    x: SIDE_INSET,
+    y: TOP_INSET,
+    w: width - 2 * SIDE_INSET,
+    h: Math.max(height / 3, height - TOP_INSET - BOTTOM_INSET),
+  };
 }
 
 function getCentre({ x, y, w, h }: Rectangle): Point {

@@ -6,9 +6,9 @@ import { ungroupBlocks } from '../../../domain/schema/edits/arrangeItems';
 import { renameZone, setItemColour } from '../../../domain/schema/edits/updateItems';
 import { expandToGroups, listItems, type SchemaItem } from '../../../domain/schema/items';
 import { containsRectangle } from '../../../domain/schema/rectangles';
-import type { NetworkSchema, Zone } from '../../../domain/schema/types';
+import type { Zone } from '../../../domain/schema/types';
 import type { EditorProps } from '../SchemaEditor';
-import { useWarnings } from '../useWarnings';
+import { useSelection } from '../useSelection';
 import { ArrangeControls } from './ArrangeControls';
 import { BlockInspector } from './BlockInspector';
 import { ColourPicker } from './ColourPicker';
@@ -44,18 +44,12 @@ function getItemColour(item: SchemaItem): string | undefined {
   return item.kind === 'zone' ? item.zone.colour : undefined;
 }
 
-interface InspectorProps extends EditorProps {
-  schema: NetworkSchema;
-  items: readonly SchemaItem[];
-}
-
 /** The fields of the selected items, for a sheet or the sidebar. */
-export function Inspector({ editor, schema, items }: InspectorProps) {
+export function Inspector({ editor }: EditorProps) {
+  const { schema, items, selectedIds, warnings } = useSelection(editor);
   const item = items.length === 1 ? items[0] : undefined;
-  const warnings = useWarnings(editor).filter(({ itemIds }) => item && itemIds.includes(item.id));
-  const ids = items.map(({ id }) => id);
   const colours = [...new Set(items.flatMap((selectedItem) => getItemColour(selectedItem) ?? []))];
-  const groupSize = item ? expandToGroups(schema, ids).length : 0;
+  const groupSize = item ? expandToGroups(schema, selectedIds).length : 0;
   return (
     <>
       {item?.kind === 'block' && <BlockInspector key={item.id} editor={editor} block={item.block} />}
@@ -70,9 +64,7 @@ export function Inspector({ editor, schema, items }: InspectorProps) {
       {colours.length > 0 && (
         <ColourPicker
           value={colours.length === 1 ? colours[0] : undefined}
-          onChange={(colour) =>
-            editor.applyEdit((current) => setItemColour(current, editor.getState().selectedIds, colour))
-          }
+          onChange={(colour) => editor.applyEdit((current) => setItemColour(current, selectedIds, colour))}
         />
       )}
       <ArrangeControls editor={editor} items={items} />
@@ -80,7 +72,7 @@ export function Inspector({ editor, schema, items }: InspectorProps) {
         <Button
           icon="unlink-outline"
           label={`Ungroup ${formatCount(groupSize, 'block')}`}
-          onPress={() => editor.applyEdit((current) => ungroupBlocks(current, ids))}
+          onPress={() => editor.applyEdit((current) => ungroupBlocks(current, selectedIds))}
         />
       )}
     </>

@@ -7,7 +7,7 @@ import { Inspector } from './Inspector';
 import { InvalidFieldContext } from './InspectorField';
 
 export function InspectorSheet({ editor }: EditorProps) {
-  const { schema, items, label, title } = useSelection(editor);
+  const { items, label, title } = useSelection(editor);
   const [invalidFieldCount, adjustInvalidCount] = useReducer(
     (count: number, delta: number) => count + delta,
     0,
@@ -16,7 +16,7 @@ export function InspectorSheet({ editor }: EditorProps) {
   return (
     <Sheet label={label} title={title} isDirty={invalidFieldCount > 0} onClose={() => editor.closeSheet()}>
       <InvalidFieldContext value={adjustInvalidCount}>
-        <Inspector editor={editor} schema={schema} items={items} />
+        <Inspector editor={editor} />
       </InvalidFieldContext>
     </Sheet>
   );

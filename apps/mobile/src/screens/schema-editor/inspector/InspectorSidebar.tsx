@@ -11,7 +11,7 @@ import { Inspector } from './Inspector';
 
 /** The tablet's sidebar: the inspector, or the item list while there is an item to choose. */
 export function InspectorSidebar({ editor }: EditorProps) {
-  const { schema, items, label, title } = useSelection(editor);
+  const { items, label, title } = useSelection(editor);
   const isConnecting = useStore(editor.state, (state) => state.mode === 'connect');
   if (items.length === 0 || isConnecting) return <ItemList editor={editor} />;
   return (
@@ -26,7 +26,7 @@ export function InspectorSidebar({ editor }: EditorProps) {
         <IconButton icon="close" color="muted" label="Deselect" onPress={() => editor.selectItems([])} />
       </View>
       <ScrollColumn>
-        <Inspector editor={editor} schema={schema} items={items} />
+        <Inspector editor={editor} />
       </ScrollColumn>
     </>
   );

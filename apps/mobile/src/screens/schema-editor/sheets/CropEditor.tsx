@@ -4,12 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
 import type { Rectangle } from '../../../domain/common/fields';
 import { SCHEMA_COLOURS } from '../../../domain/schema/colours';
 import type { Point } from '../../../domain/schema/types';
 import { applyAlpha, TOUCH_TARGET } from '../../../theme';
 import { applyCropDrag, startCropDrag, type CropDrag } from './cropGeometry';
 
+const WHOLE_PAGE: Rectangle = { x: 0, y: 0, w: 1, h: 1 };
+const MAX_ZOOM = 6;
 const HANDLE_RADIUS = 10;
 const HANDLE_POSITIONS = [
   { left: -HANDLE_RADIUS, top: -HANDLE_RADIUS },
@@ -74,30 +78,54 @@ interface CropEditorProps {
 
 export function CropEditor({ uri, label, crop }: CropEditorProps) {
   const [view, setView] = useState({ width: 0, height: 0 });
-  const [aspectRatio, setAspectRatio] = useState(0);
-  const w = Math.min(view.width - 2 * HANDLE_RADIUS, (view.height - 2 * HANDLE_RADIUS) * aspectRatio);
-  const h = w / aspectRatio;
+  const [aspectRatio, setAspectRatio] = useState<number>();
+  const [visibleArea, setVisibleArea] = useState(WHOLE_PAGE);
+  const ratio = aspectRatio ?? 1;
+  const computeImageWidth = (area: Rectangle) =>
+    Math.max(
+      0,
+      Math.min(
+        (view.width - 2 * HANDLE_RADIUS) / area.w,
+        ((view.height - 2 * HANDLE_RADIUS) * ratio) / area.h,
+      ),
+    );
+  const w = Math.min(computeImageWidth(visibleArea), MAX_ZOOM * computeImageWidth(WHOLE_PAGE));
+  const h = w / ratio;
+  const x = view.width / 2 - (visibleArea.x + visibleArea.w / 2) * w;
+  const y = view.height / 2 - (visibleArea.y + visibleArea.h / 2) * h;
   return (
-    <View style={styles.container} onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}>
-      <Image
-        accessibilityLabel={label}
-        source={uri}
-        contentFit="contain"
-        cachePolicy="none"
-        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-        style={styles.image}
-      />
-      {w > 0 && (
-        <CropFrame imageArea={{ x: (view.width - w) / 2, y: (view.height - h) / 2, w, h }} crop={crop} />
-      )}
-    </View>
+    <>
+      <View style={styles.container} onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}>
+        {w > 0 && (
+          <Image
+            accessibilityLabel={label}
+            source={uri}
+            contentFit="contain"
+            cachePolicy="none"
+            allowDownscaling={false}
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+            style={[styles.image, { left: x, top: y, width: w, height: h }]}
+          />
+        )}
+        {aspectRatio !== undefined && <CropFrame imageArea={{ x, y, w, h }} crop={crop} />}
+      </View>
+      <View style={styles.controls}>
+        <Text variant="caption" style={styles.hint}>
+          Drag the frame or its corners.
+        </Text>
+        <IconButton icon="remove" label="Show the whole page" onPress={() => setVisibleArea(WHOLE_PAGE)} />
+        <IconButton icon="add" label="Zoom to the frame" onPress={() => setVisibleArea(crop.get())} />
+      </View>
+    </>
   );
 }
 
 // The frame lies on a plan, which is white in both colour schemes.
 const styles = StyleSheet.create({
-  container: { flex: 1 },
-  image: { flex: 1, margin: HANDLE_RADIUS },
+  container: { flex: 1, overflow: 'hidden' },
+  image: { position: 'absolute' },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  hint: { flex: 1 },
   frame: {
     position: 'absolute',
     borderWidth: 2,
