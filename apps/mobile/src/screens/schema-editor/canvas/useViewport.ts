@@ -78,7 +78,7 @@ export function useViewport(editor: SchemaEditor, size: CanvasSize) {
   const setViewport = (viewport: Viewport) => {
     requestedViewport.set(viewport);
     liveViewport.set(viewport);
-    setRenderedViewport(viewport);
+    renderViewport(viewport);
   };
   const handleRevealRequest = useEffectEvent((ids: readonly string[]) =>
     setViewport(revealItems(editor, ids, renderedViewport, size)),

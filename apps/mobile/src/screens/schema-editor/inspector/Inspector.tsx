@@ -1,3 +1,6 @@
+import { useDeferredValue } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { formatCount } from '../../../domain/common/format';
@@ -44,8 +47,7 @@ function getItemColour(item: SchemaItem): string | undefined {
   return item.kind === 'zone' ? item.zone.colour : undefined;
 }
 
-/** The fields of the selected items, for a sheet or the sidebar. */
-export function Inspector({ editor }: EditorProps) {
+function InspectorFields({ editor }: EditorProps) {
   const { schema, items, selectedIds, warnings } = useSelection(editor);
   const item = items.length === 1 ? items[0] : undefined;
   const colours = [...new Set(items.flatMap((selectedItem) => getItemColour(selectedItem) ?? []))];
@@ -76,5 +78,20 @@ export function Inspector({ editor }: EditorProps) {
         />
       )}
     </>
+  );
+}
+
+/** The fields of the selected items, for a sheet or the sidebar. They mount after the tap has been answered. */
+export function Inspector({ editor }: EditorProps) {
+  const { height } = useWindowDimensions();
+  const { items } = useSelection(editor);
+  const item = items.length === 1 ? items[0] : undefined;
+  const blockId = item?.kind === 'block' ? item.id : '';
+  const deferredBlockId = useDeferredValue(blockId, '');
+  // Only a block has enough fields to delay a frame. They overflow a sheet, as this spacer does.
+  return blockId && blockId !== deferredBlockId ? (
+    <View style={{ height }} />
+  ) : (
+    <InspectorFields editor={editor} />
   );
 }
