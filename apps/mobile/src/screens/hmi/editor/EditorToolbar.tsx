@@ -1,21 +1,12 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ComponentProps } from 'react';
 
-import { Icon, type IconName } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import type { Rectangle } from '../../../domain/common/fields';
 import type { ElementTemplate } from '../../../domain/hmi/elements';
 import { MIN_ELEMENT_SIZES, moveRectangle, resizeRectangle } from '../../../domain/hmi/layout';
 import type { HmiElement } from '../../../domain/hmi/types';
-import { radius, useStyles, type Theme } from '../../../theme';
+import { ToolBar, ToolButton } from '../../schema-editor/bars/ToolBar';
 
-interface Tool {
-  label: string;
-  icon: IconName;
-  accessibilityLabel?: string;
-  onPress: () => void;
-}
+type Tool = ComponentProps<typeof ToolButton>;
 
 const STEP_TOOLS = {
   move: [
@@ -45,26 +36,10 @@ interface EditorToolbarProps {
 }
 
 function ToolRow({ tools }: { tools: readonly (Tool | undefined)[] }) {
-  const styles = useStyles(createStyles);
   return (
-    <View style={styles.row}>
-      {tools.map(
-        (tool) =>
-          tool && (
-            <Touchable
-              key={tool.label}
-              aria-label={tool.accessibilityLabel ?? tool.label}
-              onPress={() => tool.onPress()}
-              style={styles.tool}
-            >
-              <Icon name={tool.icon} />
-              <Text color="secondary" maxFontSizeMultiplier={1.1} numberOfLines={1} style={styles.label}>
-                {tool.label}
-              </Text>
-            </Touchable>
-          ),
-      )}
-    </View>
+    <ToolBar label="Editor tools">
+      {tools.map((tool) => tool && <ToolButton key={tool.label} {...tool} />)}
+    </ToolBar>
   );
 }
 
@@ -135,16 +110,3 @@ export function EditorToolbar({
     />
   );
 }
-
-const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    row: {
-      flexDirection: 'row',
-      borderRadius: radius.lg,
-      borderWidth: 1,
-      borderColor: colors.hairline,
-      backgroundColor: colors.card,
-    },
-    tool: { flexGrow: 1, minWidth: 48, height: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
-    label: { fontSize: 11, lineHeight: 15 },
-  });
