@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { TEST_LICENCE_CODE } from '../testLicence';
@@ -18,6 +18,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'INTERNET',
   'VIBRATE',
   'WAKE_LOCK',
+  'WRITE_EXTERNAL_STORAGE',
 ];
 const EXPECTED_IOS_PERMISSIONS = ['Camera', 'LocalNetwork', 'PhotoLibrary'];
 
@@ -61,6 +62,13 @@ assert.deepEqual(
   EXPECTED_ANDROID_PERMISSIONS,
 );
 assert.match(manifest, /RNBackgroundActionsTask"[^>]*foregroundServiceType="connectedDevice"/);
+assert.match(manifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
+assert.match(manifest, /TransportBackendDiscovery" tools:node="remove"/);
+assert.match(manifest, /android:allowBackup="false"/);
+assert(
+  existsSync(path.join(APP_DIRECTORY, 'android/app/src/main/res/mipmap-mdpi/ic_launcher_monochrome.webp')),
+  'the notification icon of the background task is missing',
+);
 assert.deepEqual(
   listSortedMatches(readAppFile('ios/Ferrule/Info.plist'), /<key>NS(\w+)UsageDescription</g),
   EXPECTED_IOS_PERMISSIONS,
