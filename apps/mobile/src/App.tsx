@@ -1,14 +1,11 @@
 import { ExpoRoot } from 'expo-router';
-import { useState } from 'react';
 
 import { RuntimeContext } from './hooks/useRuntime';
-import { AppRuntime } from './runtime/AppRuntime';
-import type { Services } from './services';
+import type { AppRuntime } from './runtime/AppRuntime';
 
 const routeContext = require.context('./app', true, /\.tsx$/);
 
-export function App({ services }: { services: Services }) {
-  const [runtime] = useState(() => new AppRuntime(services));
+export function App({ runtime }: { runtime: AppRuntime }) {
   return (
     <RuntimeContext value={runtime}>
       <ExpoRoot context={routeContext} />

@@ -11,7 +11,7 @@ export interface PickedFile {
   byteSize: number;
 }
 
-/** A JPEG in the temporary directory of the FileStore. */
+/** A JPEG or PNG file in the temporary directory of the FileStore. */
 export interface RenderedImage {
   path: string;
   width: number;
@@ -36,7 +36,10 @@ export interface PickerService {
 }
 
 export interface ImageService {
-  /** Encodes an image as JPEG whose longer edge is at most `maxEdge`. `crop` is in fractions from 0 to 1. */
+  /**
+   * Limits an image's longer edge to `maxEdge`. `crop` is in fractions from 0 to 1. The result is a JPEG, or a
+   * PNG where the platform cannot fill transparent pixels with white.
+   */
   resizeImage(path: string, options: { maxEdge: number; crop?: Rectangle }): Promise<RenderedImage>;
 }
 

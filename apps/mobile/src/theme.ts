@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 import type { Settings } from './domain/settings/types';
 
@@ -92,6 +92,12 @@ const MONOSPACE_FAMILIES = {
   '700': 'JetBrainsMono_700Bold',
 } as const;
 
+/**
+ * JetBrains Mono implements its ligatures as contextual alternates. The native renderer cannot disable those,
+ * and logs an error for each Text that requests it.
+ */
+const MONOSPACE_VARIANT = Platform.select<TextStyle['fontVariant']>({ web: ['no-contextual'] });
+
 function createTypography(font: Settings['font']) {
   const createTextStyle = (
     fontSize: number,
@@ -100,9 +106,8 @@ function createTypography(font: Settings['font']) {
   ): TextStyle => ({
     fontSize,
     lineHeight,
-    // JetBrains Mono implements its ligatures as contextual alternates.
     ...(font === 'monospace'
-      ? { fontFamily: MONOSPACE_FAMILIES[weight], fontVariant: ['no-contextual'] }
+      ? { fontFamily: MONOSPACE_FAMILIES[weight], fontVariant: MONOSPACE_VARIANT }
       : { fontWeight: weight, fontVariant: ['tabular-nums'] }),
   });
   return {

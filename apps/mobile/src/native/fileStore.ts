@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 
 import type { FileStore } from '../storage/FileStore';
 import { sanitizeFileName, TEMPORARY_DIRECTORY } from '../storage/paths';
@@ -24,22 +24,32 @@ function prepareWritableFile(path: string): File {
   return file;
 }
 
+function accessFile<Result>(file: File, mode: FileMode, operation: (handle: FileHandle) => Result): Result {
+  const handle = file.open(mode);
+  try {
+    return operation(handle);
+  } finally {
+    handle.close();
+  }
+}
+
 export const fileStore: FileStore = {
   exists: (path) => resolveFile(path).exists || resolveDirectory(path).exists,
   getByteSize: (path) => resolveFile(path).size,
   readText: (path) => resolveFile(path).textSync(),
   readBytes(path, range) {
     if (!range) return resolveFile(path).bytesSync();
-    const handle = resolveFile(path).open(FileMode.ReadOnly);
-    try {
+    return accessFile(resolveFile(path), FileMode.ReadOnly, (handle) => {
       handle.offset = range.offset;
       return handle.readBytes(range.length);
-    } finally {
-      handle.close();
-    }
+    });
   },
   writeFile: (path, content) => prepareWritableFile(path).write(content),
-  appendFile: (path, content) => prepareWritableFile(path).write(content, { append: true }),
+  // On a full iOS disk, `write` with `append` raises an Objective-C exception. A handle throws a JavaScript error.
+  appendFile: (path, content) =>
+    accessFile(prepareWritableFile(path), FileMode.Append, (handle) =>
+      handle.writeBytes(typeof content === 'string' ? new TextEncoder().encode(content) : content),
+    ),
   movePath(source, destination) {
     const destinationFile = prepareDestination(destination);
     const sourceFile = resolveFile(source);

@@ -6,10 +6,16 @@ import { captureRef } from 'react-native-view-shot';
 import type { PdfPageCaptureProps, PdfService } from '../services';
 import { adoptCacheFile, fileStore } from './fileStore';
 
+/** react-native-pdf-light strips the scheme of a URI but does not decode it, so `%20` would not be found. */
+function getPdfSource(path: string): string {
+  return decodeURIComponent(fileStore.getUri(path));
+}
+
 function PdfPageCapture({ path, pageIndex, maxEdge, onCapture, onError }: PdfPageCaptureProps) {
   const viewRef = useRef<View>(null);
+  const hasLoadedRef = useRef(false);
   const [pixelSize, setPixelSize] = useState<{ width: number; height: number }>();
-  const source = fileStore.getUri(path);
+  const source = getPdfSource(path);
   const reportError = useEffectEvent(onError);
   useEffect(() => {
     PdfUtil.getPageSizes(source)
@@ -28,10 +34,14 @@ function PdfPageCapture({ path, pageIndex, maxEdge, onCapture, onError }: PdfPag
   if (!pixelSize) return null;
 
   const size = { width: pixelSize.width / PixelRatio.get(), height: pixelSize.height / PixelRatio.get() };
-  const capturePage = () =>
+  const capturePage = () => {
+    // The view reports every native render, and both a new size and new props start one.
+    if (hasLoadedRef.current) return;
+    hasLoadedRef.current = true;
     captureRef(viewRef, { format: 'jpg', quality: 0.85, useRenderInContext: true })
       .then((uri) => onCapture({ path: adoptCacheFile(uri, 'page.jpg'), ...pixelSize }))
       .catch(onError);
+  };
   return (
     <View style={styles.offscreen}>
       <View ref={viewRef} collapsable={false} style={[styles.page, size]}>
@@ -48,7 +58,7 @@ function PdfPageCapture({ path, pageIndex, maxEdge, onCapture, onError }: PdfPag
 }
 
 export const pdfService: PdfService = {
-  getPageCount: (path) => PdfUtil.getPageCount(fileStore.getUri(path)),
+  getPageCount: (path) => PdfUtil.getPageCount(getPdfSource(path)),
   PageCapture: PdfPageCapture,
 };
 

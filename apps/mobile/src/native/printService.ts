@@ -6,7 +6,8 @@ import type { PrintService } from '../services';
 import { adoptCacheFile, fileStore } from './fileStore';
 
 async function renderPdf(html: string, fileName: string): Promise<string> {
-  const { uri } = await printToFileAsync({ html, width: PAGE_WIDTH, height: PAGE_HEIGHT });
+  // Android's WebView otherwise applies the system font scale, and text would overflow the computed rows.
+  const { uri } = await printToFileAsync({ html, width: PAGE_WIDTH, height: PAGE_HEIGHT, textZoom: 100 });
   return fileStore.getUri(adoptCacheFile(uri, fileName));
 }
 

@@ -22,9 +22,9 @@ export class MediaStore {
     return `${getThumbnailDirectory(this.projectDirectory)}/${mediaFile}`;
   }
 
-  /** Moves a JPEG into the project and returns the name for a record to reference. */
+  /** Moves a JPEG or PNG file into the project and returns the name for a record to reference. */
   addImage(temporaryPath: string): string {
-    const mediaFile = `${this.context.generateId()}.jpg`;
+    const mediaFile = `${this.context.generateId()}.${temporaryPath.endsWith('.png') ? 'png' : 'jpg'}`;
     this.files.movePath(temporaryPath, this.getPath(mediaFile));
     return mediaFile;
   }

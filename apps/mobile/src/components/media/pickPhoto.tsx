@@ -44,7 +44,7 @@ function promptForSource(services: Services, isCameraDenied: boolean) {
 }
 
 /**
- * Asks for a source, and resolves with a downscaled temporary JPEG for `MediaStore.addImage`. Resolves with
+ * Asks for a source, and resolves with a downscaled temporary image for `MediaStore.addImage`. Resolves with
  * undefined if the user cancels or an error has been shown.
  */
 export function pickPhoto(services: Services, maxEdge = PHOTO_MAX_EDGE): Promise<RenderedImage | undefined> {
