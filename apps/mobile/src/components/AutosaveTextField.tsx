@@ -1,16 +1,22 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { Subject } from 'rxjs';
 
-import { useRuntime } from '../hooks/useRuntime';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface AutosaveTextFieldProps extends Omit<TextFieldProps, 'onChangeText' | 'onBlur'> {
-  /** Called once per finished edit: on blur, on unmount, or when the app leaves the foreground. */
+  /** Called once per finished edit: on blur, on unmount, or through `commitTextDrafts`. */
   onCommit: (text: string) => void;
+}
+
+const commitRequests = new Subject<void>();
+
+/** Synchronously commits the typed text of every AutosaveTextField. A native blur event is asynchronous. */
+export function commitTextDrafts(): void {
+  commitRequests.next();
 }
 
 /** A field without a Save button. Give it a `key` per edited record. */
 export function AutosaveTextField({ onCommit, ...props }: AutosaveTextFieldProps) {
-  const { lifecycle } = useRuntime();
   const draftRef = useRef<string>(undefined);
   const commitDraft = () => {
     const draft = draftRef.current;
@@ -19,16 +25,18 @@ export function AutosaveTextField({ onCommit, ...props }: AutosaveTextFieldProps
   };
   const commitDraftFromEffect = useEffectEvent(commitDraft);
   useEffect(() => {
-    const unsubscribe = lifecycle.subscribe(() => commitDraftFromEffect());
+    const subscription = commitRequests.subscribe(() => commitDraftFromEffect());
     return () => {
-      unsubscribe();
+      subscription.unsubscribe();
       commitDraftFromEffect();
     };
-  }, [lifecycle]);
+  }, []);
   return (
     <TextField
       {...props}
       onBlur={commitDraft}
+      // A touch that reaches the root view commits the draft. Moving the caret must not.
+      onTouchStart={(event) => event.stopPropagation()}
       onChangeText={(text) => {
         draftRef.current = text;
       }}

@@ -1,9 +1,11 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { CONTENT_MAX_WIDTH, spacing, useStyles, type Theme } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { SaveErrorBanner } from './SaveErrorBanner';
 import { Text } from './Text';
@@ -17,7 +19,7 @@ export interface ScreenProps {
   actions?: ReactNode;
   /** Fixed below the header. */
   toolbar?: ReactNode;
-  /** Fixed above the tab bar: the main action, the connection strip. */
+  /** Fixed above the tab bar: the main action, the connection strip. Hidden while the keyboard is open. */
   footer?: ReactNode;
   /**
    * `scroll`: a padded scrolling column of limited width. `fill`: a padded area for a list or chart that
@@ -38,16 +40,14 @@ export function navigateBack(fallbackHref: Href): void {
 export function ScrollColumn({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   const styles = useStyles(createStyles);
   return (
-    <ScrollView
+    <FormScrollView
       ref={ref}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       style={styles.flex}
       contentContainerStyle={[styles.column, styles.scrollContent]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 
@@ -64,10 +64,10 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const barStyle = [styles.bar, layout === 'scroll' && !hasWideBars && styles.column];
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <View
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -95,11 +95,11 @@ export function Screen({
         {layout === 'scroll' ? <ScrollColumn>{children}</ScrollColumn> : children}
       </View>
       {footer ? (
-        <View style={styles.padded}>
+        <View style={[styles.padded, isKeyboardVisible && styles.hidden]}>
           <View style={[barStyle, styles.footer]}>{footer}</View>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -107,6 +107,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.screen },
     flex: { flex: 1 },
+    hidden: { display: 'none' },
     padded: { paddingHorizontal: spacing.lg },
     header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
     titles: { flex: 1, minWidth: 0 },

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { radius, spacing, TOUCH_TARGET, useStyles, useTheme, type Theme } from '../theme';
+import { FieldFocusContext } from './FormScrollView';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { MAX_FONT_SCALE, Text } from './Text';
@@ -43,6 +44,8 @@ export function TextField({
 }: TextFieldProps) {
   const theme = useTheme();
   const styles = useStyles(createStyles);
+  const setFocusedField = use(FieldFocusContext);
+  const containerRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   // Inside a Portal, `value` arrives one commit after the keystroke. The local copy keeps the caret in position.
   const [text, setText] = useState(value);
@@ -52,7 +55,7 @@ export function TextField({
     setText(value);
   }
   return (
-    <View style={[styles.container, style]}>
+    <View ref={containerRef} style={[styles.container, style]}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       <View style={[styles.frame, isFocused && styles.focusedFrame, error ? styles.invalidFrame : undefined]}>
         {icon && (
@@ -64,6 +67,9 @@ export function TextField({
           aria-label={label}
           autoCapitalize="none"
           autoCorrect={false}
+          disableFullscreenUI
+          // iOS otherwise adds spaces around pasted text.
+          smartInsertDelete={false}
           keyboardAppearance={theme.colorScheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={theme.colors.staleText}
@@ -75,10 +81,12 @@ export function TextField({
           }}
           onFocus={(event) => {
             setIsFocused(true);
+            setFocusedField?.(containerRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            setFocusedField?.(null);
             onBlur?.(event);
           }}
           style={[styles.input, props.multiline && styles.multilineInput]}

@@ -1,20 +1,29 @@
 import { use, useId, useLayoutEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 import { SessionContext } from '../../hooks/useSession';
+import { commitTextDrafts } from '../AutosaveTextField';
 
 /** In stacking order. */
 const overlayStore = createStore<{ overlays: ReadonlyMap<string, ReactNode> }>(() => ({
   overlays: new Map(),
 }));
 
+/** A covered field would keep the focus and receive keystrokes, and Android can keep a removed field's keyboard. */
+function endTextInput(): void {
+  commitTextDrafts();
+  Keyboard.dismiss();
+}
+
 function setOverlay(id: string, content: ReactNode): void {
+  if (!overlayStore.getState().overlays.has(id)) endTextInput();
   overlayStore.setState(({ overlays }) => ({ overlays: new Map(overlays).set(id, content) }));
 }
 
 function removeOverlay(id: string): void {
+  if ([...overlayStore.getState().overlays.keys()].at(-1) === id) endTextInput();
   const overlays = new Map(overlayStore.getState().overlays);
   overlays.delete(id);
   overlayStore.setState({ overlays });

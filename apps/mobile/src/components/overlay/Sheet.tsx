@@ -1,23 +1,21 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '../../hooks/useBackButton';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { radius, spacing, useStyles, type Theme } from '../../theme';
 import { Button, ButtonRow } from '../Button';
+import { FormScrollView } from '../FormScrollView';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { Portal } from './Portal';
+
+/** In a lower window, as above the keyboard, a sheet uses the whole height and less spacing. */
+const REGULAR_MIN_WINDOW_HEIGHT = 480;
 
 interface SheetProps {
   /** The uppercase line above the title. */
@@ -37,24 +35,29 @@ interface SheetProps {
 function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', footer, children }: SheetProps) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isCompact = useWindowDimensions().height < REGULAR_MIN_WINDOW_HEIGHT || isKeyboardVisible;
+  const margin = isCompact ? spacing.xs : spacing.md;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const offsetY = useSharedValue<number>(spacing.xxl);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useEffect(() => offsetY.set(withTiming(0, { duration: 140 })), [offsetY]);
 
   const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose?.());
-  const handleBackPress = useEffectEvent(() => {
-    requestClose();
-    return true;
-  });
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackButton(requestClose);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+    <View
+      style={[
+        styles.backdrop,
+        {
+          paddingTop: insets.top + margin,
+          paddingBottom: Math.max(isKeyboardVisible ? 0 : insets.bottom, margin),
+          paddingLeft: insets.left + spacing.md,
+          paddingRight: insets.right + spacing.md,
+        },
+      ]}
+    >
       <Pressable accessible={false} tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
       <Animated.View
         role="dialog"
@@ -64,12 +67,12 @@ function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', foote
         style={[
           styles.sheet,
           layout !== 'scroll' && styles.fill,
-          layout === 'fullscreen' && [styles.fullscreen, { marginTop: insets.top + spacing.md }],
-          { marginBottom: Math.max(insets.bottom, spacing.md) },
+          layout === 'fullscreen' && styles.fullscreen,
+          isCompact && styles.compact,
           slideStyle,
         ]}
       >
-        <View style={styles.handle} />
+        {!isCompact && <View style={styles.handle} />}
         <View style={styles.header}>
           <View style={styles.titles}>
             {label ? <Text variant="label">{label}</Text> : null}
@@ -81,14 +84,9 @@ function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', foote
         </View>
         {layout !== 'scroll' ? <View style={[styles.fill, styles.body]}>{children}</View> : null}
         {layout === 'scroll' && children ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scrollView}
-            contentContainerStyle={styles.body}
-          >
+          <FormScrollView style={styles.scrollView} contentContainerStyle={styles.body}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : null}
         {isConfirmingDiscard ? (
           <Notice tone="warning" title="Discard what you entered?">
@@ -101,7 +99,7 @@ function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', foote
           footer
         )}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -121,7 +119,6 @@ const createStyles = ({ colors }: Theme) =>
       flex: 1,
       alignItems: 'center',
       justifyContent: 'flex-end',
-      paddingHorizontal: spacing.md,
       backgroundColor: colors.backdrop,
       overflow: 'hidden',
     },
@@ -140,6 +137,7 @@ const createStyles = ({ colors }: Theme) =>
     },
     fill: { flex: 1 },
     fullscreen: { maxWidth: '100%', maxHeight: '100%' },
+    compact: { maxHeight: '100%', gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.md },
     handle: {
       alignSelf: 'center',
       width: 38,

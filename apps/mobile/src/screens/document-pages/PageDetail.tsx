@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AutosaveTextField } from '../../components/AutosaveTextField';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { FormScrollView } from '../../components/FormScrollView';
 import { IconButton } from '../../components/IconButton';
 import { ImageViewer } from '../../components/media/ImageViewer';
 import { ZoomableImage } from '../../components/media/ZoomableImage';
@@ -53,7 +54,7 @@ export function PageDetail({ page, pages, actions, onSelect }: PageDetailProps) 
           <IconButton icon="expand-outline" label="Full screen" onPress={() => setIsFullscreen(true)} />
         ) : null}
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.notes}>
+      <FormScrollView style={styles.notes}>
         <AutosaveTextField
           multiline
           label="Notes"
@@ -63,7 +64,7 @@ export function PageDetail({ page, pages, actions, onSelect }: PageDetailProps) 
           value={page.notes}
           onCommit={(notes) => actions.commitEdit({ type: 'setNotes', pageId: page.id, notes })}
         />
-      </ScrollView>
+      </FormScrollView>
       {isFullscreen && page.imageFile ? (
         <ImageViewer mediaFile={page.imageFile} title={page.name} onClose={() => setIsFullscreen(false)} />
       ) : null}

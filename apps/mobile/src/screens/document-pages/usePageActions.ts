@@ -1,5 +1,3 @@
-import { Keyboard } from 'react-native';
-
 import { DRAWING_MAX_EDGE, pickPhoto } from '../../components/media/pickPhoto';
 import { confirmAction, runAction, showMenu } from '../../components/overlay/dialogs';
 import { promptForName } from '../../components/overlay/promptForName';
@@ -30,7 +28,7 @@ export function usePageActions(kind: PageKind, onDeleted: (pageId: string) => vo
   const services = useServices();
   const { store } = useSession();
   const createQuickLinkItem = useQuickLinkMenuItem();
-  const offerPrint = usePrintPages(kind);
+  const printPages = usePrintPages(kind);
   const getPages = () => store.getState()[PAGE_COLLECTIONS[kind]];
 
   const commitEdit = (edit: PageEdit) => {
@@ -131,14 +129,7 @@ export function usePageActions(kind: PageKind, onDeleted: (pageId: string) => vo
     commitEdit({ type: 'delete', pageId: page.id });
   };
 
-  const printPages = (pageId?: string) => {
-    // Ends an edit of the notes, which commits them.
-    Keyboard.dismiss();
-    return offerPrint(pageId);
-  };
-
   const showPageMenu = (page: DocumentPage) => {
-    Keyboard.dismiss();
     const pageCount = getPages().length;
     const index = getPages().findIndex(({ id }) => id === page.id);
     showMenu(page.name, [

@@ -17,6 +17,7 @@ import { filterPoints } from '../../domain/io/pointQuery';
 import { sortPoints } from '../../domain/io/sortPoints';
 import { countIoStatuses } from '../../domain/io/statusCounts';
 import type { IoPoint } from '../../domain/io/types';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useSession } from '../../hooks/useSession';
 import { AddPointSheet } from './AddPointSheet';
@@ -77,6 +78,7 @@ export function IoListScreen() {
 
   const closeSheet = () => setOpenSheet(undefined);
   const endSelection = () => setSelection(undefined);
+  useBackButton(endSelection, selection !== undefined);
   const togglePoint = (pointId: string) => setSelection((ids) => toggleId(ids, pointId));
   const openPoint = (pointId: string) =>
     isTablet

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AutosaveTextField } from '../../components/AutosaveTextField';
 import { ButtonRow } from '../../components/Button';
@@ -39,11 +39,6 @@ export function PointFields({ point }: PointFieldsProps) {
     error: rejection?.field === field ? rejection.message : undefined,
     onCommit: (text: string) => commitField(field, text),
   });
-  const openPicker = () => {
-    // Finishes a pending edit of the address, which would otherwise overwrite the picked path.
-    Keyboard.dismiss();
-    setIsPickingAddress(true);
-  };
 
   return (
     <>
@@ -55,7 +50,9 @@ export function PointFields({ point }: PointFieldsProps) {
       </ButtonRow>
       <AutosaveTextField
         key={`address-${rejectionCounts.address}`}
-        accessory={<IconButton icon="search" label="Choose a tag" onPress={openPicker} />}
+        accessory={
+          <IconButton icon="search" label="Choose a tag" onPress={() => setIsPickingAddress(true)} />
+        }
         {...bindField('address')}
       />
       <AutosaveTextField {...bindField('plantCode')} />

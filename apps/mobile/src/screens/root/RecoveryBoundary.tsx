@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { Component, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
@@ -10,6 +10,26 @@ import type { CrashLog } from '../../storage/CrashLog';
 interface RecoveryBoundaryProps {
   crashLog: CrashLog;
   children: ReactNode;
+}
+
+function RecoveryScreen({ onRecover }: { onRecover: () => void }) {
+  const navigation = useNavigationContainerRef();
+  const returnToProjects = () => {
+    // The navigators would restore their state and render the failed screen again.
+    navigation.resetRoot({ routes: navigation.getRootState().routes.map(({ name }) => ({ name })) });
+    onRecover();
+  };
+  return (
+    <Screen title="Ferrule">
+      <EmptyState
+        icon="construct-outline"
+        title="This screen stopped working"
+        message="Your saved work is not affected. The details are in Settings, under Storage & Log."
+      >
+        <Button variant="primary" label="Back to Projects" onPress={returnToProjects} />
+      </EmptyState>
+    </Screen>
+  );
 }
 
 /** Logs a render error and replaces the screens with a recovery screen. Connections and logs keep running. */
@@ -27,20 +47,6 @@ export class RecoveryBoundary extends Component<RecoveryBoundaryProps, { hasFail
 
   override render() {
     if (!this.state.hasFailed) return this.props.children;
-    return (
-      <Screen title="Ferrule">
-        <EmptyState
-          icon="construct-outline"
-          title="This screen stopped working"
-          message="Your saved work is not affected. The details are in Settings, under Storage & Log."
-        >
-          <Button
-            variant="primary"
-            label="Back to Projects"
-            onPress={() => this.setState({ hasFailed: false }, () => router.replace('/'))}
-          />
-        </EmptyState>
-      </Screen>
-    );
+    return <RecoveryScreen onRecover={() => this.setState({ hasFailed: false })} />;
   }
 }

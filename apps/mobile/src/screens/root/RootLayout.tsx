@@ -3,17 +3,20 @@ import { JetBrainsMono_600SemiBold } from '@expo-google-fonts/jetbrains-mono/600
 import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo } from 'react';
-import { AppState, useColorScheme } from 'react-native';
+import { useMemo } from 'react';
+import { KeyboardAvoidingView, StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { commitTextDrafts } from '../../components/AutosaveTextField';
 import { OverlayHost } from '../../components/overlay/Portal';
 import { ToastHost } from '../../components/overlay/Toast';
 import { useRuntime, useSettings } from '../../hooks/useRuntime';
 import { createTheme, ThemeContext } from '../../theme';
 import { RecoveryBoundary } from './RecoveryBoundary';
 import { StackLayout } from './StackLayout';
+import { useAppLifecycle } from './useAppLifecycle';
 
 const FONTS = {
   JetBrainsMono_400Regular,
@@ -30,26 +33,35 @@ export function RootLayout() {
   const systemColorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
   const theme = useMemo(() => createTheme(colorScheme, font), [colorScheme, font]);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      runtime.setForeground(state !== 'background'),
-    );
-    return () => subscription.remove();
-  }, [runtime]);
+  const navigationTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  useAppLifecycle(runtime);
 
   if (!areFontsLoaded && !fontError) return null;
   return (
     <ThemeContext value={theme}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.screen }}>
         <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-        <RecoveryBoundary crashLog={runtime.crashLog}>
-          <OverlayHost>
-            <StackLayout />
-          </OverlayHost>
-          <ToastHost />
-        </RecoveryBoundary>
+        {/* The only instance in the app: one that mounts while the keyboard is open does not avoid it. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          // Tapping a button does not blur a native field, and its action must see the typed text.
+          onTouchStart={commitTextDrafts}
+          style={styles.fill}
+        >
+          <View style={styles.fill}>
+            <RecoveryBoundary crashLog={runtime.crashLog}>
+              <OverlayHost>
+                <ThemeProvider value={navigationTheme}>
+                  <StackLayout />
+                </ThemeProvider>
+              </OverlayHost>
+              <ToastHost />
+            </RecoveryBoundary>
+          </View>
+        </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </ThemeContext>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

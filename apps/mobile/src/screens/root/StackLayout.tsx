@@ -16,6 +16,8 @@ export function StackLayout() {
     <Stack
       screenOptions={{
         headerShown: false,
+        // From iOS 26, a swipe anywhere goes back by default, which competes with panning a chart or drawing.
+        fullScreenGestureEnabled: false,
         orientation: allowsLandscape ? 'default' : 'portrait_up',
         contentStyle: { backgroundColor: colors.screen },
       }}

@@ -1,14 +1,19 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useTheme } from '../../theme';
 import { TabBar, TABS } from './TabBar';
+
+function KeyboardAwareTabBar(props: BottomTabBarProps) {
+  return useIsKeyboardVisible() ? null : <TabBar {...props} />;
+}
 
 export function TabsLayout() {
   const { colors } = useTheme();
   return (
     <Tabs
       backBehavior="history"
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => <KeyboardAwareTabBar {...props} />}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.screen } }}
     >
       {TABS.map(({ routeName, title }) => (
