@@ -12,18 +12,26 @@ const nodeProject = {
 };
 
 function createNativeProject(platform) {
+  const createTransformer = (callerOptions) => [
+    'babel-jest',
+    {
+      presets: ['expo/internal/babel-preset'],
+      caller: { name: 'metro', bundler: 'metro', platform, ...callerOptions },
+    },
+  ];
   return {
     displayName: platform,
     rootDir: 'apps/mobile',
     preset: `jest-expo/${platform}`,
     testMatch: ['**/__tests__/**/*.test.tsx'],
     transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { presets: ['expo/internal/babel-preset'], caller: { name: 'metro', bundler: 'metro', platform } },
-      ],
+      '/node_modules/.+\\.m?[jt]sx?$': createTransformer({ isNodeModule: true }),
+      '\\.[jt]sx?$': createTransformer({ supportsReactCompiler: true }),
     },
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/__tests__/mockAnimationModules.ts'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/src/__tests__/setUpPhoneEnvironment.ts',
+    ],
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
     ),

@@ -1,29 +1,71 @@
 import { readdirSync } from 'node:fs';
-import path from 'node:path';
 
-import { renderRouter, screen } from 'expo-router/testing-library';
-import type { ReactNode } from 'react';
+import { screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
-import { openTestProject } from '../../../../dev/testing/createTestRuntime';
-import { RuntimeContext } from '../hooks/useRuntime';
-
-const ROUTE_DIRECTORY = path.resolve(__dirname, '../app');
+import { createTestRuntime, openTestProject } from '../../../../dev/testing/createTestRuntime';
+import type { AppRuntime } from '../runtime/AppRuntime';
+import { advanceTime, connectSampleProject, renderApp, ROUTE_DIRECTORY } from './renderApp';
 
 const routePatterns = readdirSync(ROUTE_DIRECTORY, { recursive: true, encoding: 'utf8' })
   .filter((filePath) => /(^|\/)[^_+/][^/]*\.tsx$/.test(filePath))
   .map((filePath) => `/${filePath.replace(/\([^)]+\)\//g, '').replace(/(\/?index)?\.tsx$/, '')}`);
 
-test.each(routePatterns)('route %s renders without an error', async (pattern) => {
-  const { runtime, session } = openTestProject();
-  const wrapper = ({ children }: { children: ReactNode }) => (
-    <RuntimeContext value={runtime}>{children}</RuntimeContext>
-  );
-  const url = pattern.replace(/\[\w+\]/g, 'unknown');
-  const result = renderRouter(ROUTE_DIRECTORY, { initialUrl: url, wrapper });
+/** For each route with a parameter: the collection of its IDs, and a label that only the found item shows. */
+const ITEM_ROUTES = [
+  { pattern: '/project/io/[pointId]', collection: 'ioPoints', label: 'Terminal' },
+  { pattern: '/project/hmi/[screenId]', collection: 'hmiScreens', label: 'Undo' },
+  { pattern: '/project/logic/[pageId]', collection: 'logicPages', label: 'Zoom in' },
+  { pattern: '/project/plan/[pageId]', collection: 'planPages', label: 'Zoom in' },
+  { pattern: '/schemas/[schemaId]', collection: 'schemas', label: 'Schema drawing' },
+  { pattern: '/live/logs/[logId]', collection: 'trendSessions', label: /^Trend chart/ },
+] as const;
 
-  expect(await screen.findAllByRole('heading')).not.toHaveLength(0);
+const PARAMETER_PATTERN = /\[\w+\]/;
+
+function setWindowSize(width: number, height: number): void {
+  const size = { width, height, scale: 2, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
+}
+
+async function expectRouteToRender(runtime: AppRuntime, url: string): Promise<void> {
+  const result = await renderApp(runtime, url);
   expect(runtime.crashLog.state.getState().entries).toEqual([]);
+  expect(screen.getAllByRole('heading')).not.toHaveLength(0);
   expect(result.getPathname()).toBe(url);
-  result.unmount();
-  session.close();
+}
+
+test('the first launch offers to create a project', async () => {
+  setWindowSize(360, 640);
+  await expectRouteToRender(createTestRuntime(), '/');
+  expect(screen.getByText('No projects yet')).toBeOnTheScreen();
+});
+
+test('ITEM_ROUTES lists every route with a parameter', () => {
+  expect(ITEM_ROUTES.map(({ pattern }) => pattern).sort()).toEqual(
+    routePatterns.filter((pattern) => PARAMETER_PATTERN.test(pattern)).sort(),
+  );
+});
+
+describe.each(routePatterns)('route %s', (pattern) => {
+  test('renders with an empty project', async () => {
+    setWindowSize(360, 640);
+    await expectRouteToRender(openTestProject().runtime, pattern.replace(PARAMETER_PATTERN, 'unknown'));
+  });
+
+  test.each([
+    [360, 640],
+    [1024, 768],
+  ])('renders the connected sample project at %ix%i', async (width, height) => {
+    setWindowSize(width, height);
+    const { runtime, session, store } = await connectSampleProject();
+    session.trends.startLog();
+    await advanceTime(1000);
+    session.trends.stopLog();
+    const itemRoute = ITEM_ROUTES.find((route) => route.pattern === pattern);
+    const itemId = itemRoute && store.getState()[itemRoute.collection][0]?.id;
+
+    await expectRouteToRender(runtime, pattern.replace(PARAMETER_PATTERN, String(itemId)));
+    if (itemRoute) expect(screen.getAllByLabelText(itemRoute.label)).not.toHaveLength(0);
+  });
 });

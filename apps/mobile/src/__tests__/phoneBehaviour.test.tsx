@@ -1,0 +1,138 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import {
+  AppState,
+  BackHandler,
+  DeviceEventEmitter,
+  Keyboard,
+  Platform,
+  type AppStateStatus,
+} from 'react-native';
+
+import { showMessage } from '../components/overlay/dialogs';
+import { advanceTime, connectSampleProject, renderApp, takeConsoleMessages } from './renderApp';
+
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+const backListeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
+
+function addListener<Listener>(listeners: Set<Listener>, listener: Listener) {
+  listeners.add(listener);
+  return { remove: () => void listeners.delete(listener) };
+}
+
+beforeEach(() => {
+  jest
+    .spyOn(AppState, 'addEventListener')
+    .mockImplementation((_type, listener) => addListener(appStateListeners, listener));
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_type, listener) => addListener(backListeners, listener));
+});
+
+function emitAppState(state: AppStateStatus): Promise<void> {
+  return act(async () => appStateListeners.forEach((listener) => listener(state)));
+}
+
+function pressBackButton(): Promise<void> {
+  const event = { type: 'hardwareBackPress', timeStamp: 0 };
+  return act(async () => void [...backListeners].reverse().some((listener) => listener(event)));
+}
+
+function emitKeyboardEvent(change: 'Show' | 'Hide'): Promise<void> {
+  const endCoordinates = { screenX: 0, screenY: 330, width: 360, height: 310 };
+  return act(async () => {
+    if (Platform.OS === 'ios') DeviceEventEmitter.emit(`keyboardWill${change}`, { endCoordinates });
+    DeviceEventEmitter.emit(`keyboardDid${change}`, { endCoordinates });
+  });
+}
+
+describe('a typed note', () => {
+  test.each([
+    ['the app becomes inactive', () => emitAppState('inactive')],
+    ['the keyboard closes', () => emitKeyboardEvent('Hide')],
+    ['a button is touched', async () => fireEvent(screen.getByLabelText('Back'), 'touchStart')],
+    ['a sheet opens', () => act(async () => void showMessage('Title', 'Message'))],
+    ['its screen closes', async () => fireEvent.press(screen.getByLabelText('Back'))],
+  ])('is stored without a blur event when %s', async (_cause, endEdit) => {
+    const { runtime, store } = await connectSampleProject();
+    const getPoint = () => store.getState().ioPoints[0];
+    await renderApp(runtime, `/project/io/${getPoint()?.id}`);
+    fireEvent.changeText(screen.getByLabelText('Note'), 'Loose wire');
+    expect(getPoint()?.note).not.toBe('Loose wire');
+
+    await endEdit();
+    expect(getPoint()?.note).toBe('Loose wire');
+  });
+});
+
+test('the tab bar and the footer give way to the keyboard, and a sheet dismisses it', async () => {
+  const { runtime, store } = await connectSampleProject();
+  await renderApp(runtime, `/project/io/${store.getState().ioPoints[0]?.id}`);
+  await emitKeyboardEvent('Show');
+  expect(screen.queryAllByRole('tab')).toHaveLength(0);
+  expect(screen.queryByRole('radio', { name: 'Problem' })).toBeNull();
+
+  await emitKeyboardEvent('Hide');
+  expect(screen.getAllByRole('tab')).toHaveLength(4);
+  expect(screen.getByRole('radio', { name: 'Problem' })).toBeOnTheScreen();
+
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await act(async () => void showMessage('Title', 'Message'));
+  expect(dismissKeyboard).toHaveBeenCalled();
+  dismissKeyboard.mockClear();
+  fireEvent.press(screen.getByLabelText('Close'));
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('a remounted root returns the runtime to the foreground', async () => {
+  const { runtime } = await connectSampleProject();
+  const result = await renderApp(runtime, '/settings');
+  await emitAppState('background');
+  expect(runtime.lifecycle.getState().isForeground).toBe(false);
+  result.unmount();
+
+  await renderApp(runtime, '/settings');
+  expect(runtime.lifecycle.getState().isForeground).toBe(true);
+});
+
+test.each(['launch', 'navigation'])(
+  'a render error at %s writes a crash entry and offers recovery',
+  async (trigger) => {
+    const { runtime, session, store } = await connectSampleProject();
+    jest.spyOn(runtime.services.files, 'getUri').mockImplementation(() => {
+      throw new Error('Render failure');
+    });
+    const url = `/project/plan/${store.getState().planPages[0]?.id}`;
+    const result = await renderApp(runtime, trigger === 'launch' ? url : '/settings');
+    if (trigger === 'navigation') await act(async () => router.push(url));
+    expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
+    expect(JSON.parse(runtime.services.files.readText('crash-log.json'))).toMatchObject({
+      entries: [{ message: 'Render failure', stack: expect.stringContaining('Render failure') }],
+    });
+    expect(takeConsoleMessages()).toEqual([expect.stringContaining('Render failure')]);
+
+    fireEvent.press(screen.getByLabelText('Back to Projects'));
+    await advanceTime(500);
+    expect(result.getPathname()).toBe('/');
+    expect(screen.getByLabelText('New project')).toBeOnTheScreen();
+    expect(runtime.crashLog.state.getState().entries).toHaveLength(1);
+    expect(session.connection.state.getState().status).toBe('connected');
+  },
+);
+
+if (Platform.OS === 'android') {
+  test('the back button closes the top sheet, then ends the selection, then leaves the screen', async () => {
+    const { runtime } = await connectSampleProject();
+    const result = await renderApp(runtime, '/project/io');
+    fireEvent.press(screen.getByLabelText('Select'));
+    await act(async () => void showMessage('Lower sheet', 'Message'));
+    await act(async () => void showMessage('Upper sheet', 'Message'));
+
+    for (const title of ['Upper sheet', 'Lower sheet', '0 selected', 'I/O List']) {
+      expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+      expect(result.getPathname()).toBe('/project/io');
+      await pressBackButton();
+    }
+    expect(result.getPathname()).not.toBe('/project/io');
+  });
+}
