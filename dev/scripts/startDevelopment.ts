@@ -1,4 +1,5 @@
 import { createServer } from 'node:http';
+import { setTimeout as delay } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import { getErrorMessage } from '@ferrule/mobile/src/domain/common/format';
@@ -9,6 +10,10 @@ import { listenOnLoopback, LOOPBACK_HOST } from '../bridge/listenOnLoopback';
 import { startSimController } from '../SimController/SimController';
 import { TEST_LICENCE_CODE } from '../testLicence';
 import { spawnExpo } from './spawnExpo';
+
+async function waitUntilReachable(url: string): Promise<void> {
+  while (!(await fetch(url).catch(() => undefined))) await delay(250);
+}
 
 async function startDevelopment(): Promise<void> {
   const { values } = parseArgs({
@@ -34,6 +39,7 @@ async function startDevelopment(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const)
     process.on(signal, () => expoProcess.kill(signal));
 
+  await waitUntilReachable(`${allowedOrigins[0]}/status`);
   console.log(`
   Ferrule       ${allowedOrigins[0]}
   Controller    ${LOOPBACK_HOST}, port ${controller.port}, slot 0
