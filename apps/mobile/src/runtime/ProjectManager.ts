@@ -34,6 +34,9 @@ export class ProjectManager {
   ) {
     this.files = dependencies.services.files;
     this.state = createStore<ProjectManagerState>(() => readProjectCatalog(this.files));
+    this.state.subscribe(({ session }, { session: previousSession }) => {
+      if (previousSession && previousSession !== session) this.redirectLateEdits(previousSession.store);
+    });
   }
 
   canAddProject(): boolean {
@@ -116,6 +119,16 @@ export class ProjectManager {
   findSession(projectId: string): ProjectSession | undefined {
     const { session } = this.state.getState();
     return session?.store.getState().project.id === projectId ? session : undefined;
+  }
+
+  /** A closed project's store still receives edits: a field commits on unmount, and a picked photo resolves late. */
+  private redirectLateEdits(store: ProjectStore): void {
+    const { id } = store.getState().project;
+    store.releaseFiles(() =>
+      this.files.exists(store.directory)
+        ? (this.findSession(id)?.store ?? new ProjectStore(this.files, id, this.context))
+        : undefined,
+    );
   }
 
   private updateProject(projectId: string, fields: ProjectFields): void {

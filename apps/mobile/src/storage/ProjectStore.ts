@@ -35,6 +35,7 @@ export class ProjectStore {
   private sequence: number;
   private readonly dirtyCollections: Set<CollectionName>;
   private readonly unsavedEntries: JournalEntry[] = [];
+  private findSuccessor?: () => ProjectStore | undefined;
 
   /** Throws StoredFileError if a file is damaged or has a newer format. */
   constructor(
@@ -51,7 +52,7 @@ export class ProjectStore {
   }
 
   getState(): ProjectState {
-    return this.state.getState();
+    return (this.findSuccessor?.() ?? this).state.getState();
   }
 
   getSummary(): ProjectSummary {
@@ -65,6 +66,8 @@ export class ProjectStore {
    * Throws without any effect if a record violates its schema, since such a record could not be loaded again.
    */
   commitTransaction(requestedTransaction: Transaction, { retainMedia = false } = {}): void {
+    if (this.findSuccessor)
+      return this.findSuccessor()?.commitTransaction(requestedTransaction, { retainMedia });
     const previousState = this.getState();
     const transaction = annotateResultChanges(previousState.ioPoints, requestedTransaction);
     transactionSchema.parse(transaction);
@@ -86,6 +89,7 @@ export class ProjectStore {
   }
 
   updateProject(fields: ProjectFields): void {
+    if (this.findSuccessor) return this.findSuccessor()?.updateProject(fields);
     const project = { ...this.getState().project, ...fields, updatedAt: getTimestamp(this.context) };
     this.state.setState({ project: projectSchema.parse(project) });
     this.flushEdits();
@@ -107,6 +111,14 @@ export class ProjectStore {
       if (this.dirtyCollections.has('ioPoints')) this.saveSummary();
       this.deleteUnreferencedMedia(this.media.listStoredFiles());
     });
+  }
+
+  /**
+   * Ends this store's access to the files, since two stores would assign the same sequence numbers. Later reads and
+   * edits go to the store that `findSuccessor` returns, which is undefined once the project is deleted.
+   */
+  releaseFiles(findSuccessor: () => ProjectStore | undefined): void {
+    this.findSuccessor = findSuccessor;
   }
 
   private compactJournal(): void {
@@ -132,6 +144,7 @@ export class ProjectStore {
 
   /** Appends the unsaved journal entries, then runs `operation`, and records the result in `saveError`. */
   private runSave(operation: () => void): boolean {
+    if (this.findSuccessor) return true;
     try {
       while (this.unsavedEntries[0]) {
         appendJournalEntry(this.files, getJournalPath(this.directory), this.unsavedEntries[0]);
