@@ -191,21 +191,27 @@ export class TagPoller {
     const dueSubscriptions = [...this.subscriptions].filter(({ dueAtMs }) => dueAtMs <= startMs);
     if (dueSubscriptions.length === 0) return this.scheduleNextCycle();
     const paths = this.mergePaths(dueSubscriptions);
-    // Due times are multiples of the interval, so that subscriptions with related intervals share cycles.
-    for (const due of dueSubscriptions)
-      due.dueAtMs = (Math.floor(startMs / due.intervalMs) + 1) * due.intervalMs;
 
     this.readingClient = client;
-    const watchdog = setTimeout(() => {
+    const staleAfterMs = STALE_AFTER_MS + this.lastCycleDurationMs;
+    let watchdogDueAtMs = startMs + staleAfterMs;
+    const watchdog = setInterval(() => {
+      watchdogDueAtMs += staleAfterMs;
       if (this.readingClient === client) this.markReadingsStale();
-    }, STALE_AFTER_MS + this.lastCycleDurationMs);
+    }, staleAfterMs);
     const results = await client
       .readTags(paths)
       .catch((error: unknown) => this.connection.reportTransportFailure(client, error));
-    clearTimeout(watchdog);
+    clearInterval(watchdog);
     if (!results || this.readingClient !== client) return;
 
     const endMs = this.readClock();
+    // The watchdog falls behind the clock only while the app is suspended. The values may predate that suspension.
+    if (endMs > watchdogDueAtMs + STALE_AFTER_MS) return this.restartPolling();
+    // Due times are multiples of the interval, so that subscriptions with related intervals share cycles. They
+    // advance only now, so that `detectSuspension` finds them overdue for as long as the readings are.
+    for (const due of dueSubscriptions)
+      due.dueAtMs = (Math.floor(Math.min(startMs, endMs) / due.intervalMs) + 1) * due.intervalMs;
     this.readingClient = undefined;
     this.lastCycleDurationMs = Math.max(0, endMs - startMs);
     this.idleUntilMs = endMs + Math.min(this.lastCycleDurationMs * IDLE_RATIO, STALE_AFTER_MS);

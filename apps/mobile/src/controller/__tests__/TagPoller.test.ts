@@ -90,3 +90,29 @@ test('values turn stale after a suspension, and polling continues after the cloc
   await jest.advanceTimersByTimeAsync(1000);
   expect(readTags).toHaveBeenCalledTimes(4);
 });
+
+test('a reply that waited during a suspension is never emitted as live', async () => {
+  const { poller, line, readTags } = await createPoller();
+  const oldResult = line.memory.readValue('Batch_Target');
+  readTags.mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 200, [oldResult])));
+  const liveValues = new Set<unknown>();
+  poller.watchTags(['Batch_Target'], 250).subscribe(({ readings: [reading] }) => {
+    if (reading?.status === 'live') liveValues.add(reading.value);
+  });
+  await jest.advanceTimersByTimeAsync(100);
+  line.memory.setValue('Batch_Target', 7);
+  jest.setSystemTime(2_000_000);
+  await jest.advanceTimersByTimeAsync(3000);
+  expect([...liveValues]).toEqual([7]);
+});
+
+test('values turn stale if a cycle starts before the return to the foreground is reported', async () => {
+  const { poller, setReadDelay } = await createPoller();
+  poller.watchTags(['Batch_Target'], 250).subscribe();
+  await jest.advanceTimersByTimeAsync(100);
+  setReadDelay(10_000);
+  jest.setSystemTime(2_000_000);
+  await jest.advanceTimersByTimeAsync(200);
+  poller.detectSuspension();
+  expect(poller.getReading('Batch_Target').status).toBe('stale');
+});
