@@ -169,8 +169,15 @@ export class ControllerConnection {
       client.getIdentity().then(
         (identity) => {
           if (client !== this.client) return;
+          const previousIdentity = this.state.getState().identity;
+          // The socket ends at the Ethernet module, so it can outlast the exchange of the CPU behind it.
+          if (identity.serial !== previousIdentity?.serial)
+            return this.reportTransportFailure(
+              client,
+              new ControllerError('protocol', 'Another controller answered'),
+            );
           this.scheduleStatusRead(client);
-          if (JSON.stringify(identity) !== JSON.stringify(this.state.getState().identity))
+          if (JSON.stringify(identity) !== JSON.stringify(previousIdentity))
             this.state.setState({ identity });
         },
         (error: unknown) => this.reportTransportFailure(client, error),

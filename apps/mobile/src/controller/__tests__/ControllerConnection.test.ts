@@ -1,4 +1,5 @@
 import { TagCatalog } from '../TagCatalog';
+import { SIMULATOR_IDENTITY } from '../simulator/BottlingLine';
 import { createTestConnection, TIMEOUT_ERROR } from './createTestConnection';
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
@@ -89,4 +90,20 @@ test('the catalog lists only while observed, and again after a download', async 
   expect(listTags).toHaveBeenCalledTimes(2);
   expect(catalog.state.getState().status).toBe('ready');
   expect(catalog.state.getState().tags.filter(({ path }) => path === 'Recipe')).toHaveLength(1);
+});
+
+test('a serial number that changes within a connection pauses live values until it is accepted', async () => {
+  const { plant, connect, getClient, getState } = createTestConnection();
+  await connect();
+  plant.serial = 'BBBBBBBB';
+  jest.mocked(getClient()).getIdentity.mockResolvedValue({ ...SIMULATOR_IDENTITY, serial: plant.serial });
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(getState().client).toBeUndefined();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(getState()).toMatchObject({
+    status: 'connected',
+    client: undefined,
+    identity: { serial: 'BBBBBBBB' },
+  });
+  expect(plant.expectedSerial).toBe('AAAAAAAA');
 });
