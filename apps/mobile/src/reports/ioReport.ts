@@ -1,6 +1,6 @@
 import type { ChangeEntry } from '../domain/changes/types';
 import { formatDateTime, joinDetails } from '../domain/common/format';
-import { describeCheckSource } from '../domain/io/checkRecord';
+import { describeCheckSource, describePathMismatch } from '../domain/io/checkRecord';
 import { sortPoints, type IoSortField } from '../domain/io/sortPoints';
 import type { CheckRecord, IoPoint } from '../domain/io/types';
 import { buildChangeLogSection } from './changeLogSection';
@@ -41,19 +41,25 @@ const PROBLEM_COLUMNS = [
   { header: 'Found at, by', weight: 21 },
 ];
 
-function joinLines(firstLine: string, secondLine: string): string {
-  return firstLine && secondLine ? `${firstLine}\n${secondLine}` : firstLine || secondLine;
+function joinLines(...lines: string[]): string {
+  return lines.filter(Boolean).join('\n');
 }
 
 function describeChecker(check: CheckRecord | undefined): string {
   return check ? joinLines(formatDateTime(check.at), check.checker) : '';
 }
 
-function createSourceCell(check: CheckRecord | undefined): ReportCell {
+function createSourceCell(point: IoPoint): ReportCell {
+  const { check } = point;
   if (!check) return '';
-  if (check.source === 'simulator')
-    return { text: joinLines('SIMULATOR', check.observedValues), tone: 'warning' };
-  return joinLines(describeCheckSource(check), check.observedValues);
+  const isSimulated = check.source === 'simulator';
+  const pathMismatch = describePathMismatch(point);
+  const text = joinLines(
+    isSimulated ? 'SIMULATOR' : describeCheckSource(check),
+    check.observedValues,
+    pathMismatch,
+  );
+  return isSimulated || pathMismatch ? { text, tone: 'warning' } : text;
 }
 
 function buildPointSection(points: readonly IoPoint[]): ReportSection {
@@ -68,7 +74,7 @@ function buildPointSection(points: readonly IoPoint[]): ReportSection {
     point.plantCode,
     createStatusCell(point.status),
     describeChecker(point.check),
-    createSourceCell(point.check),
+    createSourceCell(point),
   ]);
   return {
     title: 'I/O points',

@@ -1,5 +1,6 @@
 import { formatCount, formatInteger } from '../domain/common/format';
 import { sortNaturally } from '../domain/common/naturalSort';
+import { describePathMismatch } from '../domain/io/checkRecord';
 import { formatPlantCode } from '../domain/io/pointQuery';
 import { countIoStatuses, getStatusPercentage, getTotalCount } from '../domain/io/statusCounts';
 import {
@@ -87,12 +88,14 @@ function buildPlantCodeTable(points: readonly IoPoint[]): ReportBlock {
 
 function describeTotals(points: readonly IoPoint[]): string {
   const kindCounts = { DI: 0, DO: 0, AI: 0, AO: 0 };
-  const sourceCounts = { live: 0, manual: 0, simulator: 0, none: 0 };
-  for (const { kind, status, check } of points) {
-    kindCounts[kind] += 1;
-    if (status === 'checked') sourceCounts[check?.source ?? 'none'] += 1;
+  const sourceCounts = { live: 0, manual: 0, simulator: 0, none: 0, otherPath: 0 };
+  for (const point of points) {
+    const source = point.check?.source ?? 'none';
+    kindCounts[point.kind] += 1;
+    if (point.status === 'checked')
+      sourceCounts[source === 'live' && describePathMismatch(point) ? 'otherPath' : source] += 1;
   }
-  const { live, manual, simulator, none } = sourceCounts;
+  const { live, manual, simulator, none, otherPath } = sourceCounts;
   const lines = [
     `Signals: ${IO_KINDS.map((kind) => `${formatInteger(kindCounts[kind])} ${kind}`).join(', ')}.`,
     `Checked: ${formatInteger(live)} live, ${formatInteger(manual)} manual, ${formatInteger(simulator)} on the simulator, ${formatInteger(none)} without a check record.`,
@@ -100,6 +103,10 @@ function describeTotals(points: readonly IoPoint[]): string {
   if (simulator > 0)
     lines.push(
       `SIMULATOR: ${formatCount(simulator, 'point was', 'points were')} checked against the simulator, not the plant.`,
+    );
+  if (otherPath > 0)
+    lines.push(
+      `ADDRESS CHANGED: ${formatCount(otherPath, 'more point was', 'more points were')} checked live on another address than the one listed.`,
     );
   return lines.join('\n');
 }

@@ -34,6 +34,8 @@ export const checkRecordSchema = z.object({
   controllerSerial: z.string().optional(),
   /** Display text, such as "off → on → off". Empty for a manual check. */
   observedValues: z.string(),
+  /** The controller path that gave `observedValues`. The point's address can change after the check. */
+  observedPath: z.string().optional(),
 });
 export type CheckRecord = z.infer<typeof checkRecordSchema>;
 

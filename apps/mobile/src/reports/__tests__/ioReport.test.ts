@@ -44,6 +44,22 @@ test('lists the points in natural order, marks simulator checks and repeats the 
   expect(JSON.stringify(report.sections[0])).toContain('1 point was checked against the simulator');
 });
 
+test('a check counts as live only for the path that was observed, in any letter case', () => {
+  const check = {
+    at: AT,
+    checker: '',
+    source: 'live',
+    observedValues: 'off → on',
+    observedPath: 'Eye',
+  } as const;
+  const points = ['EYE', 'Gate'].map((address, index) =>
+    createIoPoint(index, { address, status: 'checked', check }),
+  );
+  expect(JSON.stringify(buildIoReport({ points, changeEntries: [] }).sections[0])).toMatch(
+    /Checked: 1 live.*ADDRESS CHANGED: 1 more point was/,
+  );
+});
+
 test.each([
   [undefined, ['Imported', 'Listed point', 'Other point']],
   ['A2', ['Imported', 'Listed point']],

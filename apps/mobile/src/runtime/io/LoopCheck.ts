@@ -81,7 +81,10 @@ export class LoopCheck {
     if (point?.id !== pointId) return;
     const { checkerName } = this.dependencies.settings.getSettings();
     const evidence = collectEvidence(this.watcher.state.getState().watch, result);
-    const statusChanges = createStatusChanges(this.session.store.context, result, checkerName, evidence);
+    const statusChanges = createStatusChanges(this.session.store.context, result, checkerName, {
+      ...evidence,
+      observedPath: evidence.source === 'manual' ? undefined : getLivePath(point),
+    });
     this.commitResult(point, { ...statusChanges, note: note ?? point.note });
     this.state.setState({ undoPoint: point });
     this.selectNextPoint();

@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatDateTime, formatInteger, joinDetails } from '../../domain/common/format';
-import { describeCheckSource } from '../../domain/io/checkRecord';
+import { describeCheckSource, describePathMismatch } from '../../domain/io/checkRecord';
 import { listPointsSharingAddress } from '../../domain/io/duplicateAddresses';
 import { getLivePath } from '../../domain/io/livePath';
 import { IO_KIND_LABELS, IO_STATUS_LABELS, IO_STATUSES, type IoPoint } from '../../domain/io/types';
@@ -67,7 +67,7 @@ function PointOverview({ point }: PointProps) {
               ? `${status === 'problem' ? 'Problem found' : 'Checked'} by ${check.checker}`
               : IO_STATUS_LABELS[status]
           }
-          subtitle={`${formatDateTime(check.at)}\n${joinDetails(describeCheckSource(check), check.observedValues)}`}
+          subtitle={`${formatDateTime(check.at)}\n${joinDetails(describeCheckSource(check), check.observedValues, describePathMismatch(point))}`}
           trailing={<IoStatusIcon status={status} />}
         />
       )}

@@ -6,8 +6,9 @@ import {
 } from '../../../../../../dev/testing/createTestRuntime';
 import { ControllerError, type ControllerClient } from '../../../controller/ControllerClient';
 import { BOOL } from '../../../controller/simulator/dataTypes';
-import { buildDeleteTransaction } from '../../../domain/io/pointEdits';
+import { buildDeleteTransaction, buildEditTransaction } from '../../../domain/io/pointEdits';
 import { DEFAULT_IO_QUERY } from '../../../domain/io/pointQuery';
+import { buildIoReport } from '../../../reports/ioReport';
 
 const CYCLE_MS = 300;
 const OUTPUT = { path: 'Local:2:O.Data.0', tag: 'Y1', terminal: 'X3:1' };
@@ -72,7 +73,13 @@ describe('sequence', () => {
     loopCheck.markPoint('point-0', 'checked');
     loopCheck.markPoint('point-0', 'checked');
     expect(store.getState().ioPoints.map(({ check }) => check)).toEqual([
-      { at: new Date().toISOString(), checker: 'Checker 1', source: 'simulator', observedValues: 'off → on' },
+      {
+        at: new Date().toISOString(),
+        checker: 'Checker 1',
+        source: 'simulator',
+        observedValues: 'off → on',
+        observedPath: 'Local:1:I.Data.0',
+      },
       undefined,
       undefined,
     ]);
@@ -98,6 +105,19 @@ describe('sequence', () => {
     loopCheck.startSequence({ ...DEFAULT_IO_QUERY, statuses: ['checked'] }, 'point-2');
     expect(getCurrentTag()).toBe('PE_2');
   });
+});
+
+test('the report names the observed path once the checked point has another address', async () => {
+  const { store, loopCheck, setInput } = await startLoopCheck([createIoPoint(0)]);
+  const buildReportText = () =>
+    JSON.stringify(buildIoReport({ points: store.getState().ioPoints, changeEntries: [] }));
+  await setInput(0, true);
+  loopCheck.markPoint('point-0', 'checked');
+  expect(buildReportText()).not.toContain('Seen on');
+
+  const changes = { address: 'Local:1:I.Data.9' };
+  store.commitTransaction(buildEditTransaction(store.context, store.getState().ioPoints, changes) ?? {});
+  expect(buildReportText()).toContain('Seen on Local:1:I.Data.0, not on this address');
 });
 
 describe('watching', () => {
