@@ -23,10 +23,15 @@ export interface LoadedProject {
   dirtyCollections: Set<CollectionName>;
 }
 
+/** A project is created with all of its files, so a missing one has been lost. */
+function readRequiredFile<T>(files: FileStore, path: string, schema: z.ZodType<T>): T {
+  const content = readVersionedFile(files, path, schema);
+  if (!content) throw new StoredFileError('damaged', path);
+  return content;
+}
+
 export function readSummary(files: FileStore, directory: string): ProjectSummary {
-  const summary = readVersionedFile(files, getSummaryPath(directory), projectSummarySchema);
-  if (!summary) throw new StoredFileError('damaged', getSummaryPath(directory));
-  return summary;
+  return readRequiredFile(files, getSummaryPath(directory), projectSummarySchema);
 }
 
 export function writeSummary(files: FileStore, directory: string, summary: ProjectSummary): void {
@@ -44,12 +49,7 @@ export function writeCollection(
 
 function readCollection(files: FileStore, directory: string, name: CollectionName) {
   const snapshotSchema = z.object({ sequence: z.int(), records: z.array(RECORD_SCHEMAS[name]) });
-  return (
-    readVersionedFile(files, getCollectionPath(directory, name), snapshotSchema) ?? {
-      sequence: 0,
-      records: [],
-    }
-  );
+  return readRequiredFile(files, getCollectionPath(directory, name), snapshotSchema);
 }
 
 /** Reads the collection files and replays the journal over them. Modifies no file. */
@@ -81,9 +81,7 @@ export function writeProject(
   project: Project,
   collections: Partial<Collections>,
 ): void {
-  for (const name of COLLECTION_NAMES) {
-    const records = collections[name];
-    if (records?.length) writeCollection(files, directory, name, { sequence: 0, records });
-  }
+  for (const name of COLLECTION_NAMES)
+    writeCollection(files, directory, name, { sequence: 0, records: collections[name] ?? [] });
   writeSummary(files, directory, { project, ioCounts: countIoStatuses(collections.ioPoints ?? []) });
 }

@@ -7,6 +7,7 @@ import {
 import { FaultyFileStore } from '@ferrule/dev/testing/FaultyFileStore';
 import { TEST_LICENCE_CODE } from '@ferrule/dev/testLicence';
 
+import { listFilesRecursively } from '../../storage/backup/ProjectSnapshot';
 import { measureProjectUsage } from '../../storage/measureUsage';
 import { AppRuntime } from '../AppRuntime';
 
@@ -118,11 +119,15 @@ test('the crash log keeps the newest 50 entries and tolerates a full disk', () =
 test('usage is split into data, photos and logs', () => {
   const { runtime, store } = openTestProject();
   const { files } = runtime.services;
+  const dataBytes = listFilesRecursively(files, store.directory).reduce(
+    (sum, path) => sum + files.getByteSize(path),
+    0,
+  );
   files.writeFile(store.media.getPath('a.jpg'), new Uint8Array(1000));
   files.writeFile(store.media.getThumbnailPath('a.jpg'), new Uint8Array(100));
   files.writeFile(`${store.directory}/logs/a/b.csv`, new Uint8Array(20));
   expect(measureProjectUsage(files, store.getState().project.id)).toEqual({
-    dataBytes: files.getByteSize(`${store.directory}/project.json`),
+    dataBytes,
     photoBytes: 1100,
     logBytes: 20,
   });

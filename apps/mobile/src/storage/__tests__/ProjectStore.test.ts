@@ -153,3 +153,9 @@ test('an image is deleted with its last reference, or at the next opening if it 
   reopenStore().recoverFiles();
   expect(store.media.listStoredFiles()).toEqual([]);
 });
+
+test('a missing collection file is reported as damage', () => {
+  const { files, store, reopenStore } = openProject();
+  files.deletePath(getCollectionPath(store.directory, 'ioPoints'));
+  expect(reopenStore).toThrow(/ioPoints\.json is damaged/);
+});
