@@ -8,7 +8,7 @@ import { createClosedError } from './transport/Session';
 import { Transport, type TransportListener } from './transport/Transport';
 import type { ControllerIdentity, Endpoint, ScalarValue, TagInfo, TagType, TypedValue } from './types';
 
-export interface ClientOptions extends TransportListener {
+interface ClientOptions extends TransportListener {
   /** A download changed the tags; earlier listings are invalid. */
   onProgramChanged(): void;
   /** How long `readTags` may wait for data type definitions before it reports their paths as errors. */

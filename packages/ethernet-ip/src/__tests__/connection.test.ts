@@ -1,7 +1,7 @@
 import {
   SIMULATOR_IDENTITY,
   SIMULATOR_NETWORK_STATUS,
-} from '@ferrule/mobile/src/controller/simulator/BottlingLine';
+} from '../../../../apps/mobile/src/controller/simulator/BottlingLine';
 
 import { nodeSocketFactory } from '../../../../dev/services/nodeSocketFactory';
 import { DeviceProber } from '../DeviceProber';

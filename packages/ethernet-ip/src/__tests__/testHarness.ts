@@ -1,5 +1,8 @@
-import { createTagDefinition, type DataType } from '@ferrule/mobile/src/controller/simulator/dataTypes';
-import type { TagMemory } from '@ferrule/mobile/src/controller/simulator/TagMemory';
+import {
+  createTagDefinition,
+  type DataType,
+} from '../../../../apps/mobile/src/controller/simulator/dataTypes';
+import type { TagMemory } from '../../../../apps/mobile/src/controller/simulator/TagMemory';
 
 import { LOOPBACK_HOST } from '../../../../dev/bridge/listenOnLoopback';
 import { nodeSocketFactory } from '../../../../dev/services/nodeSocketFactory';

@@ -12,7 +12,7 @@ export const Command = {
 
 export const EncapsulationStatus = { success: 0x00, insufficientMemory: 0x02, invalidSession: 0x64 } as const;
 
-export interface FrameHeader {
+interface FrameHeader {
   command: number;
   sessionHandle: number;
   /** The first four of the eight sender context bytes. The others are zero. */

@@ -25,7 +25,7 @@ export interface TransportListener {
   onReadCompleted(roundTripMs: number): void;
 }
 
-export interface TimedReply {
+interface TimedReply {
   reply: CipReply;
   /** Excludes the time in the queue. */
   roundTripMs: number;

@@ -1,5 +1,8 @@
-import { defineStructure, type DataType } from '@ferrule/mobile/src/controller/simulator/dataTypes';
-import type { TagMemory } from '@ferrule/mobile/src/controller/simulator/TagMemory';
+import {
+  defineStructure,
+  type DataType,
+} from '../../../../../apps/mobile/src/controller/simulator/dataTypes';
+import type { TagMemory } from '../../../../../apps/mobile/src/controller/simulator/TagMemory';
 import fc from 'fast-check';
 
 import { DATA_TYPES, defineString } from '../../../../../dev/SimController/dataTypes';
@@ -85,15 +88,18 @@ function loadProgram(memory: TagMemory, tags: TagTypes): void {
   });
 }
 
-const pathsArbitrary = fc.array(
-  fc
-    .tuple(
-      fc.constantFrom(...PROGRAMS.flatMap(listProgramNodes).map(([path]) => path)),
-      fc.constantFrom('', '', '', '', '', '.1', '.20', '.35', '.Absent', '[1]'),
-    )
-    .map((parts) => parts.join('')),
-  { minLength: 1, maxLength: 80, size: 'max' },
-);
+const ALL_PATHS = PROGRAMS.flatMap(listProgramNodes).map(([path]) => path);
+/** Runs of neighbouring paths, which the planner merges. Some are valid in only one program, or in neither. */
+const runArbitrary = fc
+  .tuple(
+    fc.nat(ALL_PATHS.length - 1),
+    fc.integer({ min: 1, max: 8 }),
+    fc.constantFrom('', '', '', '', '', '.1', '.20', '.35', '.Absent', '[1]'),
+  )
+  .map(([start, length, suffix]) => ALL_PATHS.slice(start, start + length).map((path) => path + suffix));
+const pathsArbitrary = fc
+  .noBias(fc.array(runArbitrary, { minLength: 1, maxLength: 50, size: 'max' }))
+  .map((runs) => runs.flat());
 
 function getValue(result: ReadResult): unknown {
   return result.error ? 'error' : result.value;

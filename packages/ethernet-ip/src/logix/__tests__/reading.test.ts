@@ -1,4 +1,4 @@
-import { defineStructure } from '@ferrule/mobile/src/controller/simulator/dataTypes';
+import { defineStructure } from '../../../../../apps/mobile/src/controller/simulator/dataTypes';
 
 import { DATA_TYPES, defineString } from '../../../../../dev/SimController/dataTypes';
 import type { CipRequest } from '../../../../../dev/SimController/server/messages';
@@ -184,6 +184,15 @@ describe.each([
     ] as const)
       await expect(client.writeTag(path, type, value)).rejects.toMatchObject({ details: { isUnsent: true } });
     expect(controller.receivedWrites).toEqual([]);
+  });
+
+  it('does not serve an index beyond the end of a row from the next row', async () => {
+    const { readValues } = await connect();
+    expect(await readValues(['Grid[0,0,0]', 'Grid[0,0,1]', 'Grid[0,0,2]'])).toEqual([
+      0,
+      0,
+      { error: '0x05' },
+    ]);
   });
 
   it('reads and writes a custom string', async () => {

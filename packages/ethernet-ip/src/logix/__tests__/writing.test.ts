@@ -1,4 +1,4 @@
-import { defineStructure } from '@ferrule/mobile/src/controller/simulator/dataTypes';
+import { defineStructure } from '../../../../../apps/mobile/src/controller/simulator/dataTypes';
 
 import { DATA_TYPES, defineString } from '../../../../../dev/SimController/dataTypes';
 import { connectToController, defineTags, recordRequests, Service } from '../../__tests__/testHarness';

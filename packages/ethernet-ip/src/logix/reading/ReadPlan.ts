@@ -41,6 +41,8 @@ export interface ReadOperation extends BatchItem {
    * valid index of a BOOL array can be out of range until it is converted.
    */
   probe: ReadOperation | undefined;
+  /** A read of the last element of a range, which could otherwise run on into the next row or member unnoticed. */
+  boundsProbe?: ReadOperation;
 }
 
 function estimateElementSize(dataType: DataType | undefined): number {
@@ -60,6 +62,7 @@ export class ReadPlan {
   readonly pathErrors = new Map<number, EthernetIpError>();
   /** Probes of the structures that enclose a member. A controller may serve `Motor.Speed` from `Motor[0]`. */
   readonly enclosureProbes = new Map<Variable, ReadOperation>();
+  /** Counts the probes that become unnecessary once they are answered. */
   probeCount = 0;
   private readonly revision: number;
   private readonly createdAtMs = performance.now();
@@ -186,8 +189,12 @@ export class ReadPlan {
       range.end = index;
       range.selections.push(selection);
     }
-    for (const { start, end, selections: group } of ranges)
-      this.addOperation(variable, start, end - start + 1, group, probe);
+    const canOverrun = variable.indexCount > 1 || variable.parent !== undefined;
+    for (const { start, end, selections: group } of ranges) {
+      const operation = this.addOperation(variable, start, end - start + 1, group, probe);
+      if (canOverrun && end > start && end >= (variable.declaration?.dimensions.at(-1) ?? 0))
+        operation.boundsProbe = this.addOperation(variable, end, 1, []);
+    }
   }
 
   /** Replaces the tag's name, which is the first segment, by its symbol instance. */
@@ -227,7 +234,7 @@ export class ReadPlan {
       probe,
     };
     this.operations.push(operation);
-    if (selections.length === 0) this.probeCount += 1;
+    if (selections.length === 0 && startIndex === 0) this.probeCount += 1;
     return operation;
   }
 }

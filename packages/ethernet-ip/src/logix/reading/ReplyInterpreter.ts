@@ -41,7 +41,7 @@ export class ReplyInterpreter {
 
   /** Returns undefined once the operation's values are in `results`. */
   interpretOperation(operation: ReadOperation): FollowUp | undefined {
-    const { variable, plannedType, probe } = operation;
+    const { variable, plannedType, probe, boundsProbe } = operation;
     const outcome = this.getOutcome(operation);
     const isIndexed = variable.indexCount > 0;
     const sampledOperation = outcome instanceof EthernetIpError && isIndexed && probe ? probe : operation;
@@ -51,6 +51,8 @@ export class ReplyInterpreter {
     if (isIndexed && (variable.dataType === BOOL_ARRAY_WORD) !== (plannedType === BOOL_ARRAY_WORD))
       return RETRY;
     if (outcome instanceof EthernetIpError) return this.interpretError(operation, outcome);
+    if (boundsProbe && this.getOutcome(boundsProbe) instanceof EthernetIpError)
+      return this.isolateTargets(operation);
     return (
       this.checkEnclosure(variable.parent) ??
       (isIndexed ? undefined : this.checkElementCount(operation, outcome)) ??
