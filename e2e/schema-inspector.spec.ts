@@ -126,6 +126,7 @@ test('a photo and a cropped plan clip are inserted, and undo restores a deleted 
 
   await app.pressButtons('Add image', 'Clip of the distribution plan', 'Feeder');
   await expect(page.getByTestId('crop-frame')).toBeVisible();
+  await app.pressButtons('Zoom to the frame');
   await inspectScreen(page, 'schema-crop');
   const frame = await canvas.measureElement(page.getByTestId('crop-frame'));
   await canvas.dragByOffset(

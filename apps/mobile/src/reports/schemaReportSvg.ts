@@ -3,8 +3,9 @@ import { escape as escapeHtml } from 'html-escaper';
 import type { Rectangle } from '../domain/common/fields';
 import { measureText } from '../domain/schema/blockGeometry';
 import { drawBlock } from '../domain/schema/drawing/drawBlock';
-import { drawLink, drawLinkLabel, FIBRE_DASH_PATTERN } from '../domain/schema/drawing/drawLink';
+import { drawLink, FIBRE_DASH_PATTERN } from '../domain/schema/drawing/drawLink';
 import { drawZone } from '../domain/schema/drawing/drawZone';
+import { drawLinkLabel } from '../domain/schema/drawing/linkLabels';
 import { drawOverview, type Scene } from '../domain/schema/drawing/scene';
 import { createRectanglePath, type DrawingPalette, type Shape } from '../domain/schema/drawing/shapes';
 import type { Tile } from '../domain/schema/drawing/tiles';
@@ -68,7 +69,7 @@ export function renderScene(
       ...scene.zones.flatMap((zone) => drawZone(zone, PALETTE)),
       ...scene.links.map(({ link, route }) => drawLink(link, route, region, PALETTE)),
       ...scene.blocks.flatMap(({ block, topPortMask }) => drawBlock(block, topPortMask, PALETTE)),
-      ...scene.links.flatMap(({ link, route }) => drawLinkLabel(link, route, PALETTE)),
+      ...scene.labels.flatMap((label) => drawLinkLabel(label, PALETTE)),
     ])
   );
 }

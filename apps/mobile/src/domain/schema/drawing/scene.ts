@@ -6,6 +6,7 @@ import type { Route, Routes } from '../routing/RouteTable';
 import type { Link, NetworkSchema, SchemaImage, Zone } from '../types';
 import { createRoutePath } from './drawLink';
 import { getZoneExtent } from './drawZone';
+import { getLinkLabels, type LinkLabel } from './linkLabels';
 import { createRectanglePath, MIN_LINE_CONTRAST, type DrawingPalette, type Shape } from './shapes';
 
 /** The items that intersect one region of a schema. */
@@ -13,6 +14,7 @@ export interface Scene {
   images: SchemaImage[];
   zones: Zone[];
   links: { link: Link; route: Route }[];
+  labels: LinkLabel[];
   blocks: BlockLayout[];
 }
 
@@ -41,6 +43,7 @@ export function cullScene(schema: NetworkSchema, routes: Routes, region: Rectang
     images: schema.images.filter((image) => doRectanglesIntersect(image, area)),
     zones: schema.zones.filter((zone) => doRectanglesIntersect(getZoneExtent(zone), area)),
     links,
+    labels: getLinkLabels(schema.links, routes).filter((label) => doRectanglesIntersect(label, area)),
     blocks: [...getBlockLayouts(schema).values()].filter(({ bounds }) => doRectanglesIntersect(bounds, area)),
   };
 }
@@ -51,6 +54,7 @@ export function computeDrawingBounds(schema: NetworkSchema, routes: Routes): Rec
     ...schema.blocks.map(getBlockBounds),
     ...schema.zones.map(getZoneExtent),
     ...schema.images,
+    ...getLinkLabels(schema.links, routes),
     ...[...routes.values()].flatMap(({ points }) => points),
   ]);
   return bounds && inflateRectangle(bounds, PORT_SIZE);

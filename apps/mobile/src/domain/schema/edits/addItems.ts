@@ -20,7 +20,7 @@ const ROW_ALIGNMENT_DISTANCE = 128;
 const IMAGE_EDGE_LENGTH = 288;
 
 export type NewBlockFields = Pick<Block, 'type'> & Partial<Pick<Block, 'name' | 'ports'>>;
-export type LinkEnds = Pick<Link, 'fromBlock' | 'fromPort' | 'toBlock' | 'toPort'>;
+type LinkEnds = Pick<Link, 'fromBlock' | 'fromPort' | 'toBlock' | 'toPort'>;
 
 /** Returns the message for the user if `schema` exceeds a limit. */
 export function findLimitViolation({ blocks, links }: NetworkSchema): string | undefined {

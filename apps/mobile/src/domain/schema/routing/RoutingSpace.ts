@@ -5,7 +5,7 @@ import { EdgeTracks, LatticeTracks, type LatticeOptions } from './TrackSet';
 export const TRACK_PITCH = 8;
 
 /** The blocks, segments and tracks of one orientation. */
-export class RoutingAxis {
+class RoutingAxis {
   readonly blocks = new SpanIndex();
   readonly segments = new SpanIndex();
   /** In order of preference. */

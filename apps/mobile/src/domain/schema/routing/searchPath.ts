@@ -24,7 +24,7 @@ export interface ProbeBudget {
   probeCount: number;
 }
 
-export interface SearchOptions {
+interface SearchOptions {
   rows: TrackSet;
   columns: TrackSet;
   /** How far the path may leave the bounding box of its two blocks. */

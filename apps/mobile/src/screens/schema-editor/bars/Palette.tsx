@@ -8,6 +8,12 @@ import { ITEM_ICONS } from '../itemPresentation';
 import type { EditorProps } from '../SchemaEditor';
 import { ToolBar, ToolButton } from './ToolBar';
 
+const PRESET_BLOCKS = [
+  { type: 'switch', label: 'Switch', accessibilityLabel: 'Add switch' },
+  { type: 'plc', label: 'PLC', accessibilityLabel: 'Add PLC' },
+  { type: 'splice', label: 'Splice', accessibilityLabel: 'Add splice box' },
+] as const;
+
 export function Palette({ editor }: EditorProps) {
   const services = useServices();
   const { media } = useSession().store;
@@ -38,24 +44,14 @@ export function Palette({ editor }: EditorProps) {
 
   return (
     <ToolBar label="Palette">
-      <ToolButton
-        icon={ITEM_ICONS.switch}
-        label="Switch"
-        accessibilityLabel="Add switch"
-        onPress={() => insertBlock(editor, { type: 'switch' })}
-      />
-      <ToolButton
-        icon={ITEM_ICONS.plc}
-        label="PLC"
-        accessibilityLabel="Add PLC"
-        onPress={() => insertBlock(editor, { type: 'plc' })}
-      />
-      <ToolButton
-        icon={ITEM_ICONS.splice}
-        label="Splice"
-        accessibilityLabel="Add splice box"
-        onPress={() => insertBlock(editor, { type: 'splice' })}
-      />
+      {PRESET_BLOCKS.map(({ type, ...labels }) => (
+        <ToolButton
+          key={type}
+          icon={ITEM_ICONS[type]}
+          {...labels}
+          onPress={() => insertBlock(editor, { type })}
+        />
+      ))}
       <ToolButton
         icon={ITEM_ICONS.custom}
         label="Custom"

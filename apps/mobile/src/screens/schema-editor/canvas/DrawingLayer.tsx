@@ -6,8 +6,9 @@ import { useStore } from 'zustand';
 import type { Rectangle } from '../../../domain/common/fields';
 import { GRID_SIZE } from '../../../domain/schema/blockGeometry';
 import { drawBlock } from '../../../domain/schema/drawing/drawBlock';
-import { drawLink, drawLinkLabel } from '../../../domain/schema/drawing/drawLink';
+import { drawLink } from '../../../domain/schema/drawing/drawLink';
 import { drawZone } from '../../../domain/schema/drawing/drawZone';
+import { drawLinkLabel } from '../../../domain/schema/drawing/linkLabels';
 import { cullScene, drawOverview, type Scene } from '../../../domain/schema/drawing/scene';
 import type { DrawingPalette } from '../../../domain/schema/drawing/shapes';
 import type { Route } from '../../../domain/schema/routing/RouteTable';
@@ -90,7 +91,7 @@ function SceneShapes({ scene, region, scale, palette }: SceneShapesProps) {
       {scene.blocks.map(({ block, topPortMask }) => (
         <BlockShapes key={block.id} block={block} topPortMask={topPortMask} palette={palette} />
       ))}
-      <ShapeList shapes={scene.links.flatMap(({ link, route }) => drawLinkLabel(link, route, palette))} />
+      <ShapeList shapes={scene.labels.flatMap((label) => drawLinkLabel(label, palette))} />
     </>
   );
 }

@@ -74,7 +74,6 @@ function CropSheet({ editor, page, onClose }: EditorProps & { page: PlanImage; o
       }
     >
       <CropEditor uri={files.getUri(path)} label={page.name} crop={crop} />
-      <Text variant="caption">Drag the frame or its corners.</Text>
     </Sheet>
   );
 }
