@@ -99,3 +99,20 @@ test('a renamed project is open again after a restart', async ({ app, page }) =>
   await app.pressButtons('Back');
   await expect(app.getButton('Open CIP skid 2')).toBeVisible();
 });
+
+test('a project with damaged files opens with its checks after a repair', async ({ app, page }) => {
+  await app.openDevice('/', ({ projects, services }) => {
+    const collections = { ioPoints: [createIoPoint(0, { status: 'checked' })] };
+    const { id } = projects.addProject({ fields: { name: 'Line 3' }, collections });
+    for (const path of ['project.json', 'data/alarmEvents.json'])
+      services.files.writeFile(`projects/${id}/${path}`, '');
+  });
+  await expect(app.getText('A project cannot be read')).toBeVisible();
+  await inspectScreen(page, 'project-unreadable');
+  await app.pressButtons('Repair…');
+  await expect(app.getSheet()).toContainText('The fault history');
+  await inspectScreen(page, 'project-repair');
+  await app.pressButtons('Repair');
+  await expect(app.getByRole('heading', 'Repaired project')).toBeVisible();
+  await expect(app.getText('1 of 1 checked')).toBeVisible();
+});

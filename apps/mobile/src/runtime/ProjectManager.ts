@@ -7,6 +7,7 @@ import type { FileStore } from '../storage/FileStore';
 import { getProjectDirectory, TEMPORARY_DIRECTORY } from '../storage/paths';
 import { deleteProjectFiles, readProjectCatalog, type ProjectCatalog } from '../storage/projectCatalog';
 import { readSummary, writeProject, writeSummary } from '../storage/projectFiles';
+import { applyRepair, planRepair, type RepairPlan } from '../storage/projectRepair';
 import { ProjectStore, type ProjectFields } from '../storage/ProjectStore';
 import { AccessDeniedError, type AccessPolicy } from './AccessPolicy';
 import { ProjectSession, type SessionDependencies } from './ProjectSession';
@@ -90,6 +91,18 @@ export class ProjectManager {
     }
     deleteProjectFiles(this.files, projectId);
     this.reloadCatalog();
+  }
+
+  /** Makes a damaged project open again. Resolves with false, and changes nothing, if `confirmRepair` declines. */
+  async repairProject(
+    projectId: string,
+    confirmRepair: (plan: RepairPlan) => Promise<boolean>,
+  ): Promise<boolean> {
+    const plan = planRepair(this.files, projectId, this.context);
+    if (!(await confirmRepair(plan))) return false;
+    applyRepair(this.files, plan, this.context);
+    this.reloadCatalog();
+    return true;
   }
 
   /** Closes the previous project only after this one has loaded and all previous edits are on disk. */

@@ -5,9 +5,11 @@ import type { Transaction } from '../domain/project/transaction';
 import type { FileStore } from './FileStore';
 import {
   parseJson,
+  readUnlessDamaged,
   serializeVersionedContent,
   StoredFileError,
   validateVersionedContent,
+  type DamageListener,
 } from './versionedFile';
 
 export interface JournalEntry {
@@ -39,17 +41,27 @@ export function appendJournalEntry(files: FileStore, path: string, entry: Journa
  * A line that is not JSON is an interrupted append and is skipped, as is a repeated sequence number from a
  * retry. A gap in the sequence numbers means that a completed entry was lost, which is reported as damage.
  */
-export function readJournal(files: FileStore, path: string, checkpointSequence: number): JournalEntry[] {
+export function readJournal(
+  files: FileStore,
+  path: string,
+  checkpointSequence: number,
+  onDamage?: DamageListener,
+): JournalEntry[] {
   if (!files.exists(path)) return [];
   const entries: JournalEntry[] = [];
   // An interrupted append can end inside a UTF-8 sequence, which the native text reader rejects.
   for (const line of new TextDecoder().decode(files.readBytes(path)).split('\n')) {
     const content = line === '' ? undefined : parseJson(line);
     if (content === undefined) continue;
-    const entry = validateVersionedContent(path, content, journalEntrySchema);
+    const entry = readUnlessDamaged(
+      () => validateVersionedContent(path, content, journalEntrySchema),
+      onDamage,
+    );
+    if (!entry) continue;
     const previousSequence = entries.at(-1)?.sequence;
     if (entry.sequence > Math.max(previousSequence ?? 0, checkpointSequence) + 1) {
-      throw new StoredFileError('damaged', path);
+      if (!onDamage) throw new StoredFileError('damaged', path);
+      onDamage(path);
     }
     if (entry.sequence !== previousSequence) entries.push(entry);
   }

@@ -12,10 +12,15 @@ import { projectSummarySchema, type Project, type ProjectSummary } from '../doma
 import type { FileStore } from './FileStore';
 import { readJournal } from './journal';
 import { getCollectionPath, getJournalPath, getSummaryPath } from './paths';
-import { readVersionedFile, StoredFileError, writeVersionedFile } from './versionedFile';
+import {
+  readUnlessDamaged,
+  readVersionedFile,
+  StoredFileError,
+  writeVersionedFile,
+  type DamageListener,
+} from './versionedFile';
 
-export interface LoadedProject {
-  project: Project;
+interface LoadedCollections {
   collections: Collections;
   /** Sequence number of the last stored transaction. */
   sequence: number;
@@ -53,11 +58,19 @@ function readCollection(files: FileStore, directory: string, name: CollectionNam
 }
 
 /** Reads the collection files and replays the journal over them. Modifies no file. */
-export function loadProject(files: FileStore, directory: string): LoadedProject {
-  const { project } = readSummary(files, directory);
-  const snapshots = COLLECTION_NAMES.map((name) => ({ name, ...readCollection(files, directory, name) }));
+export function loadCollections(
+  files: FileStore,
+  directory: string,
+  onDamage?: DamageListener,
+): LoadedCollections {
+  const snapshots = COLLECTION_NAMES.map((name) => ({
+    name,
+    sequence: 0,
+    records: [],
+    ...readUnlessDamaged(() => readCollection(files, directory, name), onDamage),
+  }));
   const checkpointSequence = Math.max(...snapshots.map((snapshot) => snapshot.sequence));
-  const journalEntries = readJournal(files, getJournalPath(directory), checkpointSequence);
+  const journalEntries = readJournal(files, getJournalPath(directory), checkpointSequence, onDamage);
   const dirtyCollections = new Set<CollectionName>();
   const collectionEntries = snapshots.map(({ name, sequence, records }) => {
     const edits = journalEntries.flatMap(
@@ -67,11 +80,14 @@ export function loadProject(files: FileStore, directory: string): LoadedProject 
     return [name, applyCollectionEdits(records, edits)];
   });
   return {
-    project,
     collections: Object.fromEntries(collectionEntries) as Collections,
     sequence: Math.max(checkpointSequence, journalEntries.at(-1)?.sequence ?? 0),
     dirtyCollections,
   };
+}
+
+export function loadProject(files: FileStore, directory: string): LoadedCollections & { project: Project } {
+  return { project: readSummary(files, directory).project, ...loadCollections(files, directory) };
 }
 
 /** Writes the summary and collection files of a project into an empty directory. */

@@ -9,7 +9,7 @@ export const FORMAT_VERSION = 1;
 export class StoredFileError extends Error {
   constructor(
     readonly reason: 'damaged' | 'newer',
-    path: string,
+    readonly path: string,
     cause?: unknown,
   ) {
     super(
@@ -18,6 +18,20 @@ export class StoredFileError extends Error {
         : `${getFileName(path)} is damaged and has been left as it is.`,
       { cause },
     );
+  }
+}
+
+/** Receives the path of a damaged file whose content is skipped. */
+export type DamageListener = (path: string) => void;
+
+/** With `onDamage`, returns undefined for a damaged file instead of throwing. A newer file always throws. */
+export function readUnlessDamaged<T>(readContent: () => T, onDamage?: DamageListener): T | undefined {
+  try {
+    return readContent();
+  } catch (error) {
+    if (!onDamage || !(error instanceof StoredFileError) || error.reason !== 'damaged') throw error;
+    onDamage(error.path);
+    return undefined;
   }
 }
 

@@ -88,6 +88,7 @@ export function ProjectsScreen() {
         >
           {unreadableProjects.map(({ id, reason }) => (
             <Notice key={id} tone="error" title="A project cannot be read" message={reason}>
+              <Button label="Repair…" onPress={() => actions.openProject(id)} />
               <Button
                 label="Delete its files"
                 onPress={() => actions.deleteProject({ id, name: 'Unreadable project' })}

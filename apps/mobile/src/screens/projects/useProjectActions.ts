@@ -6,10 +6,23 @@ import { hideToast } from '../../components/overlay/Toast';
 import { offerActivation } from '../../components/requestNetworkAccess';
 import type { Project } from '../../domain/project/types';
 import { useRuntime } from '../../hooks/useRuntime';
+import { StoredFileError } from '../../storage/versionedFile';
+import { confirmRepair } from './confirmRepair';
 
 /** The user flows that create, open, rename and delete projects, each with its questions and error messages. */
 export function useProjectActions() {
   const { projects } = useRuntime();
+
+  const openOrRepairProject = async (projectId: string) => {
+    try {
+      return projects.openProject(projectId);
+    } catch (error) {
+      if (!(error instanceof StoredFileError)) throw error;
+    }
+    return (await projects.repairProject(projectId, confirmRepair))
+      ? projects.openProject(projectId)
+      : undefined;
+  };
 
   /** Resolves with true if the project is open afterwards. */
   const switchProject = async (projectId: string) => {
@@ -30,8 +43,7 @@ export function useProjectActions() {
     // A toast's Undo action refers to the project that is about to close.
     hideToast();
     return (
-      (await runAction('The project could not be opened', () => projects.openProject(projectId))) !==
-      undefined
+      (await runAction('The project could not be opened', () => openOrRepairProject(projectId))) !== undefined
     );
   };
 
