@@ -25,7 +25,7 @@ function describePoints(points: readonly IoPoint[]): string {
 
 /** Each action reads its points from the store when it commits, because they may have changed since the render. */
 export function usePointActions() {
-  const { services, settings, projects } = useRuntime();
+  const { services, settings } = useRuntime();
   const { store, loopCheck } = useSession();
   const { context } = store;
 
@@ -56,11 +56,7 @@ export function usePointActions() {
     store.commitTransaction(transaction);
     showToast(`${describePoints(points)}: ${IO_STATUS_LABELS[status]}`, {
       label: 'Undo',
-      onPress: () => {
-        // The toast can outlast the project, whose store must not be written after it is closed.
-        if (projects.state.getState().session?.store === store)
-          commitEdit(buildRestoreResultsTransaction(context, findPoints(pointIds), points));
-      },
+      onPress: () => commitEdit(buildRestoreResultsTransaction(context, findPoints(pointIds), points)),
     });
   };
 
