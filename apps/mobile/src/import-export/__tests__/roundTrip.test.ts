@@ -65,6 +65,7 @@ const check = fc.record({
   source: fc.constantFrom('live', 'simulator', 'manual'),
   controllerSerial: fc.constantFrom(undefined, '00123E45'),
   observedValues: optionalText,
+  observedPath: fc.constantFrom(undefined, 'Local:1:I.Data.0'),
 });
 const point = fc
   .record({

@@ -43,6 +43,7 @@ function createIoTable(points: readonly IoPoint[]): ExportTable {
       checkSource: check?.source,
       controllerSerial: check?.controllerSerial,
       observedValues: check?.observedValues,
+      observedPath: check?.observedPath,
     })),
   );
 }

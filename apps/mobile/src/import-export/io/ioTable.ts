@@ -95,6 +95,7 @@ export const IO_TABLE = {
     checkSource: { label: 'Check source', isInternal: true },
     controllerSerial: { label: 'Controller serial', isInternal: true },
     observedValues: { label: 'Values seen', isInternal: true },
+    observedPath: { label: 'Path seen', isInternal: true },
   },
 } satisfies TableDefinition;
 

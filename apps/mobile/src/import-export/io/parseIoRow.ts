@@ -90,6 +90,7 @@ function readCheckRecord(reader: IoReader): CheckRecord | undefined {
     source,
     controllerSerial: reader.getText('controllerSerial'),
     observedValues: reader.getText('observedValues') ?? '',
+    observedPath: reader.getText('observedPath'),
   };
 }
 
