@@ -112,6 +112,13 @@ test('an analog range covers finite live values only', () => {
   expect(collectEvidence(state, 'checked').observedValues).toBe('min -2.0, max 4.1');
 });
 
+test('an analog signal that never moves supports a problem but not a live check', () => {
+  const type = { kind: 'float', name: 'REAL', byteSize: 4 } as const;
+  const state = applyReadings(EXPECTING_A, ['a'], [{ status: 'live', value: 0, type, readAtMs: 0 }]);
+  expect(collectEvidence(state, 'checked')).toBe(MANUAL_EVIDENCE);
+  expect(collectEvidence(state, 'problem')).toEqual({ ...LIVE_SOURCE, observedValues: 'min 0.0, max 0.0' });
+});
+
 test('a change seen on the simulator is discarded when a controller becomes the source', () => {
   const state = applySymbols(selectSource(EXPECTING_A, { source: 'simulator' }), 'a', '01');
   expect(collectEvidence(state, 'checked').source).toBe('simulator');

@@ -23,10 +23,10 @@ export function describeObservation({ trace, range, level }: Observation): strin
   return level === undefined ? '' : `${formatLevel(level)}, no change`;
 }
 
-/** A digital signal that never changed is evidence of a problem but not of a working loop, so that check is manual. */
+/** A signal that never changed is evidence of a problem but not of a working loop, so that check is manual. */
 export function collectEvidence({ source, observation }: WatchState, result: CheckResult): CheckEvidence {
   const observedValues = describeObservation(observation);
-  const isSupported = result === 'problem' ? observedValues !== '' : (observation.trace ?? observation.range);
+  const isSupported = observedValues !== '' && (result === 'problem' || !isUnchanged(observation));
   return source && isSupported ? { ...source, observedValues } : MANUAL_EVIDENCE;
 }
 
@@ -45,7 +45,7 @@ export function suggestProblemNote(state: WatchState, point: IoPoint, points: re
   return `${names.join(', ')} changed ${isAwaitingInputChange(point, state.observation) ? 'instead' : 'as well'}.`;
 }
 
-/** True if a digital signal was read live and never changed. */
-export function isUnchanged({ level, trace }: Observation): boolean {
-  return level !== undefined && !trace;
+/** True if the signal was read live and never changed, as a dead channel would. */
+export function isUnchanged({ level, trace, range }: Observation): boolean {
+  return range ? range.min.value === range.max.value : level !== undefined && !trace;
 }
