@@ -1,10 +1,10 @@
-import { Activity, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { Activity, useDeferredValue, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
 
 interface ListSuspenderProps {
-  children: ReactNode;
+  children: ReactElement;
 }
 
 /**
@@ -19,9 +19,14 @@ export function ListSuspender({ children }: ListSuspenderProps) {
   useLayoutEffect(() => {
     setIsCollapsed(!isVisible && containerRef.current?.getBoundingClientRect().height === 0);
   }, [isVisible]);
+  // Without its effects, FlashList keeps its row range and reads past the end of shorter data. It therefore
+  // receives no new props until one render after its effects have restarted.
+  const isFrozen = useDeferredValue(isCollapsed) || isCollapsed;
+  const [frozenChildren, setFrozenChildren] = useState<ReactElement>();
+  if (isFrozen !== (frozenChildren !== undefined)) setFrozenChildren(isFrozen ? children : undefined);
   return (
     <View ref={containerRef} style={styles.container}>
-      <Activity mode={isCollapsed ? 'hidden' : 'visible'}>{children}</Activity>
+      <Activity mode={isCollapsed ? 'hidden' : 'visible'}>{frozenChildren ?? children}</Activity>
     </View>
   );
 }
