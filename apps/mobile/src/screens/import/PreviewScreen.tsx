@@ -9,6 +9,7 @@ import { Screen, ScrollColumn } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../domain/common/format';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { detectSettings, type ImportPreview, type ImportSettings } from '../../import-export/buildPreview';
 import { TABLE_DEFINITIONS } from '../../import-export/listTypes';
@@ -62,6 +63,7 @@ export function PreviewScreen({ draft, onChangeSettings, onImport, onCancel }: P
   const { settings, preview, problem } = draft;
   const { fileName, content, type, layouts } = settings;
   const isTablet = useIsTablet();
+  useBackButton(onCancel);
   const [isEditingLayouts, setIsEditingLayouts] = useState(false);
   const hasEditableLayouts = 'sheets' in content && layouts.length > 0;
   const importLabel = preview && getImportLabel(preview);
