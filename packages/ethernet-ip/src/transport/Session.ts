@@ -187,12 +187,13 @@ export class Session {
     let operation: PendingOperation | undefined;
     try {
       return await new Promise<Result>((resolve, reject) => {
-        timer = setTimeout(
-          () => reject(new TransportError('timeout', `${timeoutSummary} within ${timeoutMs} ms`)),
-          timeoutMs,
-        );
+        const deadlineMs = Date.now() + timeoutMs;
+        const rejectWithTimeout = () =>
+          reject(new TransportError('timeout', `${timeoutSummary} within ${timeoutMs} ms`));
+        timer = setTimeout(rejectWithTimeout, timeoutMs);
         operation = this.pendingOperation = { reject };
-        start(operation, resolve);
+        // Timers stop while the app is suspended, and an overdue reply must not release a write that waits for it.
+        start(operation, (result) => (Date.now() > deadlineMs ? rejectWithTimeout() : resolve(result)));
       });
     } finally {
       clearTimeout(timer);

@@ -131,6 +131,22 @@ describe('writeTag', () => {
     },
   );
 
+  it('does not send a write whose preceding read outlasted the timeout while timers were suspended', async () => {
+    const { client, controller, endpoint } = await connectToController();
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+    controller.setOptions({
+      onRequest() {
+        jest.setSystemTime(Date.now() + endpoint.timeoutMs * 2);
+        controller.setOptions({ onRequest: undefined });
+      },
+    });
+    await expect(client.writeTag('Batch_Target', DINT.type, 7)).rejects.toMatchObject({
+      kind: 'timeout',
+      ...UNSENT,
+    });
+    expect(controller.receivedWrites).toEqual([]);
+  });
+
   it('sends a write once and reports an unknown outcome if the connection drops', async () => {
     const { connect, controller, readValues, writeValue } = await connectToController();
     controller.setOptions({
