@@ -1,6 +1,6 @@
 import { getBlockBounds } from '@ferrule/mobile/src/domain/schema/blockGeometry';
 import { createBlock, createLink } from '@ferrule/mobile/src/domain/schema/createItems';
-import { doRectanglesIntersect, inflateRectangle } from '@ferrule/mobile/src/domain/schema/rectangles';
+import { doRectanglesIntersect, inflateRectangle } from '@ferrule/mobile/src/domain/common/geometry';
 import {
   BLOCK_TYPES,
   type Block,

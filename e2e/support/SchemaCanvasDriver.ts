@@ -1,6 +1,5 @@
+import type { Point } from '@ferrule/mobile/src/domain/common/geometry';
 import type { Locator, Page } from '@playwright/test';
-
-import type { Point } from '../../apps/mobile/src/domain/schema/types';
 
 const STEP_COUNT = 12;
 

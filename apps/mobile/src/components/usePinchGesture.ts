@@ -1,20 +1,16 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-
-interface ViewPoint {
-  x: number;
-  y: number;
-}
+import type { Point } from '../domain/common/geometry';
 
 /** All callbacks are worklets. */
 interface PinchCallbacks {
   onStart?: () => void;
   /** What was at `previousCentre` belongs at `centre`, magnified by `factor`. */
-  onChange: (factor: number, previousCentre: ViewPoint, centre: ViewPoint) => void;
+  onChange: (factor: number, previousCentre: Point, centre: Point) => void;
   onEnd?: () => void;
 }
 
-function measureTouchPair(touches: readonly ViewPoint[]) {
+function measureTouchPair(touches: readonly Point[]) {
   'worklet';
   const [first, second] = touches;
   if (!first || !second) return undefined;

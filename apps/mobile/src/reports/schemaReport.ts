@@ -1,5 +1,6 @@
 import { filterChanges } from '../domain/changes/filterChanges';
 import type { ChangeEntry } from '../domain/changes/types';
+import { clampNumber } from '../domain/common/clampNumber';
 import type { Rectangle } from '../domain/common/fields';
 import { formatDate, formatInteger } from '../domain/common/format';
 import { sortNaturally } from '../domain/common/naturalSort';
@@ -8,9 +9,9 @@ import { NAME_OFFSET } from '../domain/schema/blockGeometry';
 import { computeDrawingBounds, cullScene } from '../domain/schema/drawing/scene';
 import { computeTiles } from '../domain/schema/drawing/tiles';
 import { getBlock } from '../domain/schema/items';
-import { clampNumber, inflateRectangle } from '../domain/schema/rectangles';
+import { inflateRectangle, type Point } from '../domain/common/geometry';
 import { Router } from '../domain/schema/routing/Router';
-import { BLOCK_TYPE_LABELS, MEDIUM_LABELS, type NetworkSchema, type Point } from '../domain/schema/types';
+import { BLOCK_TYPE_LABELS, MEDIUM_LABELS, type NetworkSchema } from '../domain/schema/types';
 import { buildChangeLogSection } from './changeLogSection';
 import { BLOCK_GAP, DRAWING_AREA } from './layout/metrics';
 import { renderScene, renderTileIndex, renderTitleBlock, TITLE_BLOCK_AREA } from './schemaReportSvg';

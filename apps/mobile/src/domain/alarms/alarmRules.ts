@@ -1,3 +1,4 @@
+import { clampNumber } from '../common/clampNumber';
 import { convertToNumber, formatTagValue } from '../tags/formatTagValue';
 import { PENDING_READING } from '../tags/readings';
 import type { TagReading, TypedValue } from '../tags/types';
@@ -43,7 +44,7 @@ export function isHighLevel(level: AlarmLevel): boolean {
 function addDecimals(left: number, right: number): number {
   if (right === 0) return left;
   const exponent = Math.floor(Math.log10(Math.max(Math.abs(left), Math.abs(right))));
-  return Number((left + right).toFixed(Math.min(100, Math.max(0, 14 - exponent))));
+  return Number((left + right).toFixed(clampNumber(14 - exponent, 0, 100)));
 }
 
 /** Returns the limits that are set, from low-low to high-high. */

@@ -1,6 +1,6 @@
 import type { Rectangle } from './fields';
 
-const WHOLE_IMAGE: Rectangle = { x: 0, y: 0, w: 1, h: 1 };
+export const WHOLE_IMAGE: Rectangle = { x: 0, y: 0, w: 1, h: 1 };
 
 /** Converts a fractional `crop` to source pixels, and gives the output size within `maxEdge`. Never enlarges. */
 export function computeResizeGeometry(

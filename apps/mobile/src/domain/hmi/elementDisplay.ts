@@ -1,3 +1,4 @@
+import { clampNumber } from '../common/clampNumber';
 import { convertToNumber, formatTagValue } from '../tags/formatTagValue';
 import { isScalarValue } from '../tags/readings';
 import type { TagReading, TypedValue } from '../tags/types';
@@ -37,7 +38,7 @@ function computeBarFraction(
 ): number | undefined {
   if (barMax === undefined || barMax <= barMin || value === undefined || Number.isNaN(value))
     return undefined;
-  return Math.min(1, Math.max(0, (value - barMin) / (barMax - barMin)));
+  return clampNumber((value - barMin) / (barMax - barMin), 0, 1);
 }
 
 function formatElementValue(

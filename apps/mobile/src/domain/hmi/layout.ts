@@ -1,4 +1,6 @@
+import { clampNumber } from '../common/clampNumber';
 import type { Rectangle } from '../common/fields';
+import { doRectanglesIntersect, type Point, type Size } from '../common/geometry';
 import type { HmiElementKind } from './types';
 
 /** One canvas unit is one point on a phone that is 360 wide. The canvas has 12 columns and grows downwards. */
@@ -9,13 +11,6 @@ export const ELEMENT_INSET = 4;
 const MAX_ELEMENT_HEIGHT = 12 * GRID_SIZE;
 const MAX_VERTICAL_SCALE = 1.25;
 
-export type Size = Pick<Rectangle, 'w' | 'h'>;
-
-export interface Vector {
-  x: number;
-  y: number;
-}
-
 /** A lamp or value needs space for its label, its value and the stale note; a button, for a touch target. */
 export const MIN_ELEMENT_SIZES: Record<HmiElementKind, Size> = {
   lamp: { w: 4 * GRID_SIZE, h: 3 * GRID_SIZE },
@@ -24,12 +19,12 @@ export const MIN_ELEMENT_SIZES: Record<HmiElementKind, Size> = {
 };
 
 /** Points per canvas unit. Heights and text grow less than widths, so that a tablet shows as many rows as it can. */
-export function computeCanvasScale(viewWidth: number): Vector {
+export function computeCanvasScale(viewWidth: number): Point {
   const x = viewWidth / CANVAS_WIDTH;
-  return { x, y: Math.min(Math.max(x, 1), MAX_VERTICAL_SCALE) };
+  return { x, y: clampNumber(x, 1, MAX_VERTICAL_SCALE) };
 }
 
-export function scaleRectangle({ x, y, w, h }: Rectangle, scale: Vector): Rectangle {
+export function scaleRectangle({ x, y, w, h }: Rectangle, scale: Point): Rectangle {
   'worklet';
   return { x: x * scale.x, y: y * scale.y, w: w * scale.x, h: h * scale.y };
 }
@@ -39,7 +34,7 @@ function snapToRange(value: number, step: number, min: number, max: number): num
   return Math.max(min, Math.min(Math.round(value / step) * step, max));
 }
 
-export function moveRectangle({ x, y, w, h }: Rectangle, delta: Vector, snapStep: number): Rectangle {
+export function moveRectangle({ x, y, w, h }: Rectangle, delta: Point, snapStep: number): Rectangle {
   'worklet';
   return {
     x: snapToRange(x + delta.x, snapStep, 0, CANVAS_WIDTH - w),
@@ -52,7 +47,7 @@ export function moveRectangle({ x, y, w, h }: Rectangle, delta: Vector, snapStep
 /** Moves the bottom right corner. */
 export function resizeRectangle(
   { x, y, w, h }: Rectangle,
-  delta: Vector,
+  delta: Point,
   snapStep: number,
   minSize: Size,
 ): Rectangle {
@@ -69,23 +64,14 @@ export function measureContentHeight(rectangles: readonly Rectangle[]): number {
   return rectangles.reduce((height, { y, h }) => Math.max(height, y + h), 0);
 }
 
-export function areOverlapping(left: Rectangle, right: Rectangle): boolean {
-  return (
-    left.x < right.x + right.w &&
-    right.x < left.x + left.w &&
-    left.y < right.y + right.h &&
-    right.y < left.y + left.h
-  );
-}
-
 /** Returns the first free grid position in reading order, from the row at or after `minY`. */
 export function findFreeRectangle(occupied: readonly Rectangle[], { w, h }: Size, minY = 0): Rectangle {
   for (let y = Math.ceil(minY / GRID_SIZE) * GRID_SIZE; ; y += GRID_SIZE) {
     const row = { x: 0, y, w: CANVAS_WIDTH, h };
-    const obstacles = occupied.filter((rectangle) => areOverlapping(rectangle, row));
+    const obstacles = occupied.filter((rectangle) => doRectanglesIntersect(rectangle, row));
     for (let x = 0; x === 0 || x + w <= CANVAS_WIDTH; x += GRID_SIZE) {
       const candidate = { x, y, w, h };
-      if (!obstacles.some((rectangle) => areOverlapping(rectangle, candidate))) return candidate;
+      if (!obstacles.some((rectangle) => doRectanglesIntersect(rectangle, candidate))) return candidate;
     }
   }
 }

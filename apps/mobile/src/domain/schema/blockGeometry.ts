@@ -1,5 +1,6 @@
 import type { Rectangle } from '../common/fields';
-import { NETWORK_FIELDS, type Block, type NetworkField, type Point, type Topology } from './types';
+import type { Point, Size } from '../common/geometry';
+import { NETWORK_FIELDS, type Block, type NetworkField, type Topology } from './types';
 
 export const GRID_SIZE = 16;
 export const PORT_SIZE = 20;
@@ -31,7 +32,7 @@ export function listVisibleFieldLines(block: Block): string[] {
 }
 
 /** Returns the size that fits the block's name, ports and visible fields, in multiples of GRID_SIZE. */
-export function measureBlock(block: Block): { w: number; h: number } {
+export function measureBlock(block: Block): Size {
   const lines = listVisibleFieldLines(block);
   const columnCount = block.ports > MAX_SINGLE_ROW_PORT_COUNT ? Math.ceil(block.ports / 2) : block.ports;
   const width = Math.max(

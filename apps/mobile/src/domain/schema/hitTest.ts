@@ -1,8 +1,8 @@
 import { getBlockLayouts, getPortPosition, listPorts, PORT_SIZE } from './blockGeometry';
 import { cullScene } from './drawing/scene';
-import { computeBoundingBox, inflateRectangle, measureDistance } from './rectangles';
+import { computeBoundingBox, inflateRectangle, measureDistance, type Point } from '../common/geometry';
 import type { Routes } from './routing/RouteTable';
-import type { NetworkSchema, Point, PortReference } from './types';
+import type { NetworkSchema, PortReference } from './types';
 
 /** Of equally near candidates the last wins, because it is drawn on top. */
 function findNearest<Value>(candidates: { value: Value; distance: number }[], tolerance: number) {

@@ -70,11 +70,6 @@ export const BLOCK_TYPE_LABELS: Record<BlockType, string> = {
 
 export const MEDIUM_LABELS: Record<Link['medium'], string> = { copper: 'Copper', fibre: 'Fibre' };
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
 /** One end of a link. Ports are numbered from 1. */
 export interface PortReference {
   blockId: string;

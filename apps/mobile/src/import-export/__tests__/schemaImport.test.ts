@@ -3,7 +3,7 @@ import { formatMessages, listFields, previewFile } from '@ferrule/dev/testing/pr
 import fc from 'fast-check';
 
 import { getBlockBounds } from '../../domain/schema/blockGeometry';
-import { doRectanglesIntersect, inflateRectangle } from '../../domain/schema/rectangles';
+import { doRectanglesIntersect, inflateRectangle } from '../../domain/common/geometry';
 
 it('completes a typed sheet without titles, ports or positions', async () => {
   const lines = [

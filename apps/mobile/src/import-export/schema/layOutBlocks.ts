@@ -1,8 +1,8 @@
 import type { Rectangle } from '../../domain/common/fields';
 import { measureBlock } from '../../domain/schema/blockGeometry';
 import { snapToGrid } from '../../domain/schema/edits/placement';
-import { computeBoundingBox } from '../../domain/schema/rectangles';
-import type { Block, Link, Point } from '../../domain/schema/types';
+import { computeBoundingBox, type Point, type Size } from '../../domain/common/geometry';
+import type { Block, Link } from '../../domain/schema/types';
 
 const COLUMN_GAP = 48;
 const MIN_ROW_GAP = 96;
@@ -57,7 +57,7 @@ function findRoot(start: Block, neighbours: Neighbours): Block {
 }
 
 /** Positions `subtrees` in rows that wrap, and returns the size of the whole. */
-function packSubtrees(subtrees: readonly Subtree[], rowGap: number): { w: number; h: number } {
+function packSubtrees(subtrees: readonly Subtree[], rowGap: number): Size {
   const area = subtrees.reduce((sum, { w, h }) => sum + (w + COLUMN_GAP) * (h + rowGap), 0);
   const wrapWidth = Math.max(MIN_WRAP_WIDTH, Math.sqrt(area * ASPECT_RATIO));
   const size = { w: 0, h: 0 };

@@ -1,3 +1,4 @@
+import { clampNumber } from '../../domain/common/clampNumber';
 import { SCHEMA_COLOURS } from '../../domain/schema/colours';
 import {
   NETWORK_FIELDS,
@@ -76,7 +77,5 @@ export function parsePortNumber(text: string): number | undefined {
 export function expandPrefixLength(text: string): string {
   const prefixLength = Number(/^\/?(\d{1,2})$/.exec(text)?.[1]);
   if (!(prefixLength <= 32)) return text;
-  return [0, 8, 16, 24]
-    .map((offset) => 256 - 2 ** (8 - Math.min(8, Math.max(0, prefixLength - offset))))
-    .join('.');
+  return [0, 8, 16, 24].map((offset) => 256 - 2 ** (8 - clampNumber(prefixLength - offset, 0, 8))).join('.');
 }

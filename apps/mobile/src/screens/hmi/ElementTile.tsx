@@ -3,6 +3,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { StaleLabel } from '../../components/live/ReadingView';
 import { Text } from '../../components/Text';
 import { joinDetails } from '../../domain/common/format';
+import type { Point } from '../../domain/common/geometry';
 import { describeButtonAction } from '../../domain/hmi/buttonAction';
 import {
   fitFontSize,
@@ -12,7 +13,7 @@ import {
   type ElementDisplay,
 } from '../../domain/hmi/elementDisplay';
 import { getElementTitle } from '../../domain/hmi/elements';
-import { ELEMENT_INSET, type Vector } from '../../domain/hmi/layout';
+import { ELEMENT_INSET } from '../../domain/hmi/layout';
 import type { HmiElement } from '../../domain/hmi/types';
 import { applyAlpha, radius, spacing, useStyles, type Theme } from '../../theme';
 import { Lamp } from './Lamp';
@@ -26,11 +27,11 @@ const MAX_TILE_FONT_SCALE = 1.3;
 interface ElementTileProps {
   element: HmiElement;
   display: ElementDisplay;
-  scale: Vector;
+  scale: Point;
 }
 
 /** A tile has a fixed size, so it applies the system font scale itself and budgets its lines. */
-function createTextProps(scale: Vector, fontSize: number) {
+function createTextProps(scale: Point, fontSize: number) {
   const factor = scale.y * Math.min(PixelRatio.getFontScale(), MAX_TILE_FONT_SCALE);
   return {
     allowFontScaling: false,
@@ -39,7 +40,7 @@ function createTextProps(scale: Vector, fontSize: number) {
   };
 }
 
-function measureContent({ w, h }: HmiElement, scale: Vector) {
+function measureContent({ w, h }: HmiElement, scale: Point) {
   return {
     width: w * scale.x - 2 * (ELEMENT_INSET + PADDING_X + 1),
     height: h * scale.y - 2 * (ELEMENT_INSET + PADDING_Y + 1),

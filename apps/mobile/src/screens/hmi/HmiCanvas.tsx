@@ -12,12 +12,12 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import { Text } from '../../components/Text';
 import type { Rectangle } from '../../domain/common/fields';
+import type { Point } from '../../domain/common/geometry';
 import {
   computeCanvasScale,
   ELEMENT_INSET,
   measureContentHeight,
   scaleRectangle,
-  type Vector,
 } from '../../domain/hmi/layout';
 import type { HmiElement } from '../../domain/hmi/types';
 
@@ -39,16 +39,16 @@ export interface VisibleRange {
 interface HmiCanvasProps {
   elements: readonly HmiElement[];
   /** Returns a keyed node that positions itself with `createFrameStyle`. */
-  renderElement: (element: HmiElement, scale: Vector) => ReactNode;
-  renderBackground?: (scale: Vector, range: VisibleRange) => ReactNode;
-  renderOverlay?: (scale: Vector) => ReactNode;
+  renderElement: (element: HmiElement, scale: Point) => ReactNode;
+  renderBackground?: (scale: Point, range: VisibleRange) => ReactNode;
+  renderOverlay?: (scale: Point) => ReactNode;
   /** Free space below the last element, in canvas units. */
   extraHeight?: number;
   hasWatermark: boolean;
   ref?: Ref<HmiCanvasHandle>;
 }
 
-export function createFrameStyle(rectangle: Rectangle, scale: Vector) {
+export function createFrameStyle(rectangle: Rectangle, scale: Point) {
   'worklet';
   const { x, y, w, h } = scaleRectangle(rectangle, scale);
   return { position: 'absolute', left: x, top: y, width: w, height: h } satisfies ViewStyle;

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
+import type { Point } from '../../domain/common/geometry';
 import { describeButtonAction } from '../../domain/hmi/buttonAction';
 import {
   createReadingDisplay,
@@ -9,7 +10,6 @@ import {
   type ElementDisplay,
 } from '../../domain/hmi/elementDisplay';
 import { findBoundPoint, getElementTitle } from '../../domain/hmi/elements';
-import type { Vector } from '../../domain/hmi/layout';
 import type { HmiElement } from '../../domain/hmi/types';
 import { useProjectState } from '../../hooks/useSession';
 import { useTagReading } from '../../hooks/useTagReading';
@@ -19,7 +19,7 @@ import type { ElementActions } from './useElementActions';
 
 interface LiveElementProps {
   element: HmiElement;
-  scale: Vector;
+  scale: Point;
   actions: ElementActions;
 }
 

@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Point } from '../../domain/common/geometry';
 import { Router } from '../../domain/schema/routing/Router';
 import type { Routes } from '../../domain/schema/routing/RouteTable';
-import type { Point, Topology } from '../../domain/schema/types';
+import type { Topology } from '../../domain/schema/types';
 
 const TIME_SLICE_MS = 12;
 /** A shorter job shows no progress, and a longer one updates it at this interval. */

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { EditContext } from '../../domain/common/EditContext';
+import type { Point } from '../../domain/common/geometry';
 import {
   EMPTY_UNDO_HISTORY,
   recordUndoStep,
@@ -13,7 +14,7 @@ import { findLimitViolation } from '../../domain/schema/edits/addItems';
 import type { SchemaEdit } from '../../domain/schema/edits/SchemaEdit';
 import { expandToGroups, listItems } from '../../domain/schema/items';
 import { createEditTransaction } from '../../domain/schema/schemaTransactions';
-import type { NetworkSchema, Point } from '../../domain/schema/types';
+import type { NetworkSchema } from '../../domain/schema/types';
 import type { ProjectStore } from '../../storage/ProjectStore';
 import { RouteScheduler } from './RouteScheduler';
 

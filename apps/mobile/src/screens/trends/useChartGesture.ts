@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clampNumber } from '../../domain/common/clampNumber';
 import type { TimeAxis } from '../../domain/trends/chart/columns';
 import type { ChartNavigation } from './useChartNavigation';
 
@@ -16,7 +17,7 @@ function createChartGesture() {
     const { left = 0, right = 1 } = target?.timeAxis ?? {};
     return (x - left) / (right - left);
   };
-  const getClampedFraction = (x: number) => Math.min(Math.max(getFraction(x), 0), 1);
+  const getClampedFraction = (x: number) => clampNumber(getFraction(x), 0, 1);
   const handlePan = (changeX: number) => target?.navigation.panRange(getFraction(0) - getFraction(changeX));
   const handlePinch = (factor: number, x: number) =>
     target?.navigation.zoomRange(factor, getClampedFraction(x));

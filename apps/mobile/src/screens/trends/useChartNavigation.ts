@@ -1,5 +1,6 @@
 import { useMemo, useReducer } from 'react';
 
+import { clampNumber } from '../../domain/common/clampNumber';
 import {
   focusViewport,
   getViewportBounds,
@@ -50,7 +51,7 @@ export function useChartNavigation(data: TrendData, intervalMs: number, defaultD
     ...commands,
     range,
     /** A cursor that was panned out of the range stays at its edge. */
-    cursorMs: viewport.cursorMs && Math.min(Math.max(viewport.cursorMs, range.startMs), range.endMs),
+    cursorMs: viewport.cursorMs && clampNumber(viewport.cursorMs, range.startMs, range.endMs),
     isFollowing: viewport.endMs === undefined,
   };
 }

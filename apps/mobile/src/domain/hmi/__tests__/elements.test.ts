@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
 import { createIoPoint } from '../../../../../../dev/testing/createIoPoint';
+import { doRectanglesIntersect } from '../../common/geometry';
 import type { TagReading, TagValue } from '../../tags/types';
 import { resolveButtonWrite } from '../buttonAction';
 import { createReadingDisplay } from '../elementDisplay';
 import { appendElements, createPointTemplate, MAX_ELEMENT_COUNT, resolveTagPaths } from '../elements';
 import {
-  areOverlapping,
   CANVAS_WIDTH,
   GRID_SIZE,
   MIN_ELEMENT_SIZES,
@@ -65,7 +65,7 @@ test('appended elements never overlap', () => {
       const elements = appendElements(CONTEXT, [{ ...LAMP, x: 50, y: 90 }], templates);
       expect(
         elements.filter((element) =>
-          elements.some((other) => other !== element && areOverlapping(element, other)),
+          elements.some((other) => other !== element && doRectanglesIntersect(element, other)),
         ),
       ).toEqual([]);
     }),

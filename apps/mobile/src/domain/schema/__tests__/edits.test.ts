@@ -9,7 +9,7 @@ import { generateUniqueName } from '../edits/placement';
 import { deleteItems, setItemColour, updateBlock, updateLink } from '../edits/updateItems';
 import { findItemAt } from '../hitTest';
 import { getBlock } from '../items';
-import { containsRectangle, doRectanglesIntersect } from '../rectangles';
+import { containsRectangle, doRectanglesIntersect } from '../../common/geometry';
 import { routeSchema } from '../routing/Router';
 
 let idCount = 0;

@@ -1,6 +1,6 @@
 import { createBlock, createLink } from '../createItems';
 import { getLinkLabels } from '../drawing/linkLabels';
-import { doRectanglesIntersect, measureDistance } from '../rectangles';
+import { doRectanglesIntersect, measureDistance } from '../../common/geometry';
 import { routeSchema } from '../routing/Router';
 
 test('labels of parallel and crossing links cover neither each other nor a bridge', () => {

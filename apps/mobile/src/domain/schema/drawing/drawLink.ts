@@ -1,7 +1,8 @@
 import type { Rectangle } from '../../common/fields';
+import type { Point } from '../../common/geometry';
 import { ensureContrast } from '../colours';
 import type { Route } from '../routing/RouteTable';
-import type { Link, Point } from '../types';
+import type { Link } from '../types';
 import { MIN_LINE_CONTRAST, type DrawingPalette, type Shape } from './shapes';
 
 export const MAX_BRIDGE_RADIUS = 6;

@@ -1,8 +1,9 @@
 import type { Rectangle } from '../../common/fields';
+import type { Point } from '../../common/geometry';
 import { measureText } from '../blockGeometry';
 import type { Routes } from '../routing/RouteTable';
 import { createSegmentSpan, SpanIndex } from '../routing/SpanIndex';
-import type { Link, Point } from '../types';
+import type { Link } from '../types';
 import { MAX_BRIDGE_RADIUS } from './drawLink';
 import { createRectanglePath, type DrawingPalette, type Shape } from './shapes';
 

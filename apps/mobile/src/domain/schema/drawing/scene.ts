@@ -1,7 +1,7 @@
 import type { Rectangle } from '../../common/fields';
 import { getBlockBounds, getBlockLayouts, PORT_SIZE, type BlockLayout } from '../blockGeometry';
 import { ensureContrast } from '../colours';
-import { computeBoundingBox, doRectanglesIntersect, inflateRectangle } from '../rectangles';
+import { computeBoundingBox, doRectanglesIntersect, inflateRectangle } from '../../common/geometry';
 import type { Route, Routes } from '../routing/RouteTable';
 import type { Link, NetworkSchema, SchemaImage, Zone } from '../types';
 import { createRoutePath } from './drawLink';

@@ -1,8 +1,9 @@
+import { clampNumber } from '../../common/clampNumber';
 import type { Rectangle } from '../../common/fields';
 import { getBlockBounds } from '../blockGeometry';
-import { clampNumber, computeBoundingBox } from '../rectangles';
+import { computeBoundingBox, type Point, type Size } from '../../common/geometry';
 import type { Routes } from '../routing/RouteTable';
-import type { NetworkSchema, Point } from '../types';
+import type { NetworkSchema } from '../types';
 import { getZoneExtent } from './drawZone';
 
 /** Each tile repeats this much of its neighbours, so that text on a cut is whole on one of them. */
@@ -19,12 +20,7 @@ export interface Tile {
 }
 
 /** Splits `bounds` into overlapping tiles of size `w` × `h`, and omits those with nothing on them. */
-export function computeTiles(
-  schema: NetworkSchema,
-  routes: Routes,
-  bounds: Rectangle,
-  { w, h }: { w: number; h: number },
-) {
+export function computeTiles(schema: NetworkSchema, routes: Routes, bounds: Rectangle, { w, h }: Size) {
   const countCells = (length: number, tileLength: number) =>
     length <= tileLength ? 1 : Math.ceil(length / (tileLength - 2 * TILE_MARGIN));
   const [columnCount, rowCount] = [countCells(bounds.w, w), countCells(bounds.h, h)];

@@ -3,7 +3,7 @@ import { formatInteger } from '../../common/format';
 import { GRID_SIZE, measureBlock } from '../blockGeometry';
 import { createBlock, createLink, createZone } from '../createItems';
 import { describeItems, describeLink, getBlock, listFreePorts, listItems } from '../items';
-import { computeBoundingBox, inflateRectangle } from '../rectangles';
+import { computeBoundingBox, inflateRectangle, type Point, type Size } from '../../common/geometry';
 import {
   BLOCK_TYPE_LABELS,
   MAX_BLOCK_COUNT,
@@ -11,7 +11,6 @@ import {
   type Block,
   type Link,
   type NetworkSchema,
-  type Point,
 } from '../types';
 import { findChildPosition, findFreePosition, generateUniqueName, snapToGrid } from './placement';
 import type { SchemaEdit } from './SchemaEdit';
@@ -37,7 +36,7 @@ export function suggestBlockName({ blocks }: NetworkSchema, type: Block['type'])
   return generateUniqueName(name, new Set(blocks.map((block) => block.name)));
 }
 
-function centreRectangle({ x, y }: Point, { w, h }: { w: number; h: number }) {
+function centreRectangle({ x, y }: Point, { w, h }: Size) {
   return { x: snapToGrid(x - w / 2), y: snapToGrid(y - h / 2), w, h };
 }
 
@@ -45,7 +44,7 @@ function insertBlock(
   schema: NetworkSchema,
   context: EditContext,
   { name, ...fields }: NewBlockFields,
-  findPosition: (size: { w: number; h: number }) => Point,
+  findPosition: (size: Size) => Point,
 ) {
   const id = context.generateId();
   const template = createBlock({ ...fields, id, name: name ?? suggestBlockName(schema, fields.type) });

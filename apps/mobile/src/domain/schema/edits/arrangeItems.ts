@@ -1,8 +1,9 @@
 import { describeFieldChange } from '../../changes/types';
+import { clampNumber } from '../../common/clampNumber';
 import type { EditContext } from '../../common/EditContext';
+import type { Point } from '../../common/geometry';
 import { describeItem, describeItems, expandToGroups, listItems } from '../items';
-import { clampNumber } from '../rectangles';
-import { MAX_COORDINATE, type NetworkSchema, type Point } from '../types';
+import { MAX_COORDINATE, type NetworkSchema } from '../types';
 import { snapToGrid } from './placement';
 import type { SchemaEdit } from './SchemaEdit';
 

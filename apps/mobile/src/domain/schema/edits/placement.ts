@@ -1,8 +1,9 @@
+import { clampNumber } from '../../common/clampNumber';
 import type { Rectangle } from '../../common/fields';
 import { MAX_NAME_LENGTH } from '../../project/types';
 import { getBlockBounds, GRID_SIZE } from '../blockGeometry';
-import { clampNumber, computeBoundingBox } from '../rectangles';
-import type { Block, NetworkSchema, Point } from '../types';
+import { computeBoundingBox, type Point, type Size } from '../../common/geometry';
+import type { Block, NetworkSchema } from '../types';
 
 const COLUMN_GAP = 32;
 const COLUMN_PITCH = 160;
@@ -50,11 +51,7 @@ export function findFreePosition(schema: NetworkSchema, preferred: Rectangle): P
 }
 
 /** Fills the rows under `parent` from left to right, the order of its ports, so that its links do not cross. */
-export function findChildPosition(
-  schema: NetworkSchema,
-  parent: Block,
-  size: { w: number; h: number },
-): Point {
+export function findChildPosition(schema: NetworkSchema, parent: Block, size: Size): Point {
   const bounds = getBlockBounds(parent);
   const drawing = computeBoundingBox(schema.blocks.map(getBlockBounds)) ?? bounds;
   const rowWidth = Math.max(size.w, Math.min(PAGE_WIDTH, parent.ports * COLUMN_PITCH));

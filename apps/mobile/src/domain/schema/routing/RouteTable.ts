@@ -1,4 +1,4 @@
-import type { Point } from '../types';
+import type { Point } from '../../common/geometry';
 import { createSegmentSpan, SpanIndex, type Span } from './SpanIndex';
 
 export interface Route {

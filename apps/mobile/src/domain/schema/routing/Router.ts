@@ -1,6 +1,7 @@
 import type { Rectangle } from '../../common/fields';
+import type { Point } from '../../common/geometry';
 import { getBlockLayouts, getPortPosition, type BlockLayout } from '../blockGeometry';
-import type { Link, Point, Topology } from '../types';
+import type { Link, Topology } from '../types';
 import { findRoutePoints } from './findRoutePoints';
 import { createRoutingSpace } from './RoutingSpace';
 import { RouteTable, type Routes } from './RouteTable';

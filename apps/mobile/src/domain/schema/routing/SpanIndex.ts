@@ -1,4 +1,4 @@
-import type { Point } from '../types';
+import type { Point } from '../../common/geometry';
 
 /**
  * A block or a segment as seen by tracks of one orientation. `low` and `high` bound it across the tracks, and

@@ -1,5 +1,5 @@
-import { clampNumber } from '../rectangles';
-import type { Point } from '../types';
+import { clampNumber } from '../../common/clampNumber';
+import type { Point } from '../../common/geometry';
 import { nudgePath } from './nudgePath';
 import { TRACK_PITCH, type RoutingSpace } from './RoutingSpace';
 import { searchPath, type Path, type ProbeBudget } from './searchPath';

@@ -1,5 +1,5 @@
+import { clampNumber } from '../../common/clampNumber';
 import { PORT_SIZE } from '../blockGeometry';
-import { clampNumber } from '../rectangles';
 import { TRACK_PITCH, type RoutingSpace } from './RoutingSpace';
 import type { Path } from './searchPath';
 import { castRay, type Interval, type RouteRequest } from './terminals';

@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-import { clampNumber } from '../rectangles';
+import { clampNumber } from '../../common/clampNumber';
 import type { Interval, RouteRequest } from './terminals';
 import { findIntervalOffset, type TrackSet } from './TrackSet';
 

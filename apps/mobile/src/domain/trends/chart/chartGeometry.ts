@@ -1,3 +1,4 @@
+import { clampNumber } from '../../common/clampNumber';
 import type { TrendData } from '../TrendHistory';
 import type { TimeRange } from '../types';
 import {
@@ -86,7 +87,7 @@ function layOutPanels({ data, range, preferredHeight }: ChartInput): Panel[] {
   const groups = [...analogGroups, ...laneGroups];
   const freeHeight = preferredHeight - TIME_AXIS_HEIGHT - groups.length * TITLE_HEIGHT;
   const laneShare = freeHeight / (laneGroups.length + 5 * analogGroups.length);
-  const laneHeight = Math.floor(Math.min(Math.max(laneShare, LANE_HEIGHT), 4 * LANE_HEIGHT));
+  const laneHeight = Math.floor(clampNumber(laneShare, LANE_HEIGHT, 4 * LANE_HEIGHT));
   const plotShare = (freeHeight - laneGroups.length * laneHeight) / analogGroups.length;
   const plotHeight = Math.floor(Math.max(plotShare, MIN_PLOT_HEIGHT));
   const { startIndex, endIndex } = findDrawnSamples(data, range);

@@ -1,6 +1,7 @@
 import { scaleLinear, scaleTime } from 'd3-scale';
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { clampNumber } from '../../common/clampNumber';
 import type { ValueRange } from '../SampleBuffer';
 import type { SeriesSummary } from '../SeriesAnalyzer';
 import type { TimeRange } from '../types';
@@ -44,7 +45,7 @@ function formatTick(value: number): string {
 export function createValueScale(range: ValueRange, maxTickCount: number): ValueScale {
   if (range.min > range.max) return { min: 0, max: 1, ticks: [] };
   const [low, high] = [range.min, range.max].map((value) =>
-    Math.min(Math.max(value, -MAX_MAGNITUDE), MAX_MAGNITUDE),
+    clampNumber(value, -MAX_MAGNITUDE, MAX_MAGNITUDE),
   ) as [number, number];
   const isFlat = high - low < Math.max(Math.abs(high) * 1e-14, MIN_SPAN);
   const padding = isFlat ? Math.max(1, Math.abs(high) * 1e-14) : 0;

@@ -1,3 +1,4 @@
+import { clampNumber } from '../../common/clampNumber';
 import type { SampleBuffer, ValueRange } from '../SampleBuffer';
 import { roundCoordinate, type SampleColumn, type TimeAxis } from './columns';
 
@@ -79,7 +80,7 @@ export function buildStepTrace(
     const { min, max } = samples.getValueRange(seriesIndex, column.nodeIndices);
     if (column.followsGap || min > max) finishRun();
     if (min > max) continue;
-    const x = Math.min(Math.max(column.x, timeAxis.left), timeAxis.right);
+    const x = clampNumber(column.x, timeAxis.left, timeAxis.right);
     const y = (min === max ? min : samples.getValue(seriesIndex, column.lastIndex)) === 0 ? bottom : top;
     run ??= { startX: x, endX: x, y, pathData: `M${x} ${y}` };
     if (y !== run.y) run.pathData += `H${x}V${y}`;

@@ -1,3 +1,4 @@
+import { clampNumber } from '../../common/clampNumber';
 import type { TrendData } from '../TrendHistory';
 import type { TimeRange } from '../types';
 
@@ -86,10 +87,7 @@ export function zoomViewport(
 ): Viewport {
   const { startMs, endMs } = getVisibleRange(viewport, bounds);
   const previousDurationMs = endMs - startMs;
-  const durationMs = Math.min(
-    Math.max(previousDurationMs / factor, MIN_DURATION_MS),
-    getMaxDurationMs(bounds),
-  );
+  const durationMs = clampNumber(previousDurationMs / factor, MIN_DURATION_MS, getMaxDurationMs(bounds));
   if (bounds.isLive && viewport.endMs === undefined) return { ...viewport, durationMs };
   const cursorFraction = ((viewport.cursorMs ?? NaN) - startMs) / previousDurationMs;
   const fraction = focusFraction ?? (cursorFraction >= 0 && cursorFraction <= 1 ? cursorFraction : 0.5);
@@ -105,7 +103,7 @@ export function zoomViewport(
 export function moveCursor(viewport: Viewport, bounds: ViewportBounds, timeMs?: number): Viewport {
   const { startMs, endMs } = getVisibleRange(viewport, bounds);
   const cursorMs = timeMs ?? (Math.max(startMs, bounds.startMs) + Math.min(endMs, bounds.endMs)) / 2;
-  return { ...viewport, cursorMs, endMs: Math.min(Math.max(endMs, cursorMs), cursorMs + endMs - startMs) };
+  return { ...viewport, cursorMs, endMs: clampNumber(endMs, cursorMs, cursorMs + endMs - startMs) };
 }
 
 /** Centres `event` with context on both sides, and puts the cursor at its start. */

@@ -4,9 +4,10 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Touchable } from '../../../components/Touchable';
 import type { Rectangle } from '../../../domain/common/fields';
+import type { Point } from '../../../domain/common/geometry';
 import { createDesignDisplay } from '../../../domain/hmi/elementDisplay';
 import { getElementTitle } from '../../../domain/hmi/elements';
-import { CANVAS_WIDTH, GRID_SIZE, type Vector } from '../../../domain/hmi/layout';
+import { CANVAS_WIDTH, GRID_SIZE } from '../../../domain/hmi/layout';
 import { HMI_KIND_LABELS, type HmiElement } from '../../../domain/hmi/types';
 import { useStyles, type Theme } from '../../../theme';
 import { ElementTile } from '../ElementTile';
@@ -26,7 +27,7 @@ interface EditorCanvasProps {
 
 interface SelectableElementProps extends Pick<EditorCanvasProps, 'onSelect'> {
   element: HmiElement;
-  scale: Vector;
+  scale: Point;
 }
 
 const SelectableElement = memo(function SelectableElement({
@@ -53,7 +54,7 @@ function listGridOffsets(start: number, end: number, step: number): number[] {
   );
 }
 
-function GridLines({ scale, top, bottom }: VisibleRange & { scale: Vector }) {
+function GridLines({ scale, top, bottom }: VisibleRange & { scale: Point }) {
   const styles = useStyles(createStyles);
   return (
     <>

@@ -6,9 +6,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '../../../components/Icon';
 import type { Rectangle } from '../../../domain/common/fields';
+import type { Point } from '../../../domain/common/geometry';
 import { createDesignDisplay } from '../../../domain/hmi/elementDisplay';
 import { getElementTitle } from '../../../domain/hmi/elements';
-import { MIN_ELEMENT_SIZES, moveRectangle, resizeRectangle, type Vector } from '../../../domain/hmi/layout';
+import { MIN_ELEMENT_SIZES, moveRectangle, resizeRectangle } from '../../../domain/hmi/layout';
 import type { HmiElement } from '../../../domain/hmi/types';
 import { radius, TOUCH_TARGET, useStyles, type Theme } from '../../../theme';
 import { ElementTile } from '../ElementTile';
@@ -19,7 +20,7 @@ const MIN_DRAG_DISTANCE = 3;
 
 interface SelectionFrameProps {
   element: HmiElement;
-  scale: Vector;
+  scale: Point;
   snapStep: number;
   /** Called once, when a drag ends. */
   onChange: (rectangle: Rectangle) => void;
@@ -31,7 +32,7 @@ export function SelectionFrame({ element, scale, snapStep, onChange }: Selection
   const { x, y, w, h } = element;
   const minSize = MIN_ELEMENT_SIZES[element.kind];
   const preview = useSharedValue<Rectangle>({ x, y, w, h });
-  const pointerOrigin = useSharedValue<Vector>({ x: 0, y: 0 });
+  const pointerOrigin = useSharedValue<Point>({ x: 0, y: 0 });
   useLayoutEffect(() => preview.set({ x, y, w, h }), [preview, x, y, w, h]);
   const frameStyle = useAnimatedStyle(() => createFrameStyle(preview.get(), scale));
 

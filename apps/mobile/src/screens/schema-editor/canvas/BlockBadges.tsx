@@ -1,6 +1,7 @@
 import { Circle, G, Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
+import { clampNumber } from '../../../domain/common/clampNumber';
 import type { BlockLayout } from '../../../domain/schema/blockGeometry';
 import { useTheme } from '../../../theme';
 import type { EditorProps } from '../SchemaEditor';
@@ -39,7 +40,7 @@ interface BlockBadgesProps extends EditorProps {
 export function BlockBadges({ editor, blocks, scale }: BlockBadgesProps) {
   const checkResults = useStore(editor.state, (state) => state.checkResults);
   const warnedIds = new Set(useWarnings(editor).flatMap(({ itemIds }) => itemIds));
-  const magnification = Math.min(4, Math.max(1, 0.8 / scale));
+  const magnification = clampNumber(0.8 / scale, 1, 4);
   return blocks.flatMap(({ block, bounds: { x, y, w } }) => {
     const result = checkResults.get(block.ip);
     const resultKind = result?.hasAnswered ? 'answered' : 'unanswered';

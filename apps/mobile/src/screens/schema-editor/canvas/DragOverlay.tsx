@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { Icon } from '../../../components/Icon';
-import type { Point } from '../../../domain/schema/types';
+import type { Point } from '../../../domain/common/geometry';
 import { useStyles, type Theme } from '../../../theme';
 import type { Drag } from './dragTargets';
 import type { Viewport } from './viewport';

@@ -5,7 +5,7 @@ import { createRoutePath } from '../../../domain/schema/drawing/drawLink';
 import type { Scene } from '../../../domain/schema/drawing/scene';
 import { createRectanglePath } from '../../../domain/schema/drawing/shapes';
 import { expandToGroups } from '../../../domain/schema/items';
-import { inflateRectangle } from '../../../domain/schema/rectangles';
+import { inflateRectangle } from '../../../domain/common/geometry';
 import { useTheme } from '../../../theme';
 import type { EditorProps } from '../SchemaEditor';
 

@@ -1,8 +1,9 @@
 import { showToast } from '../../../components/overlay/Toast';
+import type { Point } from '../../../domain/common/geometry';
 import { addLink } from '../../../domain/schema/edits/addItems';
 import { moveItems, resizeItem } from '../../../domain/schema/edits/arrangeItems';
 import { findBlockAt, findItemAt, findPortAt } from '../../../domain/schema/hitTest';
-import type { NetworkSchema, Point } from '../../../domain/schema/types';
+import type { NetworkSchema } from '../../../domain/schema/types';
 import type { SystemService } from '../../../services';
 import { activateItem } from '../editorActions';
 import type { SchemaEditor } from '../SchemaEditor';

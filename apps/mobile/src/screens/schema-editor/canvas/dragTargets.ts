@@ -1,7 +1,7 @@
 import type { Rectangle } from '../../../domain/common/fields';
 import { getBlockLayouts, getPortPosition, listPorts } from '../../../domain/schema/blockGeometry';
-import { doRectanglesIntersect } from '../../../domain/schema/rectangles';
-import type { NetworkSchema, Point } from '../../../domain/schema/types';
+import { doRectanglesIntersect, type Point } from '../../../domain/common/geometry';
+import type { NetworkSchema } from '../../../domain/schema/types';
 import { TOUCH_TARGET } from '../../../theme';
 import { DETAIL_SCALE } from './viewport';
 

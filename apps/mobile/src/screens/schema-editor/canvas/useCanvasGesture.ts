@@ -3,7 +3,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { usePinchGesture } from '../../../components/usePinchGesture';
-import type { Point } from '../../../domain/schema/types';
+import type { Point } from '../../../domain/common/geometry';
 import type { CanvasHandlers } from './createCanvasHandlers';
 import { classifyDrag, type Drag, type DragTargets } from './dragTargets';
 import { convertToDrawingPoint, createAnchoredViewport, type Viewport } from './viewport';

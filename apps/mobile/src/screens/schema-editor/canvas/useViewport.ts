@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { getBlockBounds, PORT_SIZE } from '../../../domain/schema/blockGeometry';
 import { computeDrawingBounds } from '../../../domain/schema/drawing/scene';
 import { getBlock, listItems } from '../../../domain/schema/items';
-import { computeBoundingBox, inflateRectangle } from '../../../domain/schema/rectangles';
+import { computeBoundingBox, inflateRectangle } from '../../../domain/common/geometry';
 import type { SchemaEditor } from '../SchemaEditor';
 import {
   convertToDrawingPoint,

@@ -1,6 +1,6 @@
+import { clampNumber } from '../../../domain/common/clampNumber';
 import type { Rectangle } from '../../../domain/common/fields';
-import { clampNumber, containsRectangle } from '../../../domain/schema/rectangles';
-import type { Point } from '../../../domain/schema/types';
+import { containsRectangle, type Point } from '../../../domain/common/geometry';
 
 /** Maps drawing units to canvas points: `canvas = drawing × scale + (x, y)`. */
 export interface Viewport extends Point {

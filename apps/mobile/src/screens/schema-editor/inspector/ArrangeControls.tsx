@@ -2,10 +2,10 @@ import { StyleSheet } from 'react-native';
 
 import { Section } from '../../../components/Card';
 import type { IconName } from '../../../components/Icon';
+import type { Point } from '../../../domain/common/geometry';
 import { GRID_SIZE } from '../../../domain/schema/blockGeometry';
 import { moveItems, resizeItem } from '../../../domain/schema/edits/arrangeItems';
 import type { SchemaItem } from '../../../domain/schema/items';
-import type { Point } from '../../../domain/schema/types';
 import { radius } from '../../../theme';
 import { ToolBar, ToolButton } from '../bars/ToolBar';
 import type { EditorProps } from '../SchemaEditor';

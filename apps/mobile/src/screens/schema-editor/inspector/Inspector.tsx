@@ -8,7 +8,7 @@ import { parseLabel } from '../../../domain/schema/blockForm';
 import { ungroupBlocks } from '../../../domain/schema/edits/arrangeItems';
 import { renameZone, setItemColour } from '../../../domain/schema/edits/updateItems';
 import { expandToGroups, listItems, type SchemaItem } from '../../../domain/schema/items';
-import { containsRectangle } from '../../../domain/schema/rectangles';
+import { containsRectangle } from '../../../domain/common/geometry';
 import type { Zone } from '../../../domain/schema/types';
 import type { EditorProps } from '../SchemaEditor';
 import { useSelection } from '../useSelection';

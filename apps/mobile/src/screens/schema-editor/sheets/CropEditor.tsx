@@ -7,12 +7,12 @@ import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 're
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import type { Rectangle } from '../../../domain/common/fields';
+import type { Point } from '../../../domain/common/geometry';
+import { WHOLE_IMAGE } from '../../../domain/common/imageGeometry';
 import { SCHEMA_COLOURS } from '../../../domain/schema/colours';
-import type { Point } from '../../../domain/schema/types';
 import { applyAlpha, TOUCH_TARGET } from '../../../theme';
 import { applyCropDrag, startCropDrag, type CropDrag } from './cropGeometry';
 
-const WHOLE_PAGE: Rectangle = { x: 0, y: 0, w: 1, h: 1 };
 const MAX_ZOOM = 6;
 const HANDLE_RADIUS = 10;
 const HANDLE_POSITIONS = [
@@ -79,7 +79,7 @@ interface CropEditorProps {
 export function CropEditor({ uri, label, crop }: CropEditorProps) {
   const [view, setView] = useState({ width: 0, height: 0 });
   const [aspectRatio, setAspectRatio] = useState<number>();
-  const [visibleArea, setVisibleArea] = useState(WHOLE_PAGE);
+  const [visibleArea, setVisibleArea] = useState(WHOLE_IMAGE);
   const ratio = aspectRatio ?? 1;
   const computeImageWidth = (area: Rectangle) =>
     Math.max(
@@ -89,7 +89,7 @@ export function CropEditor({ uri, label, crop }: CropEditorProps) {
         ((view.height - 2 * HANDLE_RADIUS) * ratio) / area.h,
       ),
     );
-  const w = Math.min(computeImageWidth(visibleArea), MAX_ZOOM * computeImageWidth(WHOLE_PAGE));
+  const w = Math.min(computeImageWidth(visibleArea), MAX_ZOOM * computeImageWidth(WHOLE_IMAGE));
   const h = w / ratio;
   const x = view.width / 2 - (visibleArea.x + visibleArea.w / 2) * w;
   const y = view.height / 2 - (visibleArea.y + visibleArea.h / 2) * h;
@@ -113,7 +113,7 @@ export function CropEditor({ uri, label, crop }: CropEditorProps) {
         <Text variant="caption" style={styles.hint}>
           Drag the frame or its corners.
         </Text>
-        <IconButton icon="remove" label="Show the whole page" onPress={() => setVisibleArea(WHOLE_PAGE)} />
+        <IconButton icon="remove" label="Show the whole page" onPress={() => setVisibleArea(WHOLE_IMAGE)} />
         <IconButton icon="add" label="Zoom to the frame" onPress={() => setVisibleArea(crop.get())} />
       </View>
     </>

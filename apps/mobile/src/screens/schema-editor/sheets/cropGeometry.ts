@@ -1,5 +1,5 @@
 import type { Rectangle } from '../../../domain/common/fields';
-import type { Point } from '../../../domain/schema/types';
+import type { Point } from '../../../domain/common/geometry';
 
 const MIN_CROP_FRACTION = 0.03;
 

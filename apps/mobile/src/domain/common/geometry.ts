@@ -1,9 +1,12 @@
-import type { Rectangle } from '../common/fields';
-import type { Point } from './types';
+import { clampNumber } from './clampNumber';
+import type { Rectangle } from './fields';
 
-export function clampNumber(value: number, min: number, max: number): number {
-  return value < min ? min : value > max ? max : value;
+export interface Point {
+  x: number;
+  y: number;
 }
+
+export type Size = Pick<Rectangle, 'w' | 'h'>;
 
 export function inflateRectangle({ x, y, w, h }: Rectangle, marginX: number, marginY = marginX): Rectangle {
   return { x: x - marginX, y: y - marginY, w: w + 2 * marginX, h: h + 2 * marginY };
