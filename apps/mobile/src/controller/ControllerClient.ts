@@ -1,5 +1,6 @@
 import type { Observable } from 'rxjs';
 
+import { getErrorMessage } from '../domain/common/format';
 import type { ControllerIdentity, DeviceIdentity, NetworkStatus } from '../domain/diagnostics/types';
 import type { ScalarValue, TagInfo, TagType, TypedValue } from '../domain/tags/types';
 
@@ -23,6 +24,10 @@ export class ControllerError extends Error {
   ) {
     super(message);
   }
+}
+
+export function toControllerError(error: unknown): ControllerError {
+  return error instanceof ControllerError ? error : new ControllerError('protocol', getErrorMessage(error));
 }
 
 export type TagReadResult = (TypedValue & { error?: undefined }) | { error: ControllerError };

@@ -1,9 +1,13 @@
 import { Subject, type Subscription } from 'rxjs';
 import { createStore } from 'zustand/vanilla';
 
-import { getErrorMessage } from '../domain/common/format';
 import type { ControllerIdentity } from '../domain/diagnostics/types';
-import { ControllerError, type ControllerClient, type ControllerEvent } from './ControllerClient';
+import {
+  ControllerError,
+  toControllerError,
+  type ControllerClient,
+  type ControllerEvent,
+} from './ControllerClient';
 
 const RETRY_DELAYS_MS = [1000, 2000, 5000];
 const PERSISTENT_RETRY_DELAY_MS = 10_000;
@@ -41,10 +45,6 @@ export interface ConnectionDependencies {
 
 export function isAwaitingControllerAcceptance({ status, client }: ConnectionState): boolean {
   return status === 'connected' && !client;
-}
-
-export function toControllerError(error: unknown): ControllerError {
-  return error instanceof ControllerError ? error : new ControllerError('protocol', getErrorMessage(error));
 }
 
 /** The connection state machine: connect, verify the serial number, watch the status, retry with backoff. */

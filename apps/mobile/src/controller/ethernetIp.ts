@@ -1,28 +1,27 @@
 import { DeviceProber, EthernetIpClient, EthernetIpError } from '@ferrule/ethernet-ip';
 import { Subject } from 'rxjs';
 
+import { memoizeByReference } from '../domain/common/memoizeByReference';
 import {
   ControllerError,
+  toControllerError,
   type ControllerClient,
   type ControllerEvent,
   type DeviceAddress,
   type DeviceProbe,
 } from './ControllerClient';
-import { toControllerError } from './ControllerConnection';
 import type { SocketFactory } from './sockets';
 
 /** A structure whose type takes longer to find must not delay the alarms and logs in the same poll cycle. */
 const TYPE_LOOKUP_TIMEOUT_MS = 500;
 
 /** Paths that fail alike share one error, which is converted once. */
-const convertedErrors = new WeakMap<EthernetIpError, ControllerError>();
+const convertProtocolError = memoizeByReference(
+  ({ kind, message, details }: EthernetIpError) => new ControllerError(kind, message, details),
+);
 
 function convertError(error: unknown): ControllerError {
-  if (!(error instanceof EthernetIpError)) return toControllerError(error);
-  const convertedError =
-    convertedErrors.get(error) ?? new ControllerError(error.kind, error.message, error.details);
-  convertedErrors.set(error, convertedError);
-  return convertedError;
+  return error instanceof EthernetIpError ? convertProtocolError(error) : toControllerError(error);
 }
 
 function rethrowError(error: unknown): never {

@@ -3,8 +3,7 @@ import { parseTagInput } from '../domain/tags/parseTagInput';
 import { isScalarValue } from '../domain/tags/readings';
 import type { WriteLogEntry } from '../domain/tags/records';
 import type { TypedValue } from '../domain/tags/types';
-import type { ControllerClient, ControllerError } from './ControllerClient';
-import { toControllerError } from './ControllerConnection';
+import { toControllerError, type ControllerClient, type ControllerError } from './ControllerClient';
 
 export type WriteRecord = Pick<WriteLogEntry, 'path' | 'oldValue' | 'newValue' | 'outcome' | 'detail'>;
 

@@ -1,8 +1,8 @@
 import { defer, repeat, type Observable } from 'rxjs';
 
 import type { PingAttempt } from '../domain/diagnostics/ping';
-import type { DeviceAddress, DeviceProbe } from './ControllerClient';
-import { toControllerError, type ControllerConnection } from './ControllerConnection';
+import { toControllerError, type DeviceAddress, type DeviceProbe } from './ControllerClient';
+import type { ControllerConnection } from './ControllerConnection';
 
 const ATTEMPT_COUNT = 4;
 const ATTEMPT_DELAY_MS = 300;

@@ -1,8 +1,8 @@
 import { catchError, defer, EMPTY, repeat, type Observable } from 'rxjs';
 
 import { computeClockDriftMs, type DiagnosticsSnapshot } from '../domain/diagnostics/snapshot';
-import type { ControllerClient } from './ControllerClient';
-import { toControllerError, type ControllerConnection } from './ControllerConnection';
+import { toControllerError, type ControllerClient } from './ControllerClient';
+import type { ControllerConnection } from './ControllerConnection';
 
 export const DIAGNOSTICS_INTERVAL_MS = 2000;
 const PING_SAMPLE_COUNT = 20;

@@ -1,6 +1,7 @@
 import { createChangeEntry } from '../domain/changes/types';
 import { getTimestamp } from '../domain/common/EditContext';
 import { formatCount } from '../domain/common/format';
+import { indexById, type Identified } from '../domain/common/lists';
 import type { IoPoint } from '../domain/io/types';
 import type { Collections } from '../domain/project/collections';
 import type { FileStore } from '../storage/FileStore';
@@ -10,20 +11,12 @@ import { deleteLastImport, type ImportRecords, type LastImport } from './lastImp
 /** What an undo does with the records that were checked or edited after the import. */
 export type EditedRecordPolicy = 'keep' | 'discard';
 
-interface Identified {
-  id: string;
-}
-
 /** Compares JSON values. An undefined property equals an absent one, as it does after a save. */
 function areValuesEqual(left: unknown, right: unknown): boolean {
   if (typeof left !== 'object' || typeof right !== 'object' || !left || !right) return left === right;
   return Object.keys({ ...left, ...right }).every((key) =>
     areValuesEqual(Reflect.get(left, key), Reflect.get(right, key)),
   );
-}
-
-function indexById<Item extends Identified>(records: readonly Item[] = []): Map<string, Item> {
-  return new Map(records.map((record) => [record.id, record]));
 }
 
 /** Returns the IDs of the imported records that have changed since. */

@@ -1,5 +1,6 @@
 import { areResultsEqual, EMPTY_IO_RESULT, replaceResult } from '../changes/ioResults';
 import type { ChangeEntry } from '../changes/types';
+import { indexById, indexUniqueItems } from '../common/lists';
 import type { IoPoint } from '../io/types';
 import type { Collections } from '../project/collections';
 
@@ -41,17 +42,12 @@ function subtractById<Item extends { id: string }>(
 
 /** A key that several points share maps to undefined. */
 function indexByTagAndAddress(points: readonly IoPoint[]): Map<string, IoPoint | undefined> {
-  const pointsByKey = new Map<string, IoPoint | undefined>();
-  for (const point of points) {
-    const key = `${point.tag}\n${point.address}`.toLowerCase();
-    pointsByKey.set(key, pointsByKey.has(key) ? undefined : point);
-  }
-  return pointsByKey;
+  return indexUniqueItems(points, ({ tag, address }) => `${tag}\n${address}`.toLowerCase());
 }
 
 /** Maps incoming IDs to local points. A point that each device imported by itself has two IDs. */
 function matchPoints(localPoints: readonly IoPoint[], incomingPoints: readonly IoPoint[]) {
-  const localPointsById = new Map(localPoints.map((point) => [point.id, point]));
+  const localPointsById = indexById(localPoints);
   const unmatchedLocalPoints = indexByTagAndAddress(subtractById(localPoints, incomingPoints));
   for (const [key, incomingPoint] of indexByTagAndAddress(subtractById(incomingPoints, localPoints))) {
     const localPoint = unmatchedLocalPoints.get(key);

@@ -1,3 +1,4 @@
+import { memoizeByReference } from '../common/memoizeByReference';
 import { DATASHEET_SECTION_NAMES } from '../documents/datasheet';
 import type { Collections } from '../project/collections';
 import type { ChangeTarget } from './types';
@@ -5,13 +6,7 @@ import type { ChangeTarget } from './types';
 type RecordList = readonly { id: string }[];
 
 /** Record lists are immutable, so the IDs of each are indexed once. */
-const idsByList = new WeakMap<RecordList, ReadonlySet<string>>();
-
-function hasRecord(records: RecordList, id: string): boolean {
-  const ids = idsByList.get(records) ?? new Set(records.map((record) => record.id));
-  idsByList.set(records, ids);
-  return ids.has(id);
-}
+const getRecordIds = memoizeByReference((records: RecordList) => new Set(records.map(({ id }) => id)));
 
 const TARGET_COLLECTIONS = {
   io: 'ioPoints',
@@ -24,7 +19,7 @@ const TARGET_COLLECTIONS = {
 export function hasTarget(collections: Collections, { targetType, targetId, itemId }: ChangeTarget): boolean {
   if (targetId === undefined) return true;
   const hasItem = (...itemLists: RecordList[]) =>
-    itemId === undefined || itemLists.some((items) => hasRecord(items, itemId));
+    itemId === undefined || itemLists.some((items) => getRecordIds(items).has(itemId));
   switch (targetType) {
     case 'schema': {
       const schema = collections.schemas.find(({ id }) => id === targetId);
@@ -33,7 +28,7 @@ export function hasTarget(collections: Collections, { targetType, targetId, item
     case 'datasheet':
       return hasItem(collections.datasheetSections.find(({ id }) => id === targetId)?.rows ?? []);
     default:
-      return hasRecord(collections[TARGET_COLLECTIONS[targetType]], targetId);
+      return getRecordIds(collections[TARGET_COLLECTIONS[targetType]]).has(targetId);
   }
 }
 

@@ -1,3 +1,4 @@
+import { appendToGroup } from '../common/lists';
 import type { IoPoint } from '../io/types';
 import type { Transaction } from '../project/transaction';
 
@@ -42,12 +43,8 @@ export function annotateResultChanges(points: readonly IoPoint[], transaction: T
 
   const entriesByTargetId = new Map(ioEntries.map((entry) => [entry.targetId, entry]));
   const pointIdsByEntryId = new Map<string, string[]>();
-  for (const pointId of changedIds) {
-    const entryId = (entriesByTargetId.get(pointId) ?? firstEntry).id;
-    const pointIds = pointIdsByEntryId.get(entryId) ?? [];
-    pointIds.push(pointId);
-    pointIdsByEntryId.set(entryId, pointIds);
-  }
+  for (const pointId of changedIds)
+    appendToGroup(pointIdsByEntryId, (entriesByTargetId.get(pointId) ?? firstEntry).id, pointId);
   const annotatedEntries = entries.map((entry) => {
     const resultPointIds = pointIdsByEntryId.get(entry.id);
     return resultPointIds ? { ...entry, resultPointIds } : entry;

@@ -1,4 +1,6 @@
 import type { EditContext } from '../common/EditContext';
+import { indexById } from '../common/lists';
+import { memoizeByReference } from '../common/memoizeByReference';
 import { findPointByPath, getLivePath } from '../io/livePath';
 import type { IoPoint } from '../io/types';
 import { findFreeRectangle, GRID_SIZE } from './layout';
@@ -41,13 +43,7 @@ export function createPointTemplate(point: IoPoint): ElementTemplate {
   };
 }
 
-const pointIndexCache = new WeakMap<readonly IoPoint[], Map<string, IoPoint>>();
-
-function indexPoints(points: readonly IoPoint[]): ReadonlyMap<string, IoPoint> {
-  const pointsById = pointIndexCache.get(points) ?? new Map(points.map((point) => [point.id, point]));
-  pointIndexCache.set(points, pointsById);
-  return pointsById;
-}
+const indexPoints = memoizeByReference((points: readonly IoPoint[]) => indexById(points));
 
 /** Gives each element the current path of its I/O point. An unchanged element keeps its identity. */
 export function resolveTagPaths(elements: readonly HmiElement[], points: readonly IoPoint[]): HmiElement[] {

@@ -1,8 +1,10 @@
-import { memoizeByPoint } from './memoizeByPoint';
+import { memoizeByReference } from '../common/memoizeByReference';
 import type { IoPoint } from './types';
 
 /** `%I0.0`, `I 0.0` and `i0.0` are one address. */
-const getAddressKey = memoizeByPoint(({ address }) => address.toLowerCase().replace(/[\s%]/g, ''));
+const getAddressKey = memoizeByReference(({ address }: IoPoint) =>
+  address.toLowerCase().replace(/[\s%]/g, ''),
+);
 
 /** Returns the IDs of the points whose address another point also has. */
 export function findDuplicatePointIds(points: readonly IoPoint[]): Set<string> {

@@ -1,5 +1,5 @@
 import { isTagPath } from '../tags/isTagPath';
-import { memoizeByPoint } from './memoizeByPoint';
+import { memoizeByReference } from '../common/memoizeByReference';
 import type { IoPoint } from './types';
 
 /** Siemens operands without the IEC percent sign: `E0.0`, `Q 4.1`, `IW64`, `PEW256`, `DB1.DBX0.0`. */
@@ -7,7 +7,7 @@ const SIEMENS_ADDRESS_PATTERN =
   /^(?:[IEQAM]X? *\d+\.[0-7]|P?[IEQAM][BWD] *\d+|DB\d+\.DB[XBWD] *[\d.]+)(?::P)?$/i;
 const PATH_START_PATTERN = /^[\p{L}_]/u;
 
-const selectLivePath = memoizeByPoint(({ address, tag }) => {
+const selectLivePath = memoizeByReference(({ address, tag }: IoPoint) => {
   if (PATH_START_PATTERN.test(address) && !SIEMENS_ADDRESS_PATTERN.test(address)) return address;
   return isTagPath(tag) && !SIEMENS_ADDRESS_PATTERN.test(tag) ? tag : '';
 });

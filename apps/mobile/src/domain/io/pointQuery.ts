@@ -2,7 +2,7 @@ import { joinDetails } from '../common/format';
 import { sortNaturally } from '../common/naturalSort';
 import { findDuplicatePointIds } from './duplicateAddresses';
 import { getLivePath } from './livePath';
-import { memoizeByPoint } from './memoizeByPoint';
+import { memoizeByReference } from '../common/memoizeByReference';
 import type { IoSortField } from './sortPoints';
 import { IO_STATUS_LABELS, type IoKind, type IoPoint, type IoStatus } from './types';
 
@@ -27,8 +27,9 @@ export const DEFAULT_IO_QUERY: IoQuery = {
   sortField: 'tag',
 };
 
-const getSearchableText = memoizeByPoint(({ tag, address, description, terminal, cable, plantCode, note }) =>
-  `${tag} ${address} ${description} ${terminal} ${cable} ${plantCode} ${note}`.toLowerCase(),
+const getSearchableText = memoizeByReference(
+  ({ tag, address, description, terminal, cable, plantCode, note }: IoPoint) =>
+    `${tag} ${address} ${description} ${terminal} ${cable} ${plantCode} ${note}`.toLowerCase(),
 );
 
 function acceptsValue<Value>(acceptedValues: readonly Value[], value: Value): boolean {

@@ -1,5 +1,5 @@
 import { createNaturalSortKey } from '../common/naturalSort';
-import { memoizeByPoint } from './memoizeByPoint';
+import { memoizeByReference } from '../common/memoizeByReference';
 import type { IoPoint } from './types';
 
 export const IO_SORT_FIELDS = ['tag', 'terminal', 'address', 'cable', 'plantCode'] as const;
@@ -7,13 +7,13 @@ export type IoSortField = (typeof IO_SORT_FIELDS)[number];
 
 /** An empty field sorts last. The NUL separator sorts a prefix before its extensions. */
 function createKeyGetter(field: IoSortField, secondaryField: IoSortField) {
-  return memoizeByPoint((point) =>
+  return memoizeByReference((point: IoPoint) =>
     createNaturalSortKey(`${point[field] || '\uffff'}\0${point[secondaryField]}`),
   );
 }
 
 const KEY_GETTERS = {
-  tag: memoizeByPoint((point) => createNaturalSortKey(point.tag)),
+  tag: memoizeByReference((point: IoPoint) => createNaturalSortKey(point.tag)),
   terminal: createKeyGetter('terminal', 'tag'),
   address: createKeyGetter('address', 'tag'),
   cable: createKeyGetter('cable', 'terminal'),

@@ -1,8 +1,5 @@
+import type { Identified } from '../common/lists';
 import type { CollectionName, CollectionRecord, Collections } from './collections';
-
-interface Identified {
-  id: string;
-}
 
 /** `remove` applies first. `put` replaces a record with the same ID at its index, or appends it. */
 interface CollectionEdit<T> {

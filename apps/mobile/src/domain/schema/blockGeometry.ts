@@ -1,5 +1,6 @@
 import type { Rectangle } from '../common/fields';
 import type { Point, Size } from '../common/geometry';
+import { memoizeByReference } from '../common/memoizeByReference';
 import { NETWORK_FIELDS, type Block, type NetworkField, type Topology } from './types';
 
 export const GRID_SIZE = 16;
@@ -44,17 +45,11 @@ export function measureBlock(block: Block): Size {
   return { w: Math.ceil(width / GRID_SIZE) * GRID_SIZE, h: MIN_BLOCK_HEIGHT + lines.length * GRID_SIZE };
 }
 
-const boundsCache = new WeakMap<Block, Rectangle>();
-
-/** Cached by identity, so `block` must not be mutated afterwards. */
-export function getBlockBounds(block: Block): Rectangle {
-  let bounds = boundsCache.get(block);
-  if (!bounds) {
-    bounds = { x: block.x, y: block.y, ...measureBlock(block) };
-    boundsCache.set(block, bounds);
-  }
-  return bounds;
-}
+export const getBlockBounds = memoizeByReference((block: Block): Rectangle => ({
+  x: block.x,
+  y: block.y,
+  ...measureBlock(block),
+}));
 
 export interface BlockLayout {
   block: Block;
@@ -74,12 +69,8 @@ function assignPortSide(layout: BlockLayout, port: number, peer: Rectangle): voi
     layout.topPortMask |= 1 << port;
 }
 
-const layoutCache = new WeakMap<Topology, ReadonlyMap<string, BlockLayout>>();
-
 /** Returns the layouts by block ID. A port of a single-row block faces the peer of its first link. */
-export function getBlockLayouts(topology: Topology): ReadonlyMap<string, BlockLayout> {
-  const cachedLayouts = layoutCache.get(topology);
-  if (cachedLayouts) return cachedLayouts;
+export const getBlockLayouts = memoizeByReference((topology: Topology): ReadonlyMap<string, BlockLayout> => {
   const layouts = new Map<string, BlockLayout>();
   for (const block of topology.blocks)
     layouts.set(block.id, { block, bounds: getBlockBounds(block), usedPorts: [], topPortMask: 0 });
@@ -90,9 +81,8 @@ export function getBlockLayouts(topology: Topology): ReadonlyMap<string, BlockLa
     assignPortSide(from, link.fromPort, to.bounds);
     assignPortSide(to, link.toPort, from.bounds);
   }
-  layoutCache.set(topology, layouts);
   return layouts;
-}
+});
 
 export interface PortPosition extends Point {
   /** The outward direction along y. */

@@ -1,3 +1,4 @@
+import { appendToGroup } from '../common/lists';
 import { describePort, joinNames } from './items';
 import { NETWORK_FIELD_LABELS } from './networkFields';
 import type { Block, Topology } from './types';
@@ -10,12 +11,8 @@ export interface SchemaWarning {
 
 function listRepeatedGroups<Item>(items: readonly Item[], getKey: (item: Item) => string) {
   const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else if (key) groups.set(key, [item]);
-  }
+  for (const item of items) appendToGroup(groups, getKey(item), item);
+  groups.delete('');
   return [...groups.values()].filter((group) => group.length > 1);
 }
 

@@ -1,4 +1,5 @@
 import type { Rectangle } from '../../domain/common/fields';
+import { indexById } from '../../domain/common/lists';
 import { measureBlock } from '../../domain/schema/blockGeometry';
 import { snapToGrid } from '../../domain/schema/edits/placement';
 import { computeBoundingBox, type Point, type Size } from '../../domain/common/geometry';
@@ -23,7 +24,7 @@ type Neighbours = ReadonlyMap<Block, readonly Block[]>;
 
 /** Each block's neighbours are in the order of its ports, so that the links of a fan-out do not cross. */
 function listNeighbours(blocks: readonly Block[], links: readonly Link[]): Neighbours {
-  const blocksById = new Map(blocks.map((block) => [block.id, block]));
+  const blocksById = indexById(blocks);
   const neighbours = new Map<Block, Block[]>(blocks.map((block) => [block, []]));
   const ends = links.flatMap(({ fromBlock, fromPort, toBlock, toPort }) => [
     { blockId: fromBlock, port: fromPort, peerId: toBlock },

@@ -1,3 +1,4 @@
+import { appendToGroup } from '../../domain/common/lists';
 import { createLink } from '../../domain/schema/createItems';
 import { MAX_PORT_COUNT, type Link } from '../../domain/schema/types';
 import { parseRows, type ParseContext } from '../table/parseRows';
@@ -22,11 +23,7 @@ function createBlockIndex(blocks: readonly BlockRow[], getText: (block: BlockRow
   const blocksByKey = new Map<string, BlockRow[]>();
   for (const block of blocks) {
     const text = getText(block);
-    for (const key of text === undefined ? [] : createKeys(text)) {
-      const group = blocksByKey.get(key) ?? [];
-      group.push(block);
-      blocksByKey.set(key, group);
-    }
+    for (const key of text === undefined ? [] : createKeys(text)) appendToGroup(blocksByKey, key, block);
   }
   return (text: string | undefined) =>
     text === undefined

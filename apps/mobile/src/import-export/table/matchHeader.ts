@@ -1,3 +1,5 @@
+import { appendToGroup } from '../../domain/common/lists';
+import { memoizeByReference } from '../../domain/common/memoizeByReference';
 import type { TableDefinition } from './types';
 import { normalizeTerm, splitTerms, splitWords } from './vocabulary';
 
@@ -43,15 +45,7 @@ const ATTRIBUTE_WORDS = new Set(
     acknowledgement, acknowledgment, enabled, enable, list, liste, plan, total, severity, priority, port, bit, tb`),
 );
 
-const nameIndexes = new WeakMap<TableDefinition, NameIndex>();
-
-function appendToGroup<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
-  groups.set(key, [...(groups.get(key) ?? []), item]);
-}
-
-function getNameIndex(definition: TableDefinition): NameIndex {
-  const cachedIndex = nameIndexes.get(definition);
-  if (cachedIndex) return cachedIndex;
+const getNameIndex = memoizeByReference((definition: TableDefinition): NameIndex => {
   const index: NameIndex = { exactMatchesByTerm: new Map(), namesByPrefix: new Map(), compoundHeads: [] };
   for (const [field, { label, names = [], fallbackNames = [], isInternal }] of Object.entries(
     definition.columns,
@@ -76,9 +70,8 @@ function getNameIndex(definition: TableDefinition): NameIndex {
       }),
     );
   }
-  nameIndexes.set(definition, index);
   return index;
-}
+});
 
 /** True if `word` is `knownWord`, its plural, or an abbreviation of at least three letters. */
 function matchesWord(word: string | undefined, knownWord: string): boolean {

@@ -1,4 +1,5 @@
 import { describeFieldChange } from '../../domain/changes/types';
+import { indexUniqueItems } from '../../domain/common/lists';
 import type { RowLocation, TableDefinition } from './types';
 
 /** A valid row with the record that the project would hold after the import. */
@@ -9,19 +10,6 @@ export interface PlannedRow<Fields> {
   existingId?: string;
   /** Empty for a new record and for a duplicate that changes nothing. */
   changeText: string;
-}
-
-/** Maps each key to its only item, or to undefined if several items have it. */
-function indexUniqueItems<Item>(
-  items: readonly Item[],
-  getKey: (item: Item) => string,
-): Map<string, Item | undefined> {
-  const itemsByKey = new Map<string, Item | undefined>();
-  for (const item of items) {
-    const key = getKey(item);
-    itemsByKey.set(key, itemsByKey.has(key) ? undefined : item);
-  }
-  return itemsByKey;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { indexById } from '../../common/lists';
 import { clearFilters, filterPoints, type IoQuery } from '../pointQuery';
 import { sortPoints } from '../sortPoints';
 import type { IoPoint } from '../types';
@@ -40,8 +41,7 @@ export function createCheckSequence(
 
 /** Applies edits and deletions of the project's points. After a deleted current point, its successor is current. */
 export function refreshSequence(sequence: CheckSequence, allPoints: readonly IoPoint[]): CheckSequence {
-  const pointsById = new Map<string, IoPoint>();
-  for (const point of allPoints) pointsById.set(point.id, point);
+  const pointsById = indexById(allPoints);
   const points: IoPoint[] = [];
   let { index } = sequence;
   sequence.points.forEach(({ id }, previousIndex) => {

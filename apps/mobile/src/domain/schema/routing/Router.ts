@@ -1,5 +1,6 @@
 import type { Rectangle } from '../../common/fields';
 import type { Point } from '../../common/geometry';
+import { indexById } from '../../common/lists';
 import { getBlockLayouts, getPortPosition, type BlockLayout } from '../blockGeometry';
 import type { Link, Topology } from '../types';
 import { findRoutePoints } from './findRoutePoints';
@@ -59,7 +60,7 @@ export class Router {
       hasChanged ||=
         previousLinks.length !== this.links.length ||
         previousLinks.some((link, index) => !areEndsEqual(link, this.links[index]));
-      const linksById = new Map(this.links.map((link) => [link.id, link]));
+      const linksById = indexById(this.links);
       this.linkEntries.forEach((entry, id) => {
         if (!areEndsEqual(entry.link, linksById.get(id))) this.removeLink(entry);
       });
