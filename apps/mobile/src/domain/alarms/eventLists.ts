@@ -1,5 +1,5 @@
-import { createTextMatcher } from '../changes/filterChanges';
 import { formatDateTime, joinDetails } from '../common/format';
+import { createTextMatcher } from '../common/textSearch';
 import { ALARM_SEVERITIES, ALARM_SEVERITY_LABELS, type AlarmEvent, type AlarmSeverity } from './types';
 
 /** What the monitor currently evaluates. */

@@ -18,3 +18,14 @@ const ipv4Schema = z.ipv4();
 export function isIpv4Address(text: string): boolean {
   return ipv4Schema.safeParse(text).success;
 }
+
+/** A text field that holds a whole number from `min` to `max`. */
+export function createIntegerField(min: number, max: number) {
+  const message = `Enter ${min} to ${max}.`;
+  return z
+    .string()
+    .trim()
+    .regex(/^\d+$/, message)
+    .transform(Number)
+    .pipe(z.number().min(min, message).max(max, message));
+}

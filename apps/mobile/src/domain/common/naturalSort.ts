@@ -17,13 +17,15 @@ export interface SortEntry<Item> {
   item: Item;
 }
 
+export function compareKeys(left: { key: string }, right: { key: string }): number {
+  return left.key < right.key ? -1 : left.key > right.key ? 1 : 0;
+}
+
 export function createSortedEntries<Item>(
   items: readonly Item[],
   getText: (item: Item) => string,
 ): SortEntry<Item>[] {
-  return items
-    .map((item) => ({ key: createNaturalSortKey(getText(item)), item }))
-    .sort((left, right) => (left.key < right.key ? -1 : left.key > right.key ? 1 : 0));
+  return items.map((item) => ({ key: createNaturalSortKey(getText(item)), item })).sort(compareKeys);
 }
 
 export function sortNaturally<Item>(items: readonly Item[], getText: (item: Item) => string): Item[] {

@@ -1,5 +1,6 @@
 import { joinDetails } from '../common/format';
 import { sortNaturally } from '../common/naturalSort';
+import { splitSearchWords } from '../common/textSearch';
 import { findDuplicatePointIds } from './duplicateAddresses';
 import { getLivePath } from './livePath';
 import { memoizeByReference } from '../common/memoizeByReference';
@@ -46,7 +47,7 @@ export function filterPoints(
   query: IoQuery,
   missingPaths: ReadonlySet<string>,
 ): IoPoint[] {
-  const words = query.searchText.toLowerCase().match(/\S+/g) ?? [];
+  const words = splitSearchWords(query.searchText);
   const duplicateIds = query.isFlaggedOnly ? findDuplicatePointIds(points) : undefined;
   return points.filter(
     (point) =>

@@ -1,4 +1,4 @@
-import { createNaturalSortKey } from '../common/naturalSort';
+import { compareKeys, createNaturalSortKey } from '../common/naturalSort';
 import { memoizeByReference } from '../common/memoizeByReference';
 import type { IoPoint } from './types';
 
@@ -25,6 +25,6 @@ export function sortPoints(points: readonly IoPoint[], field: IoSortField): IoPo
   const getKey = KEY_GETTERS[field];
   return points
     .map((point) => ({ key: getKey(point), point }))
-    .sort((left, right) => (left.key < right.key ? -1 : left.key > right.key ? 1 : 0))
+    .sort(compareKeys)
     .map(({ point }) => point);
 }

@@ -1,17 +1,6 @@
 import { z } from 'zod';
 
-import { isIpv4Address } from '../common/fields';
-
-/** A text field that holds a whole number from `min` to `max`. */
-export function createIntegerField(min: number, max: number) {
-  const message = `Enter ${min} to ${max}.`;
-  return z
-    .string()
-    .trim()
-    .regex(/^\d+$/, message)
-    .transform(Number)
-    .pipe(z.number().min(min, message).max(max, message));
-}
+import { createIntegerField, isIpv4Address } from '../common/fields';
 
 /** A text field that holds an IPv4 address. A decimal keypad may offer a comma in place of the point. */
 export const ipAddressField = z

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createIntegerField } from '../project/connectionForm';
+import { createIntegerField } from '../common/fields';
 import { nameSchema } from '../project/types';
 import type { FieldResult } from './networkFields';
 import { MAX_PORT_COUNT } from './types';

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { zipSync } from 'fflate';
 
 import { NULL_TASK_MONITOR, TaskCancelledError } from '../../domain/common/task';
-import { formatCsvRow } from '../csv';
+import { formatCsvRow } from '../../domain/common/csv';
 import { LIST_TYPES } from '../listTypes';
 import { parseCsvRows } from '../read/readCsv';
 import { readImportFile } from '../read/readImportFile';

@@ -1,7 +1,7 @@
 import type { AlarmDefinition } from '../../domain/alarms/types';
 import { IO_STATUS_LABELS, type IoPoint } from '../../domain/io/types';
 import { NETWORK_FIELDS, type NetworkSchema } from '../../domain/schema/types';
-import type { CellValue } from '../csv';
+import type { CellValue } from '../../domain/common/csv';
 import { FAULT_TABLE } from '../faults/faultTable';
 import { IO_TABLE } from '../io/ioTable';
 import type { ListType } from '../listTypes';

@@ -7,7 +7,7 @@ import {
 import { ALARM_SEVERITY_LABELS, LEVEL_LABELS, type AlarmEvent } from '../../domain/alarms/types';
 import { formatDateTime } from '../../domain/common/format';
 import { parseDecimal } from '../../domain/common/parseDecimal';
-import type { CellValue } from '../csv';
+import type { CellValue } from '../../domain/common/csv';
 import type { ExportTable } from './writeTables';
 
 /** Empty unless the start and the end were both observed, so that a sum over the column is not wrong. */

@@ -1,8 +1,8 @@
 import { unzipSync, zipSync } from 'fflate';
 import type { CellObject } from 'xlsx';
 
-import { NULL_TASK_MONITOR, type TaskMonitor } from '../../domain/common/task';
-import { CSV_BOM, CSV_MIME_TYPE, formatCsvRow, type CellValue } from '../csv';
+import { forEachRow, NULL_TASK_MONITOR, type TaskMonitor } from '../../domain/common/task';
+import { CSV_BOM, CSV_MIME_TYPE, formatCsvRow, type CellValue } from '../../domain/common/csv';
 
 export interface ExportTable {
   /** The sheet name: at most 31 characters, and none of `\ / ? * [ ] :`. */
@@ -18,7 +18,6 @@ export const EXPORT_MIME_TYPES: Record<ExportFormat, string> = {
   csv: CSV_MIME_TYPE,
 };
 
-const ROWS_PER_PROGRESS_REPORT = 200;
 const TEXT_NUMBER_FORMAT = '@';
 /** The number of text-formatted rows in a table without records. */
 const TEMPLATE_ROW_COUNT = 500;
@@ -32,10 +31,7 @@ async function writeCsv(tables: readonly ExportTable[], monitor: TaskMonitor): P
   const sections: string[] = [];
   for (const { name, headers, rows } of tables) {
     const lines = [tables.length > 1 ? formatCsvRow([`[${name}]`]) : '', formatCsvRow(headers)];
-    for (const [index, row] of rows.entries()) {
-      if (index % ROWS_PER_PROGRESS_REPORT === 0) await monitor.reportProgress(index / rows.length);
-      lines.push(formatCsvRow(row));
-    }
+    await forEachRow(rows, monitor, (row) => lines.push(formatCsvRow(row)));
     sections.push(lines.join(''));
   }
   return new TextEncoder().encode(CSV_BOM + sections.join('\r\n'));

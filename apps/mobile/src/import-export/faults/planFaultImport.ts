@@ -1,9 +1,10 @@
+import { DEFAULT_TRIGGER } from '../../domain/alarms/alarmRules';
 import type { AlarmDefinition, AlarmDefinitionFields } from '../../domain/alarms/types';
 import { validateDefinition } from '../../domain/alarms/validateDefinition';
+import { forEachRow, scaleProgress } from '../../domain/common/task';
 import { isTagPath } from '../../domain/tags/isTagPath';
-import { scaleProgress } from '../scaleProgress';
 import { describeChanges, matchRecords, type PlannedRow } from '../table/matchRecords';
-import { describeLocation, forEachRow, parseRows, SkippedRow, type ParseContext } from '../table/parseRows';
+import { describeLocation, parseRows, SkippedRow, type ParseContext } from '../table/parseRows';
 import { quoteCell, RowError } from '../table/RowReader';
 import type { RowLocation } from '../table/types';
 import { FAULT_TABLE } from './faultTable';
@@ -14,8 +15,6 @@ export interface FaultPlan {
   rows: PlannedRow<AlarmDefinitionFields>[];
   priorityScale?: PriorityScale;
 }
-
-const DEFAULT_TRIGGER = 1;
 
 function getTagKey({ tagPath }: FaultRow): string {
   return tagPath.toLowerCase();

@@ -1,8 +1,8 @@
+import { forEachRow, scaleProgress } from '../../domain/common/task';
 import { findDuplicatePointIds } from '../../domain/io/duplicateAddresses';
 import type { IoKind, IoPoint } from '../../domain/io/types';
-import { scaleProgress } from '../scaleProgress';
 import { describeChanges, matchRecords, type PlannedRow } from '../table/matchRecords';
-import { describeLocation, forEachRow, parseRows, SkippedRow, type ParseContext } from '../table/parseRows';
+import { describeLocation, parseRows, SkippedRow, type ParseContext } from '../table/parseRows';
 import { quoteCell, RowError } from '../table/RowReader';
 import type { RowLocation } from '../table/types';
 import { foldText } from '../table/vocabulary';

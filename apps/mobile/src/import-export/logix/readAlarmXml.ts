@@ -1,6 +1,6 @@
 import { parseDecimal } from '../../domain/common/parseDecimal';
 import type { TaskMonitor } from '../../domain/common/task';
-import type { CellValue } from '../csv';
+import type { CellValue } from '../../domain/common/csv';
 import { FAULT_TABLE, type FaultColumn } from '../faults/faultTable';
 import { convertLogixSeverity } from '../faults/faultValues';
 import { assertRowCount } from '../limits';

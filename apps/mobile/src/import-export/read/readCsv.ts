@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import type { TaskMonitor } from '../../domain/common/task';
-import { removeFormulaGuard } from '../csv';
+import { removeFormulaGuard } from '../../domain/common/csv';
 import { assertRowCount, MAX_SHEET_ROW_COUNT } from '../limits';
 import { TABLE_DEFINITIONS } from '../listTypes';
 import { countKnownHeaders } from '../table/matchHeader';

@@ -1,3 +1,4 @@
+import { truncateText } from '../../domain/common/format';
 import { listDecimalSeparators, parseCellNumber, type DecimalSeparator } from './parseCellNumber';
 import type { SheetRow, TableLayout } from './types';
 import { isPlaceholder } from './vocabulary';
@@ -14,7 +15,7 @@ const TITLE_PATTERN = /^(?![A-Z]{1,4} \d{2,}\w*$)(\S+\s|\[.*\]$|.*:$)/;
 
 /** Quotes a cell for a message. */
 export function quoteCell(text: string): string {
-  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+  return `“${truncateText(text, MAX_QUOTED_LENGTH)}”`;
 }
 
 /** Reads the cells of one table by field, one row at a time. Its getters throw RowError for an invalid cell. */

@@ -1,4 +1,4 @@
-import type { CellValue } from '../csv';
+import type { CellValue } from '../../domain/common/csv';
 import type { SheetRow, TableDefinition, TableLayout } from './types';
 
 export type FixedRow<Field extends string> = Pick<SheetRow, 'rowNumber' | 'error' | 'skipReason'> & {

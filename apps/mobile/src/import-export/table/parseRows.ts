@@ -1,7 +1,7 @@
-import type { TaskMonitor } from '../../domain/common/task';
+import { truncateText } from '../../domain/common/format';
+import { forEachRow, scaleProgress, type TaskMonitor } from '../../domain/common/task';
 import { assertRowCount } from '../limits';
 import { collapseWhitespace } from '../read/cleanCellText';
-import { scaleProgress } from '../scaleProgress';
 import { RowError, RowReader } from './RowReader';
 import type { ParsedRow, RowLocation, RowMessages, SheetRow, TableDefinition, TableLayout } from './types';
 
@@ -18,16 +18,13 @@ export class SkippedRow {
   constructor(readonly reason: string) {}
 }
 
-const ROWS_PER_PROGRESS_REPORT = 100;
 const MAX_EXCERPT_LENGTH = 90;
 const TOTAL_PATTERN = /^((grand |sub)?totals?|sum|(zwischen|gesamt)?summe|gesamt)(:.*)?$/i;
 const RULE_PATTERN = /^[-=_*\x1a]+$/;
 
 export function createExcerpt(cells: readonly string[]): string {
   const text = cells.filter(Boolean).join(' · ');
-  return collapseWhitespace(
-    text.length > MAX_EXCERPT_LENGTH ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…` : text,
-  );
+  return collapseWhitespace(truncateText(text, MAX_EXCERPT_LENGTH));
 }
 
 /** Returns a function that recognizes a repetition of the header, and returns the column indexes that it sets. */
@@ -83,18 +80,6 @@ function assertRowShape(
   throw new RowError(
     `The row has more cells than the header. Put text that contains ${delimiterName} in quotation marks.`,
   );
-}
-
-/** Iterates with progress reports, so that the screen stays responsive and the user can cancel. */
-export async function forEachRow<Row>(
-  rows: readonly Row[],
-  monitor: TaskMonitor,
-  visitRow: (row: Row) => void,
-): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_PROGRESS_REPORT) {
-    await monitor.reportProgress(start / rows.length);
-    for (const row of rows.slice(start, start + ROWS_PER_PROGRESS_REPORT)) visitRow(row);
-  }
 }
 
 /** Parses every included table of `definition`. Each non-empty row becomes a record, an error or a skipped row. */

@@ -9,8 +9,8 @@ import { Thumbnail } from '../../components/media/Thumbnail';
 import { Row } from '../../components/Row';
 import { ScrollColumn } from '../../components/Screen';
 import { SearchField } from '../../components/TextField';
-import { createTextMatcher } from '../../domain/changes/filterChanges';
 import { formatCount, joinDetails } from '../../domain/common/format';
+import { createTextMatcher } from '../../domain/common/textSearch';
 import type { DocumentPage } from '../../domain/documents/types';
 import { radius, useStyles, type Theme } from '../../theme';
 

@@ -4,7 +4,7 @@ import { runAction } from '../../components/overlay/dialogs';
 import { runTask } from '../../components/overlay/runTask';
 import { showToast } from '../../components/overlay/Toast';
 import { getErrorMessage } from '../../domain/common/format';
-import { TaskCancelledError, type TaskMonitor } from '../../domain/common/task';
+import { scaleProgress, TaskCancelledError, type TaskMonitor } from '../../domain/common/task';
 import { useServices } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import {
@@ -18,7 +18,6 @@ import { commitImport } from '../../import-export/commitImport';
 import { loadImportRecords, loadLastImport, type LastImport } from '../../import-export/lastImport';
 import type { ListType } from '../../import-export/listTypes';
 import { readImportFile } from '../../import-export/read/readImportFile';
-import { scaleProgress } from '../../import-export/scaleProgress';
 import { countPlannedRows, omitUpdates } from '../../import-export/summarizePlan';
 import { findEditedRecordIds, undoImport } from '../../import-export/undoImport';
 import type { PickedFile } from '../../services';

@@ -11,7 +11,7 @@ import type { TaskMonitor } from '../../domain/common/task';
 import type { TrendSession } from '../../domain/trends/types';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
-import { CSV_MIME_TYPE } from '../../import-export/csv';
+import { CSV_MIME_TYPE } from '../../domain/common/csv';
 import { getFileName } from '../../storage/paths';
 import { exportLogArchive, exportLogFile } from '../../storage/trendLog/exportTrendLog';
 import type { LogFileInfo } from '../../storage/trendLog/TrendLogFiles';

@@ -1,6 +1,6 @@
 import { convertToNumber } from '../../domain/tags/formatTagValue';
 import type { TagReading } from '../../domain/tags/types';
-import { CSV_BOM, formatCsvRow } from '../../import-export/csv';
+import { CSV_BOM, formatCsvRow } from '../../domain/common/csv';
 
 export const LINE_END = '\r\n';
 const TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length;
