@@ -65,6 +65,7 @@ assert.match(manifest, /RNBackgroundActionsTask"[^>]*foregroundServiceType="conn
 assert.match(manifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
 assert.match(manifest, /TransportBackendDiscovery" tools:node="remove"/);
 assert.match(manifest, /android:allowBackup="false"/);
+assert.match(manifest, /android:supportsRtl="false"/);
 assert(
   existsSync(path.join(APP_DIRECTORY, 'android/app/src/main/res/mipmap-mdpi/ic_launcher_monochrome.webp')),
   'the notification icon of the background task is missing',

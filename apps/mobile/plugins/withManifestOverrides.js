@@ -13,6 +13,10 @@ module.exports = function withManifestOverrides(expoConfig) {
     const { manifest } = AndroidConfig.Manifest.ensureToolsAvailable(config.modResults);
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
 
+    // With a right-to-left system language, `left` would be mirrored on the canvases but touches would not.
+    application.$['android:supportsRtl'] = 'false';
+    application.$['tools:replace'] = 'android:allowBackup,android:supportsRtl';
+
     // Android 14 requires a foreground service type, which react-native-background-actions does not declare.
     setChildElement(application, 'service', 'com.asterinet.react.bgactions.RNBackgroundActionsTask', {
       'android:exported': 'false',
