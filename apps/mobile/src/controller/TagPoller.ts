@@ -11,11 +11,15 @@ const FIRST_READ_DELAY_MS = 20;
 const IDLE_RATIO = 0.25;
 /** A reading that is this overdue is no longer presented as live. */
 const STALE_AFTER_MS = 1500;
+/** During a download, a controller can report valid tags as missing for a few seconds. */
+const MISSING_AFTER_MS = 10_000;
 
 export interface PollCycle {
   atMs: number;
   /** One reading per subscribed path, in order. */
   readings: readonly TagReading[];
+  /** True if nothing was read: the connection changed, a reply is overdue or the app was suspended. */
+  isInterrupted?: boolean;
 }
 
 interface PollSubscription {
@@ -25,14 +29,12 @@ interface PollSubscription {
   subscriber: Subscriber<PollCycle>;
 }
 
-function createReading(result: TagReadResult, readAtMs: number): TagReading {
+function createReading(result: TagReadResult, readAtMs: number, previous = PENDING_READING): TagReading {
   if (!result.error) return { status: 'live', value: result.value, type: result.type, readAtMs };
-  return {
-    status: 'unreadable',
-    readAtMs,
-    reason: result.error.message,
-    isMissing: result.error.details.cause === 'missing',
-  };
+  const isMissing = result.error.details.cause === 'missing';
+  if (isMissing && 'value' in previous && Math.abs(readAtMs - previous.readAtMs) < MISSING_AFTER_MS)
+    return previous.status === 'stale' ? previous : { ...previous, status: 'stale' };
+  return { status: 'unreadable', readAtMs, reason: result.error.message, isMissing };
 }
 
 /** Merges all subscriptions into non-overlapping read cycles in which each path is read once. */
@@ -151,12 +153,15 @@ export class TagPoller {
       if (reading.status === 'live') this.readings.set(path, { ...reading, status: 'stale' });
       else if (reading.status === 'unreadable') this.readings.delete(path);
     }
-    this.emitCycle([...this.subscriptions], Date.now());
+    this.emitCycle([...this.subscriptions], { atMs: Date.now(), isInterrupted: true });
   }
 
-  private emitCycle(subscriptions: readonly PollSubscription[], atMs: number): void {
+  private emitCycle(subscriptions: readonly PollSubscription[], cycle: Omit<PollCycle, 'readings'>): void {
     for (const { paths, subscriber } of subscriptions) {
-      subscriber.next({ atMs, readings: paths.map((path) => this.readings.get(path) ?? PENDING_READING) });
+      subscriber.next({
+        ...cycle,
+        readings: paths.map((path) => this.readings.get(path) ?? PENDING_READING),
+      });
     }
   }
 
@@ -215,10 +220,10 @@ export class TagPoller {
     this.readingClient = undefined;
     this.lastCycleDurationMs = Math.max(0, endMs - startMs);
     this.idleUntilMs = endMs + Math.min(this.lastCycleDurationMs * IDLE_RATIO, STALE_AFTER_MS);
-    results.forEach((result, index) =>
-      this.readings.set(paths[index] as string, createReading(result, endMs)),
+    paths.forEach((path, index) =>
+      this.readings.set(path, createReading(results[index] as TagReadResult, endMs, this.readings.get(path))),
     );
-    this.emitCycle(dueSubscriptions, endMs);
+    this.emitCycle(dueSubscriptions, { atMs: endMs });
     this.scheduleNextCycle();
   }
 }

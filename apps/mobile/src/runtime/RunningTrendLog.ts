@@ -12,7 +12,7 @@ const FLUSH_DELAY_MS = 500;
 
 function describeMissingValue(reading: TagReading): string {
   if (reading.status === 'unreadable') return `cannot be read: ${reading.reason}`;
-  return 'type' in reading ? `is a ${reading.type.name} and has no numeric value` : 'was not read';
+  return reading.status === 'live' ? `is a ${reading.type.name} and has no numeric value` : 'was not read';
 }
 
 /** One log from start to stop: its record, its files and its flush timer. */

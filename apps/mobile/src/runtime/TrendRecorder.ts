@@ -207,9 +207,8 @@ export class TrendRecorder {
     this.publishChange();
   }
 
-  private recordCycle({ atMs, readings }: PollCycle): void {
-    const isStale = readings.some(({ status }) => status === 'stale' || status === 'pending');
-    if (isStale) this.openGap(atMs, this.describeConnectionGap());
+  private recordCycle({ atMs, readings, isInterrupted }: PollCycle): void {
+    if (isInterrupted) this.openGap(atMs, this.describeConnectionGap());
     else if (!this.isSuspended) this.recordSample(atMs, readings);
     this.publishChange();
   }

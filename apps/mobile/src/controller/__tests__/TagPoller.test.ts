@@ -116,3 +116,14 @@ test('values turn stale if a cycle starts before the return to the foreground is
   poller.detectSuspension();
   expect(poller.getReading('Batch_Target').status).toBe('stale');
 });
+
+test('a path that was live stays stale for 10 s before it counts as missing', async () => {
+  const { poller, line } = await createPoller();
+  poller.watchTags(['Batch_Target'], 250).subscribe();
+  await jest.advanceTimersByTimeAsync(100);
+  line.memory.deleteTag('Batch_Target');
+  await jest.advanceTimersByTimeAsync(9000);
+  expect(poller.getReading('Batch_Target')).toMatchObject({ status: 'stale', value: 24000 });
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(poller.getReading('Batch_Target')).toMatchObject({ status: 'unreadable', isMissing: true });
+});

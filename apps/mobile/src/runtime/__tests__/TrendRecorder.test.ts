@@ -205,3 +205,11 @@ test('deleting the running log stops it and removes its files', async () => {
   await jest.advanceTimersByTimeAsync(1000);
   expect([store.getState().trendSessions, files.listFilePaths(`${store.directory}/logs`)]).toEqual([[], []]);
 });
+
+test('a tag that disappears is logged as empty, and the other tags continue without a gap', async () => {
+  const { session, trends, readLines } = await startLogging('Batch_Target', 'Fill_Volume');
+  session.simulator.memory.deleteTag('Batch_Target');
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(readLines()).toEqual(expect.arrayContaining(['# NOTE: Batch_Target was not read,,', ',500']));
+  expect(trends.getSnapshot().data.gaps).toEqual([]);
+});

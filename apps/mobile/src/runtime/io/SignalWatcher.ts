@@ -186,12 +186,10 @@ export class SignalWatcher {
       .subscribe((cycle) => this.handleCycle(pathKeys, cycle));
   }
 
-  private handleCycle(pathKeys: readonly string[], { atMs, readings }: PollCycle): void {
+  private handleCycle(pathKeys: readonly string[], { atMs, readings, isInterrupted }: PollCycle): void {
     const source = getCheckSource(this.session.connection.state.getState());
     if (!source) return this.interruptWatch('connection');
-    // The poller marks all readings of a cycle stale together, so the first one represents them.
-    const status = readings[0]?.status;
-    if (status === 'stale' || status === 'pending') return this.interruptWatch('stalled');
+    if (isInterrupted) return this.interruptWatch('stalled');
     if (isCycleOverdue(this.lastLiveAtMs, atMs)) this.interruptWatch('stalled');
     this.lastLiveAtMs = atMs;
 
