@@ -5,7 +5,12 @@ import { getTimestamp, type EditContext } from '../domain/common/EditContext';
 import { getErrorMessage } from '../domain/common/format';
 import { countIoStatuses } from '../domain/io/statusCounts';
 import { listMediaFiles, type CollectionName, type Collections } from '../domain/project/collections';
-import { applyTransaction, listEditedCollections, type Transaction } from '../domain/project/transaction';
+import {
+  applyTransaction,
+  combineTransactions,
+  listEditedCollections,
+  type Transaction,
+} from '../domain/project/transaction';
 import { projectSchema, type Project, type ProjectSummary } from '../domain/project/types';
 import type { FileStore } from './FileStore';
 import { appendJournalEntry, transactionSchema, type JournalEntry } from './journal';
@@ -71,8 +76,7 @@ export class ProjectStore {
     const previousState = this.getState();
     const transaction = annotateResultChanges(previousState.ioPoints, requestedTransaction);
     transactionSchema.parse(transaction);
-    this.sequence += 1;
-    this.unsavedEntries.push({ sequence: this.sequence, transaction });
+    this.enqueueTransaction(transaction);
     for (const name of listEditedCollections(transaction)) this.dirtyCollections.add(name);
     this.state.setState({
       ...applyTransaction(previousState, transaction),
@@ -119,6 +123,13 @@ export class ProjectStore {
    */
   releaseFiles(findSuccessor: () => ProjectStore | undefined): void {
     this.findSuccessor = findSuccessor;
+  }
+
+  /** Keeps at most two entries while saves fail. The first may already be in the journal, so it never changes. */
+  private enqueueTransaction(transaction: Transaction): void {
+    const secondEntry = this.unsavedEntries[1];
+    if (secondEntry) secondEntry.transaction = combineTransactions(secondEntry.transaction, transaction);
+    else this.unsavedEntries.push({ sequence: (this.sequence += 1), transaction });
   }
 
   private compactJournal(): void {

@@ -41,6 +41,18 @@ export function applyCollectionEdits(
   return result;
 }
 
+/** Returns one transaction with the effect of `first` followed by `second`. */
+export function combineTransactions(first: Transaction, second: Transaction): Transaction {
+  const combinedEdits = listEditedCollections(second).map((name) => [
+    name,
+    {
+      remove: [...new Set([...(first[name]?.remove ?? []), ...(second[name]?.remove ?? [])])],
+      put: applyCollectionEdits(first[name]?.put ?? [], [second[name] ?? {}]),
+    },
+  ]);
+  return { ...first, ...Object.fromEntries(combinedEdits) };
+}
+
 /** Returns the edited collections only. */
 export function applyTransaction(collections: Collections, transaction: Transaction): Partial<Collections> {
   return Object.fromEntries(

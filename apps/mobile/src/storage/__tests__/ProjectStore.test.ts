@@ -159,3 +159,27 @@ test('a missing collection file is reported as damage', () => {
   files.deletePath(getCollectionPath(store.directory, 'ioPoints'));
   expect(reopenStore).toThrow(/ioPoints\.json is damaged/);
 });
+
+test('edits during a save failure are combined, and a retry saves their result', () => {
+  const editArbitrary = fc.record({ index: fc.nat(3), removes: fc.boolean(), puts: fc.boolean() });
+  fc.assert(
+    fc.property(fc.array(editArbitrary, { minLength: 5 }), (edits) => {
+      const { files, store, reopenStore } = openProject();
+      files.scheduleFault('diskFull', 0);
+      checkPoint(store, 0);
+      checkPoint(store, 1);
+      edits.forEach(({ index, removes, puts }, editIndex) => {
+        const point = createIoPoint(index, { note: String(editIndex) });
+        store.commitTransaction({
+          ioPoints: { remove: removes ? [point.id] : [], put: puts ? [point] : [] },
+        });
+      });
+      files.clearFault();
+      const appendFile = jest.spyOn(files, 'appendFile');
+      store.flushEdits();
+      expect(appendFile).toHaveBeenCalledTimes(2);
+      expect(getContent(reopenStore())).toEqual(getContent(store));
+    }),
+    { numRuns: 40 },
+  );
+});
