@@ -22,7 +22,7 @@ export async function runCommand(commandArguments: string[]): Promise<string> {
   const context = { generateId: () => randomUUID(), getTimeMs: () => Date.now() };
   const transaction = buildImportTransaction(preview, fileName, { ioPoints: [], schemas: [] }, context);
   return renderReport({
-    ...buildReport(transaction),
+    ...(await buildReport(transaction)),
     projectName: fileName,
     createdAtMs: context.getTimeMs(),
   });

@@ -5,7 +5,7 @@ import { useSession } from '../hooks/useSession';
 import { renderReport } from '../reports/renderReport';
 import type { ReportContent } from '../reports/types';
 import { sanitizeFileName } from '../storage/paths';
-import { showMenu } from './overlay/dialogs';
+import { showMenu, type MenuItem } from './overlay/dialogs';
 import { runTask } from './overlay/runTask';
 
 type ReportBuilder = (monitor: TaskMonitor) => ReportContent | Promise<ReportContent>;
@@ -32,11 +32,13 @@ export function usePrintReport() {
         );
     });
 
-  const showPrintMenu = (title: string, buildReport: ReportBuilder) =>
-    showMenu(title, [
-      { label: 'Print', icon: 'print-outline', onSelect: () => outputReport('print', buildReport) },
-      { label: 'Share PDF', icon: 'share-outline', onSelect: () => outputReport('share', buildReport) },
-    ]);
+  const createPrintItems = (buildReport: ReportBuilder): MenuItem[] => [
+    { label: 'Print', icon: 'print-outline', onSelect: () => outputReport('print', buildReport) },
+    { label: 'Share PDF', icon: 'share-outline', onSelect: () => outputReport('share', buildReport) },
+  ];
 
-  return { outputReport, showPrintMenu };
+  const showPrintMenu = (title: string, buildReport: ReportBuilder) =>
+    showMenu(title, createPrintItems(buildReport));
+
+  return { outputReport, createPrintItems, showPrintMenu };
 }

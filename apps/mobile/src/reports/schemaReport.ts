@@ -4,7 +4,7 @@ import { clampNumber } from '../domain/common/clampNumber';
 import type { Rectangle } from '../domain/common/fields';
 import { formatDate, formatInteger } from '../domain/common/format';
 import { sortNaturally } from '../domain/common/naturalSort';
-import type { TaskMonitor } from '../domain/common/task';
+import { NULL_TASK_MONITOR } from '../domain/common/task';
 import { NAME_OFFSET } from '../domain/schema/blockGeometry';
 import { computeDrawingBounds, cullScene } from '../domain/schema/drawing/scene';
 import { computeTiles } from '../domain/schema/drawing/tiles';
@@ -83,14 +83,12 @@ function buildCableSection(schema: NetworkSchema): ReportSection {
   return { title: 'Cables', blocks: [{ type: 'table', columns, rows, emptyText: 'No cables.' }] };
 }
 
-/** Yields the completed fraction between units of work. */
-function* generateReport({
-  schema,
-  changeEntries,
-  imageDataUris,
-}: SchemaReportInput): Generator<number, ReportContent> {
+export async function buildSchemaReport(
+  { schema, changeEntries, imageDataUris }: SchemaReportInput,
+  monitor = NULL_TASK_MONITOR,
+): Promise<ReportContent> {
   const router = new Router(schema);
-  for (const fraction of router.routePendingLinks()) yield 0.8 * fraction;
+  for (const fraction of router.routePendingLinks()) await monitor.reportProgress(0.8 * fraction);
   const routes = router.getRoutes();
   const entries = filterChanges(changeEntries, { targetType: 'schema', targetId: schema.id });
   const lastChangedAt = entries.at(-1)?.at;
@@ -135,7 +133,7 @@ function* generateReport({
     sheets.push(buildSheet(title, 'Overview', svg, inflateRectangle(bounds, 1 / fitScale)));
   }
   for (const [index, { name, viewBox }] of tiles.entries()) {
-    yield 0.8 + (0.2 * index) / tiles.length;
+    await monitor.reportProgress(0.8 + (0.2 * index) / tiles.length);
     const svg = renderScene(cullScene(schema, routes, viewBox), viewBox, imageDataUris);
     sheets.push(
       buildSheet(isTiled ? `Drawing, sheet ${name}` : 'Drawing', isTiled ? name : '1 of 1', svg, viewBox),
@@ -150,22 +148,4 @@ function* generateReport({
       buildChangeLogSection(entries),
     ],
   };
-}
-
-export function buildSchemaReport(input: SchemaReportInput): ReportContent {
-  const generator = generateReport(input);
-  let step = generator.next();
-  while (!step.done) step = generator.next();
-  return step.value;
-}
-
-/** Builds the same report in time slices, with progress and cancellation. */
-export async function buildSchemaReportAsync(
-  input: SchemaReportInput,
-  monitor: TaskMonitor,
-): Promise<ReportContent> {
-  const generator = generateReport(input);
-  let step = generator.next();
-  for (; !step.done; step = generator.next()) await monitor.reportProgress(step.value);
-  return step.value;
 }

@@ -1,6 +1,6 @@
 import { formatCount, formatDateTime, joinDetails } from '../domain/common/format';
-import type { WriteLogEntry } from '../domain/tags/records';
-import type { ReportContent, ReportTone } from './types';
+import { WRITE_OUTCOMES, type WriteLogEntry } from '../domain/tags/records';
+import type { ReportContent } from './types';
 
 const COLUMNS = [
   { header: 'Time', weight: 4 },
@@ -12,24 +12,17 @@ const COLUMNS = [
   { header: 'Controller', weight: 5 },
 ];
 
-interface WriteLogReportInput {
-  entries: readonly WriteLogEntry[];
-  outcomes: Record<WriteLogEntry['outcome'], { title: string; tone: ReportTone }>;
-  /** Marks a report that holds only part of the log. */
-  filterDescription?: string;
-}
-
-export function buildWriteLogReport({
-  entries,
-  outcomes,
-  filterDescription,
-}: WriteLogReportInput): ReportContent {
+/** `filterDescription` marks a report that holds only part of the log. */
+export function buildWriteLogReport(
+  entries: readonly WriteLogEntry[],
+  filterDescription?: string,
+): ReportContent {
   const rows = entries.map(({ at, path, oldValue, newValue, outcome, detail, controller }) => [
     formatDateTime(at),
     path,
     oldValue,
     newValue,
-    { text: outcomes[outcome].title, tone: outcomes[outcome].tone },
+    { text: WRITE_OUTCOMES[outcome].title, tone: WRITE_OUTCOMES[outcome].tone },
     detail,
     controller,
   ]);

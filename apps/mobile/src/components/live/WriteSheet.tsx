@@ -6,6 +6,7 @@ import { joinDetails } from '../../domain/common/format';
 import { MODE_LABELS } from '../../domain/diagnostics/modeLabels';
 import { formatTagValue } from '../../domain/tags/formatTagValue';
 import { parseTagInput } from '../../domain/tags/parseTagInput';
+import { WRITE_OUTCOMES } from '../../domain/tags/records';
 import { useConnectionState } from '../../hooks/useConnection';
 import { useServices } from '../../hooks/useRuntime';
 import { useProjectState, useSession } from '../../hooks/useSession';
@@ -23,14 +24,6 @@ import { WriteValueInput } from './WriteValueInput';
 /** Write stays disabled this long after the sheet opens, so that a double tap cannot confirm it. */
 const CONFIRMATION_DELAY_MS = 500;
 const POLL_INTERVAL_MS = 250;
-
-export const WRITE_OUTCOMES = {
-  confirmed: { title: 'Written', tone: 'success' },
-  differs: { title: 'Written, but the value differs', tone: 'warning' },
-  refused: { title: 'The controller refused the write', tone: 'error' },
-  unknown: { title: 'The outcome is unknown', tone: 'warning' },
-  blocked: { title: 'Nothing was written', tone: 'error' },
-} as const;
 
 interface WriteSheetProps {
   path: string;

@@ -21,3 +21,11 @@ export const writeLogEntrySchema = z.object({
   isSimulated: z.boolean(),
 });
 export type WriteLogEntry = z.infer<typeof writeLogEntrySchema>;
+
+export const WRITE_OUTCOMES = {
+  confirmed: { title: 'Written', tone: 'success' },
+  differs: { title: 'Written, but the value differs', tone: 'warning' },
+  refused: { title: 'The controller refused the write', tone: 'error' },
+  unknown: { title: 'The outcome is unknown', tone: 'warning' },
+  blocked: { title: 'Nothing was written', tone: 'error' },
+} as const;

@@ -7,9 +7,9 @@ import type { NetworkSchema } from '../../domain/schema/types';
 import { renderReport } from '../renderReport';
 import { buildSchemaReport } from '../schemaReport';
 
-function renderSchema(schema: NetworkSchema, changeEntries: ChangeEntry[] = []): Promise<string> {
+async function renderSchema(schema: NetworkSchema, changeEntries: ChangeEntry[] = []): Promise<string> {
   return renderReport({
-    ...buildSchemaReport({ schema, changeEntries }),
+    ...(await buildSchemaReport({ schema, changeEntries })),
     projectName: 'Line 3',
     createdAtMs: 0,
   });
@@ -43,8 +43,8 @@ test('an empty schema prints its empty tables', async () => {
   );
 });
 
-test('a link to a distant block prints only the tiles with its ends and its bend', () => {
+test('a link to a distant block prints only the tiles with its ends and its bend', async () => {
   const { schema } = moveItems(createHallNetwork(), ['drive'], { x: 1e7, y: 1e7 })!;
-  const { sections } = buildSchemaReport({ schema, changeEntries: [] });
+  const { sections } = await buildSchemaReport({ schema, changeEntries: [] });
   expect(sections.filter(({ title }) => title.startsWith('Drawing, sheet'))).toHaveLength(3);
 });

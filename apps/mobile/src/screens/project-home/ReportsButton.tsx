@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { IconButton } from '../../components/IconButton';
-import { WRITE_OUTCOMES } from '../../components/live/WriteSheet';
 import { showMenu, type MenuItem } from '../../components/overlay/dialogs';
 import { usePrintReport } from '../../components/usePrintReport';
 import { listFilledSections } from '../../domain/documents/datasheet';
@@ -77,9 +76,7 @@ export function ReportsButton() {
         showPrintMenu('Change log', () => buildChangeLogReport(changeEntries)),
       ),
       createItem('Write log', 'create-outline', writeLogEntries, () =>
-        showPrintMenu('Write log', () =>
-          buildWriteLogReport({ entries: writeLogEntries, outcomes: WRITE_OUTCOMES }),
-        ),
+        showPrintMenu('Write log', () => buildWriteLogReport(writeLogEntries)),
       ),
     ]);
   };

@@ -14,7 +14,7 @@ import { renameSchema } from '../../domain/schema/edits/updateItems';
 import { createDeleteTransaction, createEditTransaction } from '../../domain/schema/schemaTransactions';
 import type { NetworkSchema } from '../../domain/schema/types';
 import { useSession } from '../../hooks/useSession';
-import { buildSchemaReportAsync } from '../../reports/schemaReport';
+import { buildSchemaReport } from '../../reports/schemaReport';
 import { readImageDataUris } from '../../runtime/readImageDataUris';
 import type { ProjectStore } from '../../storage/ProjectStore';
 
@@ -29,16 +29,13 @@ export function openSchemaImport(): void {
 async function buildReport(store: ProjectStore, schema: NetworkSchema, monitor: TaskMonitor) {
   const imageFiles = schema.images.map(({ file }) => file);
   const imageDataUris = await readImageDataUris(store.media, imageFiles, monitor);
-  return buildSchemaReportAsync(
-    { schema, changeEntries: store.getState().changeEntries, imageDataUris },
-    monitor,
-  );
+  return buildSchemaReport({ schema, changeEntries: store.getState().changeEntries, imageDataUris }, monitor);
 }
 
 /** The actions on a whole schema, shared by the list and the editor. */
 export function useSchemaActions() {
   const { store } = useSession();
-  const { outputReport } = usePrintReport();
+  const { createPrintItems } = usePrintReport();
   const { showExportMenu } = useExportList();
   const createQuickLinkItem = useQuickLinkMenuItem();
 
@@ -78,16 +75,7 @@ export function useSchemaActions() {
   };
 
   const createOutputItems = (schema: NetworkSchema): MenuItem[] => [
-    {
-      label: 'Print',
-      icon: 'print-outline',
-      onSelect: () => outputReport('print', (monitor) => buildReport(store, schema, monitor)),
-    },
-    {
-      label: 'Share PDF',
-      icon: 'share-outline',
-      onSelect: () => outputReport('share', (monitor) => buildReport(store, schema, monitor)),
-    },
+    ...createPrintItems((monitor) => buildReport(store, schema, monitor)),
     {
       label: 'Export',
       description: 'XLSX or CSV',

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { WRITE_OUTCOMES } from '../../components/live/WriteSheet';
 import { Text } from '../../components/Text';
 import { formatDateTime, joinDetails } from '../../domain/common/format';
-import type { WriteLogEntry } from '../../domain/tags/records';
+import { WRITE_OUTCOMES, type WriteLogEntry } from '../../domain/tags/records';
 import { spacing } from '../../theme';
 
 export function WriteLogRow({ entry }: { entry: WriteLogEntry }) {

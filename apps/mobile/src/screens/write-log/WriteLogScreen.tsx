@@ -4,12 +4,11 @@ import { useDeferredValue, useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
-import { WRITE_OUTCOMES } from '../../components/live/WriteSheet';
 import { showMenu } from '../../components/overlay/dialogs';
 import { usePrintReport } from '../../components/usePrintReport';
 import { joinDetails } from '../../domain/common/format';
 import { createTextMatcher } from '../../domain/common/textSearch';
-import { writeLogEntrySchema, type WriteLogEntry } from '../../domain/tags/records';
+import { WRITE_OUTCOMES, writeLogEntrySchema, type WriteLogEntry } from '../../domain/tags/records';
 import { useProjectState } from '../../hooks/useSession';
 import { buildWriteLogReport } from '../../reports/writeLogReport';
 import { LogScreen } from '../change-log/LogScreen';
@@ -53,11 +52,7 @@ export function WriteLogScreen() {
       onChangeQuery={setQuery}
       onShowFilter={showFilterMenu}
       onClearFilter={() => setOutcome(undefined)}
-      onPrint={() =>
-        showPrintMenu('Write log', () =>
-          buildWriteLogReport({ entries, outcomes: WRITE_OUTCOMES, filterDescription }),
-        )
-      }
+      onPrint={() => showPrintMenu('Write log', () => buildWriteLogReport(entries, filterDescription))}
       emptyState={
         <EmptyState
           icon="create-outline"
