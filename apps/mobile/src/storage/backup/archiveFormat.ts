@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { mediaFileSchema } from '../../domain/common/fields';
 import { formatByteSize, formatCount } from '../../domain/common/format';
-import type { TaskMonitor } from '../../domain/common/task';
 import { sanitizeFileName } from '../paths';
+import { sumByteSizes } from '../transfer';
 import { BackupError } from './BackupError';
 
 export const MANIFEST_NAME = 'ferrule-backup.json';
@@ -23,10 +23,6 @@ export const manifestSchema = z.object({
 interface SizedFile {
   name: string;
   byteSize: number;
-}
-
-function sumByteSizes(sizedFiles: readonly SizedFile[]): number {
-  return sizedFiles.reduce((sum, file) => sum + file.byteSize, 0);
 }
 
 /** Export and import apply the same limits, so that every backup that was written can be restored. */
@@ -56,18 +52,4 @@ export function isProjectFilePath(name: string): boolean {
   if (directory === 'logs' && segments.length > 0)
     return segments.every((segment) => segment !== '' && sanitizeFileName(segment) === segment);
   return /^(project|data\/\w+)\.json$/.test(name);
-}
-
-/** Runs a transfer that yields byte counts to its end, and reports them as a share of the size of `sizedFiles`. */
-export async function runTransfer(
-  transfer: Iterable<number>,
-  sizedFiles: readonly SizedFile[],
-  monitor: TaskMonitor,
-): Promise<void> {
-  const totalByteCount = Math.max(1, sumByteSizes(sizedFiles));
-  let transferredByteCount = 0;
-  for (const byteCount of transfer) {
-    transferredByteCount += byteCount;
-    await monitor.reportProgress(transferredByteCount / totalByteCount);
-  }
 }

@@ -2,6 +2,7 @@ import { NULL_TASK_MONITOR, type TaskMonitor } from '../../domain/common/task';
 import type { FileStore } from '../FileStore';
 import { getFileName } from '../paths';
 import { loadProject } from '../projectFiles';
+import { runTransfer } from '../transfer';
 import { parseJson, StoredFileError, validateVersionedContent } from '../versionedFile';
 import {
   assertWithinLimits,
@@ -9,7 +10,6 @@ import {
   isProjectFilePath,
   MANIFEST_NAME,
   manifestSchema,
-  runTransfer,
 } from './archiveFormat';
 import { BackupError } from './BackupError';
 import type { ProjectSnapshot } from './ProjectSnapshot';

@@ -2,15 +2,21 @@ import type { TaskMonitor } from '../../domain/common/task';
 import type { FileStore } from '../FileStore';
 import { getLogDirectory } from '../paths';
 import { writeProject } from '../projectFiles';
+import { runTransfer } from '../transfer';
 import { serializeVersionedContent } from '../versionedFile';
-import { assertWithinLimits, isProjectFilePath, MANIFEST_NAME, runTransfer } from './archiveFormat';
+import { assertWithinLimits, isProjectFilePath, MANIFEST_NAME } from './archiveFormat';
 import {
   getRelativePath,
   listFilesRecursively,
   listMediaPaths,
   type ProjectSnapshot,
 } from './ProjectSnapshot';
-import { writeZip, type ZipSource } from './zipWriter';
+import { writeZip } from '../zipWriter';
+import { readChunks } from './readChunks';
+
+/** Sized so that one chunk takes about 10 ms without a JIT compiler. */
+const STORED_CHUNK_BYTE_SIZE = 128 * 1024;
+const DEFLATED_CHUNK_BYTE_SIZE = 32 * 1024;
 
 interface BackupOptions {
   archivePath: string;
@@ -26,13 +32,13 @@ export async function writeBackup(
   { archivePath, stagingDirectory, createdAt }: BackupOptions,
   monitor: TaskMonitor,
 ): Promise<void> {
-  const describeSources = (directory: string, paths: string[], isCompressed: boolean): ZipSource[] =>
-    paths.map((path) => ({
-      name: getRelativePath(directory, path),
-      path,
-      byteSize: files.getByteSize(path),
-      isCompressed,
-    }));
+  const describeSources = (directory: string, paths: string[], isCompressed: boolean) =>
+    paths.map((path) => {
+      const byteSize = files.getByteSize(path);
+      const chunkByteSize = isCompressed ? DEFLATED_CHUNK_BYTE_SIZE : STORED_CHUNK_BYTE_SIZE;
+      const chunks = readChunks(files, path, { offset: 0, length: byteSize }, chunkByteSize);
+      return { name: getRelativePath(directory, path), byteSize, chunks, isCompressed };
+    });
   const { project, collections, directory } = snapshot;
   writeProject(files, stagingDirectory, project, collections);
   const projectSources = [

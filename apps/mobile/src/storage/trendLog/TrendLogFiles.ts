@@ -31,10 +31,6 @@ export function parseLogChunk({ bytes }: LogChunk, tagCount: number): LogRow[] {
     .filter((row) => row !== undefined);
 }
 
-export function sumByteSizes(logFiles: readonly LogFileInfo[]): number {
-  return logFiles.reduce((sum, { byteSize }) => sum + byteSize, 0);
-}
-
 /** The CSV files of a project's logs: `NAME.csv`, then `NAME-part2.csv` and so on after each rotation. */
 export class TrendLogFiles {
   private readonly directory: string;

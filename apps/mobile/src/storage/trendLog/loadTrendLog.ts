@@ -3,7 +3,8 @@ import { PeakFilter } from '../../domain/trends/PeakFilter';
 import { SAMPLE_CAPACITY, SampleBuffer } from '../../domain/trends/SampleBuffer';
 import { TrendHistory, type TrendData } from '../../domain/trends/TrendHistory';
 import type { TimeRange, TrendSession } from '../../domain/trends/types';
-import { parseLogChunk, sumByteSizes, type TrendLogFiles } from './TrendLogFiles';
+import { sumByteSizes } from '../transfer';
+import { parseLogChunk, type TrendLogFiles } from './TrendLogFiles';
 
 /** With the margins of `readDetail`, this stays well below SAMPLE_CAPACITY. */
 const MAX_DETAIL_SAMPLE_COUNT = SAMPLE_CAPACITY / 4;

@@ -1,18 +1,11 @@
 import { Deflate, Zip, ZipPassThrough } from 'fflate';
 
-import type { FileStore } from '../FileStore';
-import { readChunks } from './readChunks';
-
-/** Sized so that one chunk takes about 10 ms without a JIT compiler. */
-const STORED_CHUNK_BYTE_SIZE = 128 * 1024;
-const DEFLATED_CHUNK_BYTE_SIZE = 32 * 1024;
+import type { FileStore } from './FileStore';
 
 export interface ZipSource {
   /** The entry's name in the archive. */
   name: string;
-  path: string;
-  /** Bytes that are appended to the file beyond this size are left out. */
-  byteSize: number;
+  chunks: Iterable<{ bytes: Uint8Array }>;
   isCompressed: boolean;
 }
 
@@ -41,20 +34,15 @@ export function* writeZip(
   });
   const flushChunks = () => pendingChunks.splice(0).forEach((bytes) => files.appendFile(zipPath, bytes));
 
-  for (const { name, path, byteSize, isCompressed } of sources) {
+  for (const { name, chunks, isCompressed } of sources) {
     const entry = isCompressed ? new DeflatedEntry(name) : new ZipPassThrough(name);
-    const chunkByteSize = isCompressed ? DEFLATED_CHUNK_BYTE_SIZE : STORED_CHUNK_BYTE_SIZE;
     zip.add(entry);
-    for (const { bytes, isFinal } of readChunks(
-      files,
-      path,
-      { offset: 0, length: byteSize },
-      chunkByteSize,
-    )) {
-      entry.push(bytes, isFinal);
+    for (const { bytes } of chunks) {
+      entry.push(bytes);
       flushChunks();
       yield bytes.length;
     }
+    entry.push(new Uint8Array(), true);
   }
   zip.end();
   flushChunks();
