@@ -1,4 +1,4 @@
-import { buildStatusTransaction } from '../apps/mobile/src/domain/io/pointEdits';
+import { createStatusTransaction } from '../apps/mobile/src/domain/io/pointEdits';
 import { commitImport } from '../apps/mobile/src/import-export/commitImport';
 import { createIoPoint } from '../dev/testing/createIoPoint';
 import { openTestProject } from '../dev/testing/createTestRuntime';
@@ -172,7 +172,7 @@ test('an undo asks before it discards a check that was made after the import', a
       'list.csv',
     );
     store.commitTransaction(
-      buildStatusTransaction(store.context, store.getState().ioPoints.slice(0, 1), 'checked', '') ?? {},
+      createStatusTransaction(store.context, store.getState().ioPoints.slice(0, 1), 'checked', '') ?? {},
     );
   });
   await app.pressButtons('Undo import');

@@ -21,7 +21,7 @@ function openThreeProjects(app: AppDriver) {
   });
 }
 
-async function getCenter(locator: Locator) {
+async function getCentre(locator: Locator) {
   await locator.hover();
   const box = await locator.boundingBox();
   if (!box) throw new Error('locator has no bounding box');
@@ -60,8 +60,8 @@ test('a tile shows the count of problems that round to 0 %', async ({ app, page 
 
 test('long-press drag reorders tiles, and the order survives a restart', async ({ app, page }) => {
   await openThreeProjects(app);
-  const target = await getCenter(app.getButton('Open CIP skid'));
-  await getCenter(app.getButton('Open Line 3'));
+  const target = await getCentre(app.getButton('Open CIP skid'));
+  await getCentre(app.getButton('Open Line 3'));
   await page.mouse.down();
   await page.waitForTimeout(900);
   await page.mouse.move(target.x + 30, target.y, { steps: 15 });
@@ -75,7 +75,7 @@ test('long-press drag reorders tiles, and the order survives a restart', async (
 
 test('swipe offers delete, which needs a confirmation', async ({ app, page }) => {
   await openThreeProjects(app);
-  const start = await getCenter(app.getButton('Open CIP skid'));
+  const start = await getCentre(app.getButton('Open CIP skid'));
   await page.mouse.down();
   await page.mouse.move(start.x - 110, start.y, { steps: 5 });
   await page.mouse.up();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Transaction } from '@ferrule/mobile/src/domain/project/transaction';
-import { buildImportTransaction } from '@ferrule/mobile/src/import-export/commitImport';
+import { createImportTransaction } from '@ferrule/mobile/src/import-export/commitImport';
 import { buildFaultListReport } from '@ferrule/mobile/src/reports/faultListReport';
 import { buildIoReport } from '@ferrule/mobile/src/reports/ioReport';
 import { renderReport } from '@ferrule/mobile/src/reports/renderReport';
@@ -20,7 +20,7 @@ function buildReport(transaction: Transaction) {
 export async function runCommand(commandArguments: string[]): Promise<string> {
   const { fileName, preview } = await previewImportFile(commandArguments);
   const context = { generateId: () => randomUUID(), getTimeMs: () => Date.now() };
-  const transaction = buildImportTransaction(preview, fileName, { ioPoints: [], schemas: [] }, context);
+  const transaction = createImportTransaction(preview, fileName, { ioPoints: [], schemas: [] }, context);
   return renderReport({
     ...(await buildReport(transaction)),
     projectName: fileName,

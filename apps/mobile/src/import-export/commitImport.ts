@@ -1,6 +1,6 @@
 import { createChangeEntry } from '../domain/changes/types';
 import { getTimestamp, type EditContext } from '../domain/common/EditContext';
-import { buildEditTransaction } from '../domain/io/pointEdits';
+import { createEditTransaction } from '../domain/io/pointEdits';
 import type { IoPoint } from '../domain/io/types';
 import type { Collections } from '../domain/project/collections';
 import type { Transaction } from '../domain/project/transaction';
@@ -14,7 +14,11 @@ import { createImportedSchema } from './schema/planSchemaImport';
 import { describeOutcome } from './summarizePlan';
 
 /** Each updated point gets its own change entry, as after an edit by hand. */
-function buildIoTransaction({ rows }: IoPlan, points: readonly IoPoint[], context: EditContext): Transaction {
+function createIoTransaction(
+  { rows }: IoPlan,
+  points: readonly IoPoint[],
+  context: EditContext,
+): Transaction {
   const updatedAt = getTimestamp(context);
   const addedPoints = rows.flatMap(({ existingId, fields }) =>
     existingId ? [] : { ...fields, id: context.generateId(), updatedAt },
@@ -22,7 +26,7 @@ function buildIoTransaction({ rows }: IoPlan, points: readonly IoPoint[], contex
   const updatesById = new Map(
     rows.filter(({ changeText }) => changeText).map(({ existingId, fields }) => [existingId, fields]),
   );
-  const updates = buildEditTransaction(
+  const updates = createEditTransaction(
     context,
     points.filter(({ id }) => updatesById.has(id)),
     ({ id }) => updatesById.get(id) ?? {},
@@ -38,13 +42,13 @@ function createSchemaName(fileName: string, schemas: Collections['schemas']): st
 
 type EditedCollections = Pick<Collections, 'ioPoints' | 'schemas'>;
 
-function buildRecordTransaction(
+function createRecordTransaction(
   plan: ImportPlan,
   fileName: string,
   collections: EditedCollections,
   context: EditContext,
 ): Transaction {
-  if (plan.type === 'io') return buildIoTransaction(plan, collections.ioPoints, context);
+  if (plan.type === 'io') return createIoTransaction(plan, collections.ioPoints, context);
   if (plan.type === 'schema')
     return {
       schemas: {
@@ -62,13 +66,13 @@ function buildRecordTransaction(
   };
 }
 
-export function buildImportTransaction(
+export function createImportTransaction(
   preview: ImportPreview,
   fileName: string,
   collections: EditedCollections,
   context: EditContext,
 ): Transaction {
-  const transaction = buildRecordTransaction(preview.plan, fileName, collections, context);
+  const transaction = createRecordTransaction(preview.plan, fileName, collections, context);
   const entry = createChangeEntry(context, {
     targetType: preview.plan.type,
     targetId: transaction.schemas?.put?.[0]?.id,
@@ -88,7 +92,7 @@ export function commitImport(
   preview: ImportPreview,
   fileName: string,
 ): LastImport {
-  const transaction = buildImportTransaction(preview, fileName, store.getState(), store.context);
+  const transaction = createImportTransaction(preview, fileName, store.getState(), store.context);
   const lastImport = {
     type: preview.plan.type,
     fileName,

@@ -33,7 +33,7 @@ export function findEditedRecordIds({ imported }: ImportRecords, collections: Co
 }
 
 /** Removes the added records and restores the updated ones. A record that was deleted since stays deleted. */
-function buildInverseEdit<Item extends Identified>(
+function createInverseEdit<Item extends Identified>(
   currentRecords: readonly Item[],
   imported: { put?: readonly Item[] } | undefined,
   replaced: { put?: readonly Item[] } | undefined,
@@ -76,15 +76,15 @@ export function undoImport(
     text: `Undid the import of ${lastImport.fileName}${keptText}`,
   });
   store.commitTransaction({
-    ioPoints: buildInverseEdit(state.ioPoints, imported.ioPoints, replaced.ioPoints, keptIds, restorePoint),
-    alarmDefinitions: buildInverseEdit(
+    ioPoints: createInverseEdit(state.ioPoints, imported.ioPoints, replaced.ioPoints, keptIds, restorePoint),
+    alarmDefinitions: createInverseEdit(
       state.alarmDefinitions,
       imported.alarmDefinitions,
       replaced.alarmDefinitions,
       keptIds,
     ),
-    schemas: buildInverseEdit(state.schemas, imported.schemas, replaced.schemas, keptIds),
-    tagDescriptions: buildInverseEdit(
+    schemas: createInverseEdit(state.schemas, imported.schemas, replaced.schemas, keptIds),
+    tagDescriptions: createInverseEdit(
       state.tagDescriptions,
       imported.tagDescriptions,
       replaced.tagDescriptions,

@@ -46,7 +46,7 @@ function createPointEntry(context: EditContext, point: IoPoint, text: string) {
   return createChangeEntry(context, { targetType: 'io', targetId: point.id, text: `${point.tag} · ${text}` });
 }
 
-export function buildAddTransaction(
+export function createAddTransaction(
   context: EditContext,
   fields: IoPointFields,
 ): { point: IoPoint; transaction: Transaction } {
@@ -61,7 +61,7 @@ export function buildAddTransaction(
 }
 
 /** Applies `changes` to each point, with one entry per point that differs. Returns undefined if none differs. */
-export function buildEditTransaction(
+export function createEditTransaction(
   context: EditContext,
   points: readonly IoPoint[],
   changes: PointChanges | ((point: IoPoint) => PointChanges),
@@ -79,7 +79,7 @@ export function buildEditTransaction(
   };
 }
 
-export function buildDeleteTransaction(context: EditContext, points: readonly IoPoint[]): Transaction {
+export function createDeleteTransaction(context: EditContext, points: readonly IoPoint[]): Transaction {
   return {
     ioPoints: { remove: points.map(({ id }) => id) },
     changeEntries: { put: points.map((point) => createPointEntry(context, point, 'Point deleted')) },
@@ -104,13 +104,13 @@ export function hasCheckRecord(status: IoStatus): boolean {
 }
 
 /** A point that already has `status` is left out, so that a manual record never replaces its live one. */
-export function buildStatusTransaction(
+export function createStatusTransaction(
   context: EditContext,
   points: readonly IoPoint[],
   status: IoStatus,
   checker: string,
 ): Transaction | undefined {
-  return buildEditTransaction(
+  return createEditTransaction(
     context,
     points.filter((point) => point.status !== status),
     createStatusChanges(context, status, checker),
@@ -118,11 +118,11 @@ export function buildStatusTransaction(
 }
 
 /** Gives each point the status and check record of its version in `earlierPoints`. */
-export function buildRestoreResultsTransaction(
+export function createRestoreResultsTransaction(
   context: EditContext,
   points: readonly IoPoint[],
   earlierPoints: readonly IoPoint[],
 ): Transaction | undefined {
   const resultsById = new Map(earlierPoints.map(({ id, status, check }) => [id, { status, check }]));
-  return buildEditTransaction(context, points, ({ id }) => resultsById.get(id) ?? {});
+  return createEditTransaction(context, points, ({ id }) => resultsById.get(id) ?? {});
 }

@@ -2,7 +2,7 @@ import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
 import { openTestProject } from '@ferrule/dev/testing/createTestRuntime';
 import { previewFile } from '@ferrule/dev/testing/previewFile';
 
-import { buildStatusTransaction } from '../../domain/io/pointEdits';
+import { createStatusTransaction } from '../../domain/io/pointEdits';
 import { ProjectStore } from '../../storage/ProjectStore';
 import { commitImport } from '../commitImport';
 import { loadImportRecords, loadLastImport } from '../lastImport';
@@ -72,7 +72,7 @@ it.each([
   const { store, files, importList } = createProject();
   const lastImport = await importList('io', IO_LIST);
   store.commitTransaction(
-    buildStatusTransaction(store.context, store.getState().ioPoints.slice(0, 2), 'checked', '') ?? {},
+    createStatusTransaction(store.context, store.getState().ioPoints.slice(0, 2), 'checked', '') ?? {},
   );
   const records = loadImportRecords(store, files, lastImport);
   expect(findEditedRecordIds(records, store.getState()).size).toBe(2);

@@ -5,12 +5,12 @@ import {
   openTestProject,
 } from '@ferrule/dev/testing/createTestRuntime';
 
-import { buildEditTransaction } from '../../domain/io/pointEdits';
+import { createEditTransaction } from '../../domain/io/pointEdits';
 import type { IoPoint } from '../../domain/io/types';
 import type { ProjectStore } from '../../storage/ProjectStore';
 
 function editPoint(store: ProjectStore, changes: Partial<IoPoint>): void {
-  store.commitTransaction(buildEditTransaction(store.context, store.getState().ioPoints, changes) ?? {});
+  store.commitTransaction(createEditTransaction(store.context, store.getState().ioPoints, changes) ?? {});
 }
 
 /** `closedStore` stands for a field, a toast or a photo picker that outlives its session. */

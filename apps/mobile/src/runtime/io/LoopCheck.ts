@@ -8,7 +8,7 @@ import {
   refreshSequence,
   type CheckSequence,
 } from '../../domain/io/loop-check/checkSequence';
-import { buildEditTransaction, createStatusChanges } from '../../domain/io/pointEdits';
+import { createEditTransaction, createStatusChanges } from '../../domain/io/pointEdits';
 import type { IoQuery } from '../../domain/io/pointQuery';
 import type { IoPoint } from '../../domain/io/types';
 import type { SessionDependencies } from '../ProjectSession';
@@ -106,7 +106,7 @@ export class LoopCheck {
     { status, check, note }: Pick<IoPoint, 'status' | 'check' | 'note'>,
   ): void {
     const { store } = this.session;
-    const transaction = buildEditTransaction(store.context, [point], { status, check, note });
+    const transaction = createEditTransaction(store.context, [point], { status, check, note });
     if (transaction) store.commitTransaction(transaction);
   }
 

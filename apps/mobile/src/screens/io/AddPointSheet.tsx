@@ -5,7 +5,7 @@ import { Sheet } from '../../components/overlay/Sheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TagField } from '../../components/tags/TagPicker';
 import { TextField } from '../../components/TextField';
-import { buildAddTransaction } from '../../domain/io/pointEdits';
+import { createAddTransaction } from '../../domain/io/pointEdits';
 import {
   createPointFieldsSchema,
   IO_FIELD_LABELS,
@@ -41,7 +41,7 @@ export function AddPointSheet({ query, onAdded, onClose }: AddPointSheetProps) {
   const bindField = (field: IoTextField) => ({ label: IO_FIELD_LABELS[field], ...form.bindField(field) });
   const addPoint = () =>
     form.submitForm((fields) => {
-      const { point, transaction } = buildAddTransaction(store.context, fields);
+      const { point, transaction } = createAddTransaction(store.context, fields);
       store.commitTransaction(transaction);
       onAdded(point);
       onClose();

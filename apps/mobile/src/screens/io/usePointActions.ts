@@ -6,10 +6,10 @@ import { confirmAction, runAction } from '../../components/overlay/dialogs';
 import { showToast } from '../../components/overlay/Toast';
 import { formatCount } from '../../domain/common/format';
 import {
-  buildDeleteTransaction,
-  buildEditTransaction,
-  buildRestoreResultsTransaction,
-  buildStatusTransaction,
+  createDeleteTransaction,
+  createEditTransaction,
+  createRestoreResultsTransaction,
+  createStatusTransaction,
   hasCheckRecord,
 } from '../../domain/io/pointEdits';
 import { createPointFieldsSchema, type IoField, type IoPointFields } from '../../domain/io/pointFields';
@@ -44,19 +44,19 @@ export function usePointActions() {
       ...point,
       [field]: value,
     });
-    if (result.success) commitEdit(buildEditTransaction(context, [point], { [field]: result.data[field] }));
+    if (result.success) commitEdit(createEditTransaction(context, [point], { [field]: result.data[field] }));
     return result.error?.issues[0]?.message;
   };
 
   const setStatus = async (pointIds: Iterable<string>, status: IoStatus) => {
     const checker = hasCheckRecord(status) ? await requestCheckerName(settings) : '';
     const points = findPoints(pointIds);
-    const transaction = buildStatusTransaction(context, points, status, checker);
+    const transaction = createStatusTransaction(context, points, status, checker);
     if (!transaction) return;
     store.commitTransaction(transaction);
     showToast(`${describePoints(points)}: ${IO_STATUS_LABELS[status]}`, {
       label: 'Undo',
-      onPress: () => commitEdit(buildRestoreResultsTransaction(context, findPoints(pointIds), points)),
+      onPress: () => commitEdit(createRestoreResultsTransaction(context, findPoints(pointIds), points)),
     });
   };
 
@@ -68,7 +68,7 @@ export function usePointActions() {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) commitEdit(buildDeleteTransaction(context, findPoints(pointIds)));
+    if (isConfirmed) commitEdit(createDeleteTransaction(context, findPoints(pointIds)));
     return isConfirmed;
   };
 
@@ -77,7 +77,9 @@ export function usePointActions() {
     if (!image) return;
     await runAction('The photo could not be added', () =>
       commitEdit(
-        buildEditTransaction(context, findPoints([pointId]), { photoFile: store.media.addImage(image.path) }),
+        createEditTransaction(context, findPoints([pointId]), {
+          photoFile: store.media.addImage(image.path),
+        }),
       ),
     );
   };
@@ -90,7 +92,7 @@ export function usePointActions() {
       isDestructive: true,
     });
     if (isConfirmed)
-      commitEdit(buildEditTransaction(context, findPoints([pointId]), { photoFile: undefined }));
+      commitEdit(createEditTransaction(context, findPoints([pointId]), { photoFile: undefined }));
   };
 
   const openLoopCheck = (startPointId?: string) => {

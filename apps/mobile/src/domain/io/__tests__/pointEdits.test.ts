@@ -1,9 +1,9 @@
 import { createIoPoint } from '../../../../../../dev/testing/createIoPoint';
 import {
-  buildDeleteTransaction,
-  buildEditTransaction,
-  buildRestoreResultsTransaction,
-  buildStatusTransaction,
+  createDeleteTransaction,
+  createEditTransaction,
+  createRestoreResultsTransaction,
+  createStatusTransaction,
 } from '../pointEdits';
 import { createPointFieldsSchema } from '../pointFields';
 
@@ -21,7 +21,7 @@ const checkedPoint = createIoPoint(1, {
 });
 
 test('an edit sets updatedAt and logs one entry with the old and new values', () => {
-  expect(buildEditTransaction(context, [checkedPoint], { terminal: 'X9:1', cable: '' })).toEqual({
+  expect(createEditTransaction(context, [checkedPoint], { terminal: 'X9:1', cable: '' })).toEqual({
     ioPoints: { put: [{ ...checkedPoint, terminal: 'X9:1', cable: '', updatedAt: NOW }] },
     changeEntries: {
       put: [
@@ -38,11 +38,11 @@ test('an edit sets updatedAt and logs one entry with the old and new values', ()
 });
 
 test('an edit that changes nothing gives no transaction', () => {
-  expect(buildEditTransaction(context, [checkedPoint], { cable: 'W101' })).toBeUndefined();
+  expect(createEditTransaction(context, [checkedPoint], { cable: 'W101' })).toBeUndefined();
 });
 
 test('a bulk status records a manual check and preserves an existing live one', () => {
-  const transaction = buildStatusTransaction(
+  const transaction = createStatusTransaction(
     context,
     [createIoPoint(0), checkedPoint],
     'checked',
@@ -58,15 +58,15 @@ test('a bulk status records a manual check and preserves an existing live one', 
 });
 
 test('reopening removes the check record, and restoring returns it as a new edit', () => {
-  const reopenedPoints = buildStatusTransaction(context, [checkedPoint], 'open', '')?.ioPoints?.put ?? [];
+  const reopenedPoints = createStatusTransaction(context, [checkedPoint], 'open', '')?.ioPoints?.put ?? [];
   expect(reopenedPoints).toEqual([createIoPoint(1, { updatedAt: NOW })]);
-  expect(buildRestoreResultsTransaction(context, reopenedPoints, [checkedPoint])?.ioPoints?.put).toEqual([
+  expect(createRestoreResultsTransaction(context, reopenedPoints, [checkedPoint])?.ioPoints?.put).toEqual([
     { ...checkedPoint, updatedAt: NOW },
   ]);
 });
 
 test('a deletion logs the tag, which its jump link can no longer show', () => {
-  expect(buildDeleteTransaction(context, [checkedPoint])).toMatchObject({
+  expect(createDeleteTransaction(context, [checkedPoint])).toMatchObject({
     ioPoints: { remove: ['point-1'] },
     changeEntries: { put: [{ targetId: 'point-1', text: 'PE_1 · Point deleted' }] },
   });

@@ -41,7 +41,7 @@ function* generateCandidates(text: string, points: readonly Point[]) {
   }
 }
 
-function placeLabels(links: readonly Link[], routes: Routes): LinkLabel[] {
+function positionLabels(links: readonly Link[], routes: Routes): LinkLabel[] {
   const labelledLinks = links.filter(({ id, label }) => label && routes.has(id));
   if (labelledLinks.length === 0) return [];
   const [rows, columns, labels] = [new SpanIndex(), new SpanIndex(), new SpanIndex()];
@@ -78,7 +78,7 @@ const labelCache = new WeakMap<Routes, { links: readonly Link[]; labels: LinkLab
 export function getLinkLabels(links: readonly Link[], routes: Routes): LinkLabel[] {
   const cached = labelCache.get(routes);
   if (cached?.links === links) return cached.labels;
-  const labels = placeLabels(links, routes);
+  const labels = positionLabels(links, routes);
   labelCache.set(routes, { links, labels });
   return labels;
 }

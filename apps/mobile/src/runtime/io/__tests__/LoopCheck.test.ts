@@ -6,7 +6,7 @@ import {
 } from '../../../../../../dev/testing/createTestRuntime';
 import { ControllerError, type ControllerClient } from '../../../controller/ControllerClient';
 import { BOOL } from '../../../controller/simulator/dataTypes';
-import { buildDeleteTransaction, buildEditTransaction } from '../../../domain/io/pointEdits';
+import { createDeleteTransaction, createEditTransaction } from '../../../domain/io/pointEdits';
 import { DEFAULT_IO_QUERY } from '../../../domain/io/pointQuery';
 import { buildIoReport } from '../../../reports/ioReport';
 
@@ -98,7 +98,7 @@ describe('sequence', () => {
     expect(getCurrentTag()).toBe('PE_1');
     loopCheck.selectNextPoint();
     expect(getCurrentTag()).toBe('PE_3');
-    store.commitTransaction(buildDeleteTransaction(store.context, [createIoPoint(1), createIoPoint(3)]));
+    store.commitTransaction(createDeleteTransaction(store.context, [createIoPoint(1), createIoPoint(3)]));
     expect(getCurrentTag()).toBe('PE_4');
     loopCheck.startSequence({ ...DEFAULT_IO_QUERY, statuses: ['checked'] });
     expect(getCurrentTag()).toBe('PE_0');
@@ -116,7 +116,7 @@ test('the report names the observed path once the checked point has another addr
   expect(buildReportText()).not.toContain('Seen on');
 
   const changes = { address: 'Local:1:I.Data.9' };
-  store.commitTransaction(buildEditTransaction(store.context, store.getState().ioPoints, changes) ?? {});
+  store.commitTransaction(createEditTransaction(store.context, store.getState().ioPoints, changes) ?? {});
   expect(buildReportText()).toContain('Seen on Local:1:I.Data.0, not on this address');
 });
 
