@@ -16,6 +16,7 @@ import { useProjectState, useSession } from '../../hooks/useSession';
 import { Button, ButtonRow } from '../Button';
 import { RowGroup, Section } from '../Card';
 import { Chip, ChipGroup } from '../Chip';
+import { ChipFilter, type ChipFilterProps } from '../ChipFilter';
 import { showMenu } from '../overlay/dialogs';
 import { Sheet } from '../overlay/Sheet';
 import { Row } from '../Row';
@@ -23,39 +24,6 @@ import { SwitchRow } from '../SwitchRow';
 import { SearchField } from '../TextField';
 
 const MAX_PLANT_CODE_CHIP_COUNT = 12;
-
-interface ChipFilterProps<Value extends string> {
-  values: readonly Value[];
-  selectedValues: readonly Value[];
-  getLabel: (value: Value) => string;
-  onChange: (selectedValues: Value[]) => void;
-}
-
-function ChipFilter<Value extends string>({
-  values,
-  selectedValues,
-  getLabel,
-  onChange,
-}: ChipFilterProps<Value>) {
-  const toggleValue = (value: Value) =>
-    onChange(
-      selectedValues.includes(value)
-        ? selectedValues.filter((other) => other !== value)
-        : [...selectedValues, value],
-    );
-  return (
-    <ChipGroup>
-      {values.map((value) => (
-        <Chip
-          key={value}
-          label={getLabel(value)}
-          isSelected={selectedValues.includes(value)}
-          onPress={() => toggleValue(value)}
-        />
-      ))}
-    </ChipGroup>
-  );
-}
 
 function PlantCodeFilter({
   selectedValues,

@@ -8,8 +8,8 @@ import { useServices } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { radius, spacing, useStyles, type Theme } from '../../theme';
 import { EmptyState } from '../EmptyState';
-import { IconButton } from '../IconButton';
 import { usePinchGesture } from '../usePinchGesture';
+import { ZoomButtons } from '../ZoomButtons';
 
 const MAX_SCALE = 10;
 const ZOOM_STEP = 1.8;
@@ -83,13 +83,11 @@ export function ZoomableImage({ mediaFile, label }: { mediaFile: string; label: 
         </View>
       </GestureDetector>
       <View style={styles.controls}>
-        <IconButton
-          icon="remove"
-          label="Zoom out"
-          onPress={() => transformViewport(1 / ZOOM_STEP, 0, 0, 0, 0)}
+        <ZoomButtons
+          step={ZOOM_STEP}
+          onZoom={(factor) => transformViewport(factor, 0, 0, 0, 0)}
+          onFit={() => viewport.set(FITTED_VIEWPORT)}
         />
-        <IconButton icon="scan-outline" label="Fit to screen" onPress={() => viewport.set(FITTED_VIEWPORT)} />
-        <IconButton icon="add" label="Zoom in" onPress={() => transformViewport(ZOOM_STEP, 0, 0, 0, 0)} />
       </View>
     </View>
   );

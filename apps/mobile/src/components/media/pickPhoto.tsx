@@ -1,11 +1,10 @@
 import type { AppRuntime } from '../../runtime/AppRuntime';
 import type { RenderedImage } from '../../services';
-import { Button } from '../Button';
 import { HeroButton } from '../HeroButton';
-import { Notice } from '../Notice';
 import { runAction } from '../overlay/dialogs';
 import { presentOverlay } from '../overlay/Portal';
 import { Sheet } from '../overlay/Sheet';
+import { CameraDeniedNotice } from './CameraDeniedNotice';
 
 /** Enough to read a terminal label. */
 export const PHOTO_MAX_EDGE = 1600;
@@ -17,16 +16,7 @@ type Services = AppRuntime['services'];
 function promptForSource(services: Services, isCameraDenied: boolean) {
   return presentOverlay<'camera' | 'library' | undefined>((close) => (
     <Sheet title="Add a photo" onClose={() => close(undefined)}>
-      {isCameraDenied && (
-        <Notice
-          tone="warning"
-          icon="camera-outline"
-          title="Ferrule may not use the camera"
-          message="Allow the camera for Ferrule in your device's settings, or pick a photo from the library instead."
-        >
-          <Button label="Open settings" onPress={() => services.system.openAppSettings()} />
-        </Notice>
-      )}
+      {isCameraDenied && <CameraDeniedNotice alternative="pick a photo from the library instead" />}
       <HeroButton
         isPrimary={!isCameraDenied}
         icon="camera-outline"

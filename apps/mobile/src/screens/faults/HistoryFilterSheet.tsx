@@ -2,13 +2,13 @@ import { subHours } from 'date-fns/subHours';
 
 import { Button, ButtonRow } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { Chip, ChipGroup } from '../../components/Chip';
+import { ChipFilter } from '../../components/ChipFilter';
 import { Sheet } from '../../components/overlay/Sheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { SearchField } from '../../components/TextField';
 import { EMPTY_HISTORY_FILTER, type HistoryFilter } from '../../domain/alarms/eventLists';
-import { ALARM_SEVERITIES, ALARM_SEVERITY_LABELS, type AlarmSeverity } from '../../domain/alarms/types';
+import { ALARM_SEVERITIES, ALARM_SEVERITY_LABELS } from '../../domain/alarms/types';
 import { formatInteger } from '../../domain/common/format';
 import { useSession } from '../../hooks/useSession';
 
@@ -34,14 +34,8 @@ interface HistoryFilterSheetProps {
 
 export function HistoryFilterSheet({ filter, matchCount, onChange, onClose }: HistoryFilterSheetProps) {
   const { context } = useSession().store;
-  const { severities } = filter;
   const updateFilter = (fields: Partial<HistoryFilter>) => onChange({ ...filter, ...fields });
-  const toggleSeverity = (severity: AlarmSeverity) =>
-    updateFilter({
-      severities: severities.includes(severity)
-        ? severities.filter((other) => other !== severity)
-        : [...severities, severity],
-    });
+
   const selectPeriod = (hourCount: number | undefined) =>
     updateFilter({
       period: hourCount
@@ -69,16 +63,12 @@ export function HistoryFilterSheet({ filter, matchCount, onChange, onClose }: Hi
         value={filter.query}
         onChangeText={(query) => updateFilter({ query })}
       />
-      <ChipGroup>
-        {ALARM_SEVERITIES.map((severity) => (
-          <Chip
-            key={severity}
-            label={ALARM_SEVERITY_LABELS[severity]}
-            isSelected={severities.includes(severity)}
-            onPress={() => toggleSeverity(severity)}
-          />
-        ))}
-      </ChipGroup>
+      <ChipFilter
+        values={ALARM_SEVERITIES}
+        selectedValues={filter.severities}
+        getLabel={(severity) => ALARM_SEVERITY_LABELS[severity]}
+        onChange={(severities) => updateFilter({ severities })}
+      />
       <SegmentedControl
         label="Period"
         options={PERIOD_OPTIONS}

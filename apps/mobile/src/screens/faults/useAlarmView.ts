@@ -1,22 +1,12 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { listOutstandingEvents, partitionEvents, type AlarmCoverage } from '../../domain/alarms/eventLists';
-import type { AlarmEvent } from '../../domain/alarms/types';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import { useProjectState, useSession } from '../../hooks/useSession';
-
-/** Keeps the last visible events while the screen is hidden, so that a chattering alarm does not slow other tabs. */
-function useVisibleEvents(): readonly AlarmEvent[] {
-  const isVisible = useIsScreenVisible();
-  const currentEvents = useProjectState((state) => (isVisible ? state.alarmEvents : undefined));
-  const [lastEvents, setLastEvents] = useState(currentEvents ?? []);
-  if (currentEvents && currentEvents !== lastEvents) setLastEvents(currentEvents);
-  return lastEvents;
-}
+import { useProjectState, useSession, useVisibleProjectState } from '../../hooks/useSession';
 
 export function useAlarmView() {
-  const events = useVisibleEvents();
+  // A chattering alarm must not slow the other tabs.
+  const events = useVisibleProjectState((state) => state.alarmEvents, []);
   const isSimulated = useProjectState((state) => state.project.useSimulator);
   const definitionCount = useProjectState((state) => state.alarmDefinitions.length);
   const unmonitoredReasons = useStore(useSession().alarms.state, (state) => state.unmonitoredReasons);

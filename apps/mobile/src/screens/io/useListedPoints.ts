@@ -1,8 +1,7 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
 
 import type { IoPoint } from '../../domain/io/types';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import { useProjectState } from '../../hooks/useSession';
+import { useVisibleProjectState } from '../../hooks/useSession';
 
 const PENDING_POINTS: readonly IoPoint[] = [];
 
@@ -11,10 +10,7 @@ const PENDING_POINTS: readonly IoPoint[] = [];
  * not updated while the screen is covered.
  */
 export function useListedPoints(): { allPoints: readonly IoPoint[]; isLoading: boolean } {
-  const isVisible = useIsScreenVisible();
-  const [lastPoints, setLastPoints] = useState(PENDING_POINTS);
-  const points = useProjectState((state) => (isVisible ? state.ioPoints : lastPoints));
-  if (points !== lastPoints) setLastPoints(points);
+  const points = useVisibleProjectState((state) => state.ioPoints, PENDING_POINTS);
   const allPoints = useDeferredValue(points, PENDING_POINTS);
   return { allPoints, isLoading: allPoints === PENDING_POINTS };
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { HeroButton } from '../../components/HeroButton';
+import { CameraDeniedNotice } from '../../components/media/CameraDeniedNotice';
 import { Notice } from '../../components/Notice';
 import { runAction } from '../../components/overlay/dialogs';
 import { Text } from '../../components/Text';
@@ -40,16 +41,7 @@ export function ActivationForm() {
         Without a licence, Ferrule holds one project and works with the simulator. A licence unlocks real
         controllers and any number of projects.
       </Text>
-      {scannerState === 'denied' && (
-        <Notice
-          tone="warning"
-          icon="camera-outline"
-          title="Ferrule may not use the camera"
-          message="Allow the camera for Ferrule in your device's settings, or type the code below."
-        >
-          <Button label="Open settings" onPress={() => services.system.openAppSettings()} />
-        </Notice>
-      )}
+      {scannerState === 'denied' && <CameraDeniedNotice alternative="type the code below" />}
       {scannerState === 'closed' || scannerState === 'denied' ? (
         <HeroButton
           isPrimary={scannerState === 'closed'}

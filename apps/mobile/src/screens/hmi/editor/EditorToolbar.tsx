@@ -1,20 +1,16 @@
 import { useState, type ComponentProps } from 'react';
 
+import { MOVE_STEPS } from '../../../components/editor/gridSteps';
 import type { Rectangle } from '../../../domain/common/fields';
 import type { ElementTemplate } from '../../../domain/hmi/elements';
 import { MIN_ELEMENT_SIZES, moveRectangle, resizeRectangle } from '../../../domain/hmi/layout';
 import type { HmiElement } from '../../../domain/hmi/types';
-import { ToolBar, ToolButton } from '../../schema-editor/bars/ToolBar';
+import { Toolbar, ToolButton } from '../../../components/editor/Toolbar';
 
 type Tool = ComponentProps<typeof ToolButton>;
 
 const STEP_TOOLS = {
-  move: [
-    { label: 'Left', icon: 'arrow-back', x: -1, y: 0 },
-    { label: 'Up', icon: 'arrow-up', x: 0, y: -1 },
-    { label: 'Down', icon: 'arrow-down', x: 0, y: 1 },
-    { label: 'Right', icon: 'arrow-forward', x: 1, y: 0 },
-  ],
+  move: MOVE_STEPS,
   resize: [
     { label: 'Narrower', icon: 'chevron-back', x: -1, y: 0 },
     { label: 'Wider', icon: 'chevron-forward', x: 1, y: 0 },
@@ -37,9 +33,9 @@ interface EditorToolbarProps {
 
 function ToolRow({ tools }: { tools: readonly (Tool | undefined)[] }) {
   return (
-    <ToolBar label="Editor tools">
+    <Toolbar label="Editor tools">
       {tools.map((tool) => tool && <ToolButton key={tool.label} {...tool} />)}
-    </ToolBar>
+    </Toolbar>
   );
 }
 

@@ -6,12 +6,13 @@ import { IconButton } from '../../../components/IconButton';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { ZoomButtons } from '../../../components/ZoomButtons';
 import { formatCount } from '../../../domain/common/format';
 import { spacing, TOUCH_TARGET } from '../../../theme';
 import type { EditorProps } from '../SchemaEditor';
 import { useEditorMenus } from '../useEditorMenus';
 import { useWarnings } from '../useWarnings';
-import { ToolBar } from './ToolBar';
+import { Toolbar } from '../../../components/editor/Toolbar';
 
 const ZOOM_STEP = 1.5;
 
@@ -19,7 +20,7 @@ function WarningButton({ editor }: EditorProps) {
   const warningCount = useWarnings(editor).length;
   if (warningCount === 0) return null;
   return (
-    <ToolBar label="Warnings">
+    <Toolbar label="Warnings">
       <Touchable
         aria-label={formatCount(warningCount, 'warning')}
         onPress={() => editor.openSheet({ kind: 'warnings' })}
@@ -30,7 +31,7 @@ function WarningButton({ editor }: EditorProps) {
           {warningCount}
         </Text>
       </Touchable>
-    </ToolBar>
+    </Toolbar>
   );
 }
 
@@ -38,10 +39,10 @@ function RoutingProgress({ editor }: EditorProps) {
   const progress = useStore(editor.routing.state, (state) => state.progress);
   if (progress === undefined) return null;
   return (
-    <ToolBar label="Progress" style={styles.progress}>
+    <Toolbar label="Progress" style={styles.progress}>
       <Text variant="caption">Routing links…</Text>
       <ProgressBar label="Routing links" fraction={progress} />
-    </ToolBar>
+    </Toolbar>
   );
 }
 
@@ -56,12 +57,10 @@ export function CanvasControls({ editor, onZoom, onFit }: CanvasControlsProps) {
     <View style={styles.container}>
       <View style={styles.row}>
         <WarningButton editor={editor} />
-        <ToolBar label="View" style={styles.viewBar}>
-          <IconButton icon="remove" label="Zoom out" onPress={() => onZoom(1 / ZOOM_STEP)} />
-          <IconButton icon="scan-outline" label="Fit to screen" onPress={onFit} />
-          <IconButton icon="add" label="Zoom in" onPress={() => onZoom(ZOOM_STEP)} />
+        <Toolbar label="View" style={styles.viewBar}>
+          <ZoomButtons step={ZOOM_STEP} onZoom={onZoom} onFit={onFit} />
           <IconButton icon="ellipsis-horizontal" label="Schema tools" onPress={showToolsMenu} />
-        </ToolBar>
+        </Toolbar>
       </View>
       <RoutingProgress editor={editor} />
     </View>

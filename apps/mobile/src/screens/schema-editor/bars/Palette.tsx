@@ -6,7 +6,7 @@ import { useSession } from '../../../hooks/useSession';
 import { insertBlock, insertImage } from '../editorActions';
 import { ITEM_ICONS } from '../itemPresentation';
 import type { EditorProps } from '../SchemaEditor';
-import { ToolBar, ToolButton } from './ToolBar';
+import { Toolbar, ToolButton } from '../../../components/editor/Toolbar';
 
 const PRESET_BLOCKS = [
   { type: 'switch', label: 'Switch', accessibilityLabel: 'Add switch' },
@@ -43,7 +43,7 @@ export function Palette({ editor }: EditorProps) {
     ]);
 
   return (
-    <ToolBar label="Palette">
+    <Toolbar label="Palette">
       {PRESET_BLOCKS.map(({ type, ...labels }) => (
         <ToolButton
           key={type}
@@ -65,6 +65,6 @@ export function Palette({ editor }: EditorProps) {
         accessibilityLabel="Add image"
         onPress={showImageMenu}
       />
-    </ToolBar>
+    </Toolbar>
   );
 }

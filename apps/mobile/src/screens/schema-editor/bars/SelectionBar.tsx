@@ -11,7 +11,7 @@ import { deleteSelection } from '../editorActions';
 import { ITEM_ICONS } from '../itemPresentation';
 import type { EditorProps } from '../SchemaEditor';
 import { useSelection } from '../useSelection';
-import { ToolBar, ToolButton } from './ToolBar';
+import { Toolbar, ToolButton } from '../../../components/editor/Toolbar';
 
 /** The actions for the selected items. */
 export function SelectionBar({ editor }: EditorProps) {
@@ -21,12 +21,12 @@ export function SelectionBar({ editor }: EditorProps) {
   if (items.length === 0) return null;
   if (mode === 'connect') {
     return (
-      <ToolBar label="Connect" style={styles.connectBar}>
+      <Toolbar label="Connect" style={styles.connectBar}>
         <Text role="status" variant="caption" color="main" numberOfLines={3} style={styles.hint}>
           {`Tap a block, or add one below, to link it to ${title}`}
         </Text>
         <Button variant="primary" label="Done" onPress={() => editor.selectItems([])} />
-      </ToolBar>
+      </Toolbar>
     );
   }
 
@@ -36,13 +36,13 @@ export function SelectionBar({ editor }: EditorProps) {
   return (
     <>
       {isMultiSelect && (
-        <ToolBar label="Selection" style={styles.countBar}>
+        <Toolbar label="Selection" style={styles.countBar}>
           <Text role="status" variant="caption" color="main">
             {`${items.length} selected. Tap to add or remove.`}
           </Text>
-        </ToolBar>
+        </Toolbar>
       )}
-      <ToolBar label={`Selected: ${title}`}>
+      <Toolbar label={`Selected: ${title}`}>
         {!isTablet && (
           <ToolButton
             icon="create-outline"
@@ -93,7 +93,7 @@ export function SelectionBar({ editor }: EditorProps) {
         {isMultiSelect && (
           <ToolButton icon="checkmark-circle" label="Done" onPress={() => editor.selectItems([])} />
         )}
-      </ToolBar>
+      </Toolbar>
     </>
   );
 }

@@ -1,29 +1,16 @@
 import { StyleSheet } from 'react-native';
 
 import { Section } from '../../../components/Card';
-import type { IconName } from '../../../components/Icon';
+import { MOVE_STEPS, type GridStep } from '../../../components/editor/gridSteps';
 import type { Point } from '../../../domain/common/geometry';
 import { GRID_SIZE } from '../../../domain/schema/blockGeometry';
 import { moveItems, resizeItem } from '../../../domain/schema/edits/arrangeItems';
 import type { SchemaItem } from '../../../domain/schema/items';
 import { radius } from '../../../theme';
-import { ToolBar, ToolButton } from '../bars/ToolBar';
+import { Toolbar, ToolButton } from '../../../components/editor/Toolbar';
 import type { EditorProps } from '../SchemaEditor';
 
-/** `x` and `y` are in grid steps. */
-interface Step extends Point {
-  label: string;
-  icon: IconName;
-}
-
-const MOVE_STEPS: Step[] = [
-  { label: 'Left', icon: 'arrow-back', x: -1, y: 0 },
-  { label: 'Up', icon: 'arrow-up', x: 0, y: -1 },
-  { label: 'Down', icon: 'arrow-down', x: 0, y: 1 },
-  { label: 'Right', icon: 'arrow-forward', x: 1, y: 0 },
-];
-
-const RESIZE_STEPS: Partial<Record<SchemaItem['kind'], Step[]>> = {
+const RESIZE_STEPS: Partial<Record<SchemaItem['kind'], GridStep[]>> = {
   zone: [
     { label: 'Narrower', icon: 'remove', x: -2, y: 0 },
     { label: 'Wider', icon: 'add', x: 2, y: 0 },
@@ -38,14 +25,14 @@ const RESIZE_STEPS: Partial<Record<SchemaItem['kind'], Step[]>> = {
 
 interface StepButtonsProps {
   title: string;
-  steps: Step[];
+  steps: GridStep[];
   onStep: (offset: Point) => void;
 }
 
 function StepButtons({ title, steps, onStep }: StepButtonsProps) {
   return (
     <Section title={title}>
-      <ToolBar label={title} style={styles.bar}>
+      <Toolbar label={title} style={styles.bar}>
         {steps.map(({ label, icon, x, y }) => (
           <ToolButton
             key={label}
@@ -54,7 +41,7 @@ function StepButtons({ title, steps, onStep }: StepButtonsProps) {
             onPress={() => onStep({ x: x * GRID_SIZE, y: y * GRID_SIZE })}
           />
         ))}
-      </ToolBar>
+      </Toolbar>
     </Section>
   );
 }

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Icon, type IconName } from '../../../components/Icon';
-import { Text, type TextColor } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { radius, TOUCH_TARGET, useStyles, type Theme } from '../../../theme';
+import { Icon, type IconName } from '../Icon';
+import { Text, type TextColor } from '../Text';
+import { Touchable } from '../Touchable';
+import { radius, TOUCH_TARGET, useStyles, type Theme } from '../../theme';
 
-interface ToolBarProps {
+interface ToolbarProps {
   label: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A row of controls that floats above the canvas. */
-export function ToolBar({ label, style, children }: ToolBarProps) {
+export function Toolbar({ label, style, children }: ToolbarProps) {
   return (
     <View role="toolbar" aria-label={label} style={[useStyles(createStyles).bar, style]}>
       {children}
