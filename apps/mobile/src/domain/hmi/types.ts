@@ -44,3 +44,10 @@ export const hmiScreenSchema = z.object({
   elements: z.array(hmiElementSchema),
 });
 export type HmiScreen = z.infer<typeof hmiScreenSchema>;
+
+/** The kinds of tag that each kind of element can be bound to. */
+export const ACCEPTED_TAG_KINDS = {
+  lamp: ['boolean', 'integer', 'float'],
+  value: ['boolean', 'integer', 'float', 'string'],
+  button: ['boolean', 'integer', 'float', 'string'],
+} as const;

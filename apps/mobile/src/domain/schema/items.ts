@@ -1,7 +1,16 @@
 import type { Rectangle } from '../common/fields';
 import { formatCount } from '../common/format';
+import { createTextMatcher } from '../common/textSearch';
 import { getBlockBounds, getBlockLayouts, listPorts } from './blockGeometry';
-import type { Block, Link, NetworkSchema, SchemaImage, Topology, Zone } from './types';
+import {
+  NETWORK_FIELDS,
+  type Block,
+  type Link,
+  type NetworkSchema,
+  type SchemaImage,
+  type Topology,
+  type Zone,
+} from './types';
 
 export type SchemaItem =
   | { kind: 'block'; id: string; block: Block; bounds: Rectangle }
@@ -92,4 +101,14 @@ export function joinNames(
 
 export function describeItems(schema: NetworkSchema, items: readonly SchemaItem[]): string {
   return joinNames(items.map((item) => describeItem(schema, item)));
+}
+
+export function searchItems(schema: NetworkSchema, query: string, hasBlocksOnly: boolean) {
+  const items = listItems(schema).filter(({ kind }) => !hasBlocksOnly || kind === 'block');
+  if (query === '') return items;
+  const matchesQuery = createTextMatcher(query);
+  return items.filter((item) => {
+    const values = item.kind === 'block' ? NETWORK_FIELDS.map((field) => item.block[field]) : [];
+    return matchesQuery([describeItem(schema, item), ...values].join(' '));
+  });
 }

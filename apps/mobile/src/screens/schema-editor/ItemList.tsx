@@ -6,22 +6,10 @@ import { GroupedList } from '../../components/GroupedList';
 import { Row } from '../../components/Row';
 import { SearchField } from '../../components/TextField';
 import { joinDetails } from '../../domain/common/format';
-import { createTextMatcher } from '../../domain/common/textSearch';
-import { describeItem, listItems } from '../../domain/schema/items';
-import { NETWORK_FIELDS, type NetworkSchema } from '../../domain/schema/types';
+import { describeItem, searchItems } from '../../domain/schema/items';
 import { activateItem } from './editorActions';
 import { getItemIcon, getItemTypeLabel } from './itemPresentation';
 import type { EditorProps } from './SchemaEditor';
-
-function searchItems(schema: NetworkSchema, query: string, hasBlocksOnly: boolean) {
-  const items = listItems(schema).filter(({ kind }) => !hasBlocksOnly || kind === 'block');
-  if (query === '') return items;
-  const matchesQuery = createTextMatcher(query);
-  return items.filter((item) => {
-    const values = item.kind === 'block' ? NETWORK_FIELDS.map((field) => item.block[field]) : [];
-    return matchesQuery([describeItem(schema, item), ...values].join(' '));
-  });
-}
 
 /** Every item as a row that acts like a tap on the canvas. It also makes the schema usable with a screen reader. */
 export function ItemList({ editor }: EditorProps) {

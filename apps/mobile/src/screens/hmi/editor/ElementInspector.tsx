@@ -9,7 +9,12 @@ import { TagField } from '../../../components/tags/TagPicker';
 import { TextField } from '../../../components/TextField';
 import { parseDecimal } from '../../../domain/common/parseDecimal';
 import { findBoundPoint } from '../../../domain/hmi/elements';
-import { LAMP_COLOUR_NAMES, LAMP_COLOURS, type HmiElement } from '../../../domain/hmi/types';
+import {
+  ACCEPTED_TAG_KINDS,
+  LAMP_COLOUR_NAMES,
+  LAMP_COLOURS,
+  type HmiElement,
+} from '../../../domain/hmi/types';
 import { MAX_NAME_LENGTH } from '../../../domain/project/types';
 import { parseTagInput } from '../../../domain/tags/parseTagInput';
 import type { TagType } from '../../../domain/tags/types';
@@ -17,11 +22,6 @@ import { useProjectState } from '../../../hooks/useSession';
 import { useTagReading } from '../../../hooks/useTagReading';
 
 const MAX_SHORT_TEXT_LENGTH = 12;
-const ACCEPTED_TAG_KINDS = {
-  lamp: ['boolean', 'integer', 'float'],
-  value: ['boolean', 'integer', 'float', 'string'],
-  button: ['boolean', 'integer', 'float', 'string'],
-} as const;
 const COLOUR_OPTIONS = LAMP_COLOUR_NAMES.map((value) => ({ value, label: LAMP_COLOURS[value].label }));
 const DECIMAL_OPTIONS = [undefined, 0, 1, 2, 3].map((value) => ({ value, label: String(value ?? 'All') }));
 const ACTION_OPTIONS = [

@@ -8,7 +8,7 @@ import { listBlockChanges, updateBlock } from '../../../domain/schema/edits/upda
 import type { Block } from '../../../domain/schema/types';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useProjectState } from '../../../hooks/useSession';
-import { checkDevices, getDeviceAddress } from '../checkDevices';
+import { checkDevices, getDeviceAddress } from '../../../controller/checkDevices';
 import type { SchemaEditor } from '../SchemaEditor';
 
 /** A running check ends when the calling component unmounts. */

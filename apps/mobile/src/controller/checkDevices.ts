@@ -1,6 +1,6 @@
-import { ControllerError, type DeviceAddress, type DeviceProbe } from '../../controller/ControllerClient';
-import { DEFAULT_PORT, type Project } from '../../domain/project/types';
-import type { DeviceCheckResult } from '../../domain/schema/deviceCheck';
+import { ControllerError, type DeviceAddress, type DeviceProbe } from './ControllerClient';
+import { DEFAULT_PORT, type Project } from '../domain/project/types';
+import type { DeviceCheckResult } from '../domain/schema/deviceCheck';
 
 /** The project's controller may be on a forwarded port; every other device uses the standard port. */
 export function getDeviceAddress({ controllerIp, port, timeoutMs }: Project, ip: string): DeviceAddress {
