@@ -1,7 +1,4 @@
 import { createHash } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
@@ -9,6 +6,7 @@ import { SIMULATOR_IDENTITY } from '@ferrule/mobile/src/controller/simulator/Bot
 
 import { DiskFileStore } from '../services/DiskFileStore';
 import { createTestRuntime, createTestServices, openTestProject } from '../testing/createTestRuntime';
+import { runInTemporaryDirectory } from '../testing/runInTemporaryDirectory';
 import { browseTags, injectFaults, writeValues, type SoakContext } from './activities';
 import { checkAlarms, checkLog, checkWrites, monitorResources } from './checks';
 import { CONSTANT_ALARMS, LOGGED_PATHS, startSoakController, TANK_ALARM } from './plant';
@@ -113,7 +111,4 @@ if (!(Number(options.minutes) >= 1)) {
   console.error(`--minutes must be a number of at least 1, got "${options.minutes}"`);
   process.exit(1);
 }
-const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'ferrule-soak-'));
-void runSoak(temporaryDirectory, Number(options.minutes), options.seed).finally(() =>
-  rmSync(temporaryDirectory, { recursive: true }),
-);
+void runInTemporaryDirectory((directory) => runSoak(directory, Number(options.minutes), options.seed));
