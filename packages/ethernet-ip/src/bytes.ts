@@ -36,6 +36,10 @@ export function getViewBytes(view: DataView, offset: number, length: number): Ui
   return new Uint8Array(view.buffer, view.byteOffset + offset, length);
 }
 
+export function readBit(view: DataView, offset: number, bitIndex: number): boolean {
+  return ((view.getUint8(offset + (bitIndex >> 3)) >> (bitIndex & 7)) & 1) === 1;
+}
+
 export function formatHex(value: number, digitCount: number): string {
   return value.toString(16).toUpperCase().padStart(digitCount, '0');
 }

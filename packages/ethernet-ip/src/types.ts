@@ -61,3 +61,9 @@ export interface Endpoint {
   /** Applies to the TCP connect and to each request. */
   timeoutMs: number;
 }
+
+export interface TagWrite {
+  path: string;
+  type: TagType;
+  value: ScalarValue;
+}

@@ -22,7 +22,7 @@ import {
   encodeReadTag,
   encodeReadTagFragmented,
   STRUCTURE_FIELD_BASE,
-} from '../logix/tagServices';
+} from '../cip/tagServices';
 import { decodeIdentityAttributes } from '../objects/identity';
 
 interface ExpectedReply {

@@ -17,7 +17,7 @@ import { EthernetIpError } from '../errors';
 import { createStructureType } from '../logix/definitions/structureType';
 import { encodeSymbolPageRequest } from '../logix/definitions/symbolObject';
 import { decodeTemplateDefinition, encodeReadTemplate } from '../logix/definitions/templateObject';
-import { decodeTagData, encodeReadTagFragmented, encodeWriteRequests } from '../logix/tagServices';
+import { decodeTagData, encodeReadTagFragmented, encodeWriteRequests } from '../cip/tagServices';
 import { parseTagPath } from '../tagPath';
 import { packRequests } from '../transport/packRequests';
 

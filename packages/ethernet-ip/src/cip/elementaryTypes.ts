@@ -1,3 +1,4 @@
+import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import { createDataView } from '../bytes';
 import { EthernetIpError } from '../errors';
 import type { ScalarValue, TagType } from '../types';
@@ -107,3 +108,9 @@ export const ELEMENTARY_TYPES_BY_CODE: ReadonlyMap<number, ElementaryType> = new
     defineIntegerType(0xdf, 'LTIME', 8, true),
   ].map((elementaryType) => [elementaryType.code, elementaryType]),
 );
+
+export function encodeText(value: ScalarValue, type: Extract<TagType, { kind: 'string' }>): Uint8Array {
+  if (typeof value !== 'string' || value.length > type.maxByteLength || /[\u0100-\uffff]/.test(value))
+    throw createValueError(value, type);
+  return latin1fromString(value);
+}

@@ -1,14 +1,8 @@
+import { countElements } from '../dimensions';
 import { toRequestError } from '../errors';
 import type { Batcher } from '../transport/Batcher';
 import type { Priority } from '../transport/RequestQueue';
-import {
-  BOOL_ARRAY_WORD,
-  countElements,
-  findBuiltInType,
-  getElementaryType,
-  TypeCode,
-  type DataType,
-} from './dataTypes';
+import { BOOL_ARRAY_WORD, findBuiltInType, getElementaryType, TypeCode, type DataType } from './dataTypes';
 import type { DefinitionCheck } from './definitions/DefinitionCheck';
 import type { SymbolRecord } from './definitions/symbolObject';
 import { SymbolTable } from './definitions/SymbolTable';

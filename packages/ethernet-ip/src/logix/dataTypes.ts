@@ -1,10 +1,10 @@
-import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import { latin1toString } from '@exodus/bytes/single-byte.js';
 
-import { concatenateBytes, encodeUint16, encodeUint32, formatHex, getViewBytes } from '../bytes';
-import { BOOL_CODE, BOOL_TYPE, createValueError, ELEMENTARY_TYPES_BY_CODE } from '../cip/elementaryTypes';
+import { concatenateBytes, encodeUint16, encodeUint32, formatHex, getViewBytes, readBit } from '../bytes';
+import { BOOL_CODE, BOOL_TYPE, ELEMENTARY_TYPES_BY_CODE, encodeText } from '../cip/elementaryTypes';
 import { createMalformedReplyError } from '../errors';
 import type { ScalarValue, TagType, TagValue } from '../types';
-import { STRUCTURE_FIELD_BASE } from './tagServices';
+import { STRUCTURE_FIELD_BASE } from '../cip/tagServices';
 
 export const TypeCode = { sint: 0xc2, dint: 0xc4, string: 0xd0, dword: 0xd3, shortString: 0xda } as const;
 /** Both the template ID and the structure handle of the predefined STRING. */
@@ -38,10 +38,6 @@ export interface Member {
   isOutOfBounds?: boolean;
 }
 
-export function readBit(view: DataView, offset: number, bitIndex: number): boolean {
-  return ((view.getUint8(offset + (bitIndex >> 3)) >> (bitIndex & 7)) & 1) === 1;
-}
-
 /** One 32-bit element of a BOOL array. Its type code is that of DWORD. */
 export const BOOL_ARRAY_WORD: DataType = {
   typeField: TypeCode.dword,
@@ -65,12 +61,6 @@ export function defineRawType(typeField: number, byteSize?: number): DataType {
     byteSize,
     decodeValue: (view, offset, end) => getViewBytes(view, offset, byteSize ?? end - offset).slice(),
   };
-}
-
-export function encodeText(value: ScalarValue, type: Extract<TagType, { kind: 'string' }>): Uint8Array {
-  if (typeof value !== 'string' || value.length > type.maxByteLength || /[\u0100-\uffff]/.test(value))
-    throw createValueError(value, type);
-  return latin1fromString(value);
 }
 
 /** A structure of a DINT length and a SINT array. The bytes after the length are stale, and are written as zero. */
@@ -162,11 +152,6 @@ export const STRING = defineStringStructure(
 export function findBuiltInType(typeField: number): DataType | undefined {
   if (typeField < STRUCTURE_FIELD_BASE) return getElementaryType(typeField);
   return typeField === STRING.typeField ? STRING : undefined;
-}
-
-/** Returns 0 for a scalar. */
-export function countElements(dimensions: readonly number[]): number {
-  return dimensions.length === 0 ? 0 : dimensions.reduce((product, length) => product * length);
 }
 
 /** Decodes an array of `elementCount` elements, or a scalar if that is 0. */

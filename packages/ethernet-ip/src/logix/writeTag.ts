@@ -2,19 +2,13 @@ import { BOOL_TYPE, createValueError } from '../cip/elementaryTypes';
 import { createStatusError, GeneralStatus } from '../cip/status';
 import type { ReadResult } from '../drivers/Driver';
 import { EthernetIpError, markUnsent } from '../errors';
-import type { ScalarValue, TagType } from '../types';
+import type { TagWrite } from '../types';
 import { BITS_PER_WORD, BOOL_ARRAY_WORD } from './dataTypes';
 import type { ProgramMonitor } from './ProgramMonitor';
 import { getElementIndex } from './reading/mergeMembers';
 import type { TagReader } from './reading/TagReader';
 import { getElementPath } from './reading/VariableTable';
-import { encodeBitWrite, encodeWriteRequests } from './tagServices';
-
-interface TagWrite {
-  path: string;
-  type: TagType;
-  value: ScalarValue;
-}
+import { encodeBitWrite, encodeWriteRequests } from '../cip/tagServices';
 
 const TIMER_MEMBER_PATTERN = /^(.+)\.(?:PRE|ACC)(\.31)?$/i;
 

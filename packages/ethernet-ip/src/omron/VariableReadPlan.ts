@@ -1,7 +1,7 @@
 import type { CipReply } from '../cip/message';
 import type { ReadPriority, ReadResult } from '../drivers/Driver';
 import { toRequestError, type EthernetIpError } from '../errors';
-import { runLookup } from '../logix/reading/runLookup';
+import { runLookup, type PendingLookup } from '../drivers/runLookup';
 import { parseTagPath, type TagPath } from '../tagPath';
 import type { Batcher, Packet } from '../transport/Batcher';
 import { INVALID_PATH_ERROR, type DeclarationCache } from './DeclarationCache';
@@ -24,7 +24,7 @@ interface PlannedPath extends TagPath {
 
 /** Reads one set of paths, cycle after cycle. Equal requests, such as those for the bits of a word, are sent once. */
 export class VariableReadPlan {
-  pendingLookup: Parameters<typeof runLookup>[0]['pendingLookup'];
+  pendingLookup?: PendingLookup;
   private readonly plannedPaths: (PlannedPath | undefined)[];
   private packets?: Packet<ReadItem>[];
 

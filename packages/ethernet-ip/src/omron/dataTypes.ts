@@ -7,6 +7,7 @@ import {
   encodeUint16,
   formatHex,
   getViewBytes,
+  readBit,
 } from '../bytes';
 import {
   BOOL_CODE,
@@ -18,8 +19,7 @@ import {
 import type { CipReply } from '../cip/message';
 import { createStatusError, GeneralStatus } from '../cip/status';
 import { createMalformedReplyError } from '../errors';
-import { readBit } from '../logix/dataTypes';
-import { decodeTagData, STRUCTURE_FIELD_BASE, type TagData } from '../logix/tagServices';
+import { decodeTagData, STRUCTURE_FIELD_BASE, type TagData } from '../cip/tagServices';
 import type { ScalarValue, TagType, TypedValue } from '../types';
 
 export const STRING_CODE = 0xd0;

@@ -1,10 +1,9 @@
 import { concatenateBytes, encodeUint16, encodeUint32 } from '../bytes';
 import { BOOL_CODE, BOOL_TYPE } from '../cip/elementaryTypes';
 import { REPLY_HEADER_SIZE, type CipReply } from '../cip/message';
+import { countElements, listSubscripts } from '../dimensions';
 import { createMalformedReplyError, EthernetIpError } from '../errors';
-import { countElements } from '../logix/dataTypes';
-import { listSubscripts } from '../logix/reading/readComponents';
-import { encodeReadTag } from '../logix/tagServices';
+import { encodeReadTag } from '../cip/tagServices';
 import type { TagPathSegment } from '../tagPath';
 import type { BatchItem } from '../transport/packRequests';
 import type { TypedValue } from '../types';

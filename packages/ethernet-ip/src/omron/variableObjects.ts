@@ -3,8 +3,8 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { ByteReader, encodeUint16, encodeUint32 } from '../bytes';
 import { encodeRequest, Service } from '../cip/message';
 import { encodeWideObjectPath } from '../cip/segments';
+import { countElements } from '../dimensions';
 import { createMalformedReplyError } from '../errors';
-import { countElements } from '../logix/dataTypes';
 import type { BatchItem } from '../transport/packRequests';
 
 /** The type of a variable or member. For an array, the first three fields describe one element. */

@@ -1,26 +1,20 @@
 import { createValueError } from '../cip/elementaryTypes';
 import { createStatusError, GeneralStatus } from '../cip/status';
 import { EthernetIpError, markUnsent } from '../errors';
-import { encodeBitWrite, encodeReadTag, encodeWriteRequests } from '../logix/tagServices';
+import { encodeBitWrite, encodeReadTag, encodeWriteRequests } from '../cip/tagServices';
 import { parseTagPath, type TagPath } from '../tagPath';
 import type { Transport } from '../transport/Transport';
-import type { ScalarValue, TagType } from '../types';
+import type { TagWrite } from '../types';
 import { decodeTypedValue, encodeReplacement, requireTagData } from './dataTypes';
 import { INVALID_PATH_ERROR, requireSymbolicPath, type DeclarationCache } from './DeclarationCache';
 import { selectBit } from './valueReaders';
-
-interface VariableWrite {
-  path: string;
-  type: TagType;
-  value: ScalarValue;
-}
 
 /** Reads the variable first: the reply gives its current type code and, for a BOOL, the length of its data. */
 async function prepareRequest(
   transport: Transport,
   declarations: DeclarationCache,
   { segments, bitIndex }: TagPath,
-  { path, type, value }: VariableWrite,
+  { path, type, value }: TagWrite,
 ): Promise<number[]> {
   const requestPath = requireSymbolicPath(segments);
   const declaration = await declarations.findDeclaration(segments, true);
@@ -49,7 +43,7 @@ async function prepareRequest(
 export async function writeVariable(
   transport: Transport,
   declarations: DeclarationCache,
-  write: VariableWrite,
+  write: TagWrite,
 ): Promise<void> {
   const tagPath = parseTagPath(write.path);
   if (!tagPath) throw markUnsent(INVALID_PATH_ERROR);

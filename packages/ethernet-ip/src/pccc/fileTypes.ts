@@ -1,9 +1,8 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 
-import { encodeUint16 } from '../bytes';
-import { BOOL_TYPE, ELEMENTARY_TYPES_BY_CODE, type ElementaryType } from '../cip/elementaryTypes';
+import { encodeUint16, readBit } from '../bytes';
+import { BOOL_TYPE, ELEMENTARY_TYPES_BY_CODE, encodeText, type ElementaryType } from '../cip/elementaryTypes';
 import { EthernetIpError } from '../errors';
-import { encodeText, readBit } from '../logix/dataTypes';
 import type { ScalarValue, TagType, TagValue } from '../types';
 
 /** An element of a data file, or a part of one. */

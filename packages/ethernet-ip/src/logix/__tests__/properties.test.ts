@@ -14,9 +14,9 @@ import {
   startController,
   type TagTypes,
 } from '../../__tests__/testHarness';
+import { listSubscripts } from '../../dimensions';
 import type { ReadResult } from '../../drivers/Driver';
 import { EthernetIpError } from '../../errors';
-import { listSubscripts } from '../reading/readComponents';
 
 const { BOOL, DINT, INT, LINT, REAL, SINT, STRING, TIMER } = DATA_TYPES;
 const AXIS = defineStructure('Axis', { On: BOOL, Position: REAL, Homed: BOOL, Code: INT });

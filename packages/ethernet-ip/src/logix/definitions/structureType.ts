@@ -1,8 +1,8 @@
 import { BOOL_CODE } from '../../cip/elementaryTypes';
+import { countElements } from '../../dimensions';
 import type { TagValue } from '../../types';
 import {
   BOOL_ARRAY_WORD,
-  countElements,
   decodeElements,
   defineBitType,
   defineRawType,
@@ -12,7 +12,7 @@ import {
   type DataType,
   type Member,
 } from '../dataTypes';
-import { STRUCTURE_FIELD_BASE } from '../tagServices';
+import { STRUCTURE_FIELD_BASE } from '../../cip/tagServices';
 import type { TemplateAttributes, TemplateDefinition, TemplateMember } from './templateObject';
 
 /** Unnamed members, and the hosts of BOOL members. */

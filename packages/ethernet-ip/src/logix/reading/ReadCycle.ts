@@ -6,7 +6,7 @@ import { executePlan } from './executePlan';
 import { readComponents } from './readComponents';
 import { ReadPlan, type ReadOperation } from './ReadPlan';
 import { ReplyInterpreter, type FollowUp } from './ReplyInterpreter';
-import { runLookup } from './runLookup';
+import { runLookup } from '../../drivers/runLookup';
 
 /** Each round learns something about every path that it leaves unresolved, and there are fewer things to learn. */
 const MAX_ROUND_COUNT = 8;

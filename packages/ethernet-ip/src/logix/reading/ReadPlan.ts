@@ -9,8 +9,14 @@ import type { DefinitionCheck } from '../definitions/DefinitionCheck';
 import { SYMBOL_CLASS } from '../definitions/symbolObject';
 import { CONTROLLER_SCOPE } from '../definitions/SymbolTable';
 import type { ProgramCache } from '../ProgramCache';
-import { encodeReadTag, MAX_ELEMENT_COUNT, MAX_TYPE_FIELD_SIZE, STRUCTURE_FIELD_BASE } from '../tagServices';
-import { getElementIndex, groupBy, mergeMembers, READ_OVERHEAD, type Selection } from './mergeMembers';
+import {
+  encodeReadTag,
+  MAX_ELEMENT_COUNT,
+  MAX_TYPE_FIELD_SIZE,
+  STRUCTURE_FIELD_BASE,
+} from '../../cip/tagServices';
+import { groupBy } from './groupBy';
+import { getElementIndex, mergeMembers, READ_OVERHEAD, type Selection } from './mergeMembers';
 import { getElementPath, type Variable } from './VariableTable';
 
 const INVALID_PATH_ERROR = new EthernetIpError('protocol', 'Not a valid tag path', { cause: 'missing' });

@@ -2,7 +2,7 @@ import type { ReadResult } from '../../drivers/Driver';
 import { createMalformedReplyError, EthernetIpError, toRequestError } from '../../errors';
 import { BOOL_ARRAY_WORD, findBuiltInType, TypeCode, type DataType } from '../dataTypes';
 import type { ProgramCache } from '../ProgramCache';
-import { MAX_ELEMENT_COUNT, type TagData } from '../tagServices';
+import { MAX_ELEMENT_COUNT, type TagData } from '../../cip/tagServices';
 import type { ReadOutcome } from './executePlan';
 import { extractValue } from './extractValue';
 import { getElementIndex } from './mergeMembers';

@@ -1,4 +1,5 @@
 import { encodeElementSegment, encodeSymbolicPath } from '../../cip/segments';
+import type { PendingLookup } from '../../drivers/runLookup';
 import { parseTagPath, type TagPathSegment } from '../../tagPath';
 import type { DataType, Member } from '../dataTypes';
 import type { DefinitionCheck } from '../definitions/DefinitionCheck';
@@ -38,7 +39,7 @@ export interface Variable {
   declaration?: Declaration;
   /** Present if `dataType` or `elementCount` is not evident from each reply. */
   checks?: readonly DefinitionCheck[];
-  pendingLookup?: { completion: Promise<unknown>; startedAtMs: number };
+  pendingLookup?: PendingLookup;
   isPrefetched?: boolean;
   isInstanceRefused?: boolean;
   isWholeReadDenied?: boolean;

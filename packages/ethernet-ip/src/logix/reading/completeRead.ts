@@ -5,7 +5,7 @@ import { createMalformedReplyError } from '../../errors';
 import type { Batcher } from '../../transport/Batcher';
 import type { Priority } from '../../transport/RequestQueue';
 import { findBuiltInType } from '../dataTypes';
-import { decodeTagData, encodeReadTagFragmented, type TagData } from '../tagServices';
+import { decodeTagData, encodeReadTagFragmented, type TagData } from '../../cip/tagServices';
 import type { ReadOperation } from './ReadPlan';
 
 const MAX_EMPTY_FRAGMENT_COUNT = 4;

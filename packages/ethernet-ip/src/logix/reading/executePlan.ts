@@ -4,7 +4,7 @@ import { toRequestError, type EthernetIpError } from '../../errors';
 import type { Packet } from '../../transport/Batcher';
 import type { Priority } from '../../transport/RequestQueue';
 import type { ProgramMonitor } from '../ProgramMonitor';
-import { decodeTagData, type TagData } from '../tagServices';
+import { decodeTagData, type TagData } from '../../cip/tagServices';
 import { completeRead } from './completeRead';
 import type { ReadOperation, ReadPlan } from './ReadPlan';
 

@@ -1,15 +1,10 @@
+import { readBit } from '../../bytes';
 import { BOOL_TYPE } from '../../cip/elementaryTypes';
+import { countElements } from '../../dimensions';
 import type { ReadResult } from '../../drivers/Driver';
 import { EthernetIpError } from '../../errors';
-import {
-  BITS_PER_WORD,
-  BOOL_ARRAY_WORD,
-  countElements,
-  decodeElements,
-  readBit,
-  type DataType,
-} from '../dataTypes';
-import { MAX_ELEMENT_COUNT, type TagData } from '../tagServices';
+import { BITS_PER_WORD, BOOL_ARRAY_WORD, decodeElements, type DataType } from '../dataTypes';
+import { MAX_ELEMENT_COUNT, type TagData } from '../../cip/tagServices';
 import type { Selection } from './mergeMembers';
 
 const TRUE_RESULT: ReadResult = { value: true, type: BOOL_TYPE };

@@ -1,4 +1,6 @@
-import { BITS_PER_WORD, BOOL_ARRAY_WORD, countElements, type DataType } from '../dataTypes';
+import { countElements } from '../../dimensions';
+import { BITS_PER_WORD, BOOL_ARRAY_WORD, type DataType } from '../dataTypes';
+import { groupBy } from './groupBy';
 import type { Declaration, Target, Variable } from './VariableTable';
 
 /** The bytes that one more read adds to a request and to its reply, besides its path and its value. */
@@ -21,15 +23,6 @@ type Alternatives = readonly Selection[];
 /** Converts an index in a path to an index in a request. Only those of a BOOL array differ. */
 export function getElementIndex(dataType: DataType | undefined, index: number): number {
   return dataType === BOOL_ARRAY_WORD ? Math.floor(index / BITS_PER_WORD) : index;
-}
-
-export function groupBy<Key, Item>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
 }
 
 /** A path with an invalid subscript has only its direct read, so that the controller reports the error. */

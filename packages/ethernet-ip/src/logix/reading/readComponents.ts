@@ -1,16 +1,10 @@
+import { countElements, listSubscripts } from '../../dimensions';
 import type { ReadResult } from '../../drivers/Driver';
 import type { TagValue } from '../../types';
-import { countElements } from '../dataTypes';
 import type { Declaration, Target } from './VariableTable';
 
 /** Each element takes one read per member. */
 const MAX_ARRAY_LENGTH = 1000;
-
-export function listSubscripts([length, ...innerDimensions]: readonly number[]): number[][] {
-  if (length === undefined) return [[]];
-  const innerSubscripts = listSubscripts(innerDimensions);
-  return Array.from({ length }, (_, index) => innerSubscripts.map((inner) => [index, ...inner])).flat();
-}
 
 /**
  * Assembles a structure, or an array of them, from reads of its parts, and omits the members that cannot be read.

@@ -18,7 +18,7 @@ import {
   MAX_ELEMENT_COUNT,
   STRUCTURE_FIELD_BASE,
   type TagData,
-} from '../tagServices';
+} from '../../cip/tagServices';
 import { getElementPath, type Variable } from './VariableTable';
 
 const LENGTH_MEMBER_SIZE = 4;

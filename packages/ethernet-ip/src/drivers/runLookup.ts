@@ -1,14 +1,18 @@
-import { EthernetIpError } from '../../errors';
-import type { Variable } from './VariableTable';
+import { EthernetIpError } from '../errors';
 
 const LOOKUP_PENDING_ERROR = new EthernetIpError('protocol', 'The data type is still loading');
+
+export interface PendingLookup {
+  completion: Promise<unknown>;
+  startedAtMs: number;
+}
 
 /**
  * Starts `lookUp` unless the variable has a pending lookup, and waits until that is `timeoutMs` old. A lookup can
  * take as long as the listing, so it continues after the timeout while the other paths are polled.
  */
 export async function runLookup(
-  variable: Pick<Variable, 'pendingLookup'>,
+  variable: { pendingLookup?: PendingLookup },
   timeoutMs: number,
   lookUp: () => Promise<unknown>,
 ): Promise<void> {

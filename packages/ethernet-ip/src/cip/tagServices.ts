@@ -1,5 +1,5 @@
 import { encodeUint16, encodeUint32 } from '../bytes';
-import { encodeRequest, type CipReply } from '../cip/message';
+import { encodeRequest, type CipReply } from './message';
 import { createMalformedReplyError } from '../errors';
 
 const READ_TAG = 0x4c;
