@@ -25,10 +25,21 @@ export function createMalformedReplyError(detail: string): EthernetIpError {
   return new EthernetIpError('protocol', `Malformed reply: ${detail}`);
 }
 
+export function createMissingError(message: string): EthernetIpError {
+  return new EthernetIpError('protocol', message, { cause: 'missing' });
+}
+
 /** Returns an error that concerns a single request, and rethrows any other. */
 export function toRequestError(error: unknown): EthernetIpError {
   if (error instanceof EthernetIpError && !(error instanceof TransportError)) return error;
   throw error;
+}
+
+/** Returns the status code of a request that the device refused, and rethrows any other error. */
+export function requireStatusCode(error: unknown): string {
+  const { statusCode } = toRequestError(error).details;
+  if (statusCode === undefined) throw error;
+  return statusCode;
 }
 
 /** Returns undefined if `decode` fails because the device refused the query or its reply is malformed. */
@@ -43,4 +54,8 @@ export function decodeOptional<Value>(decode: () => Value): Value | undefined {
 
 export function markUnsent({ kind, message, details }: EthernetIpError): EthernetIpError {
   return new EthernetIpError(kind, message, { ...details, isUnsent: true });
+}
+
+export function rethrowAsUnsent(error: unknown): never {
+  throw error instanceof EthernetIpError ? markUnsent(error) : error;
 }

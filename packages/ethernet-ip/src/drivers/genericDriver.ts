@@ -1,11 +1,11 @@
 import { requireReplyData } from '../cip/message';
-import { decodeOptional, EthernetIpError, markUnsent } from '../errors';
+import { createMissingError, decodeOptional, markUnsent } from '../errors';
 import { decodeIdentityAttributes, describeController, IDENTITY_REQUEST } from '../objects/identity';
 import type { Driver, DriverContext } from './Driver';
 
 /** A device without tags, such as a drive or an I/O adapter. It uses none of the device's CIP connections. */
 export async function connectGenericDevice({ transport, device }: DriverContext): Promise<Driver> {
-  const error = new EthernetIpError('protocol', 'This device has no tags to browse', { cause: 'missing' });
+  const error = createMissingError('This device has no tags to browse');
   return {
     async getIdentity() {
       const reply = await transport.send(IDENTITY_REQUEST, 'query');

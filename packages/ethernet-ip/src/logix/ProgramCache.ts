@@ -1,5 +1,5 @@
 import { countElements } from '../dimensions';
-import { toRequestError } from '../errors';
+import { requireStatusCode } from '../errors';
 import type { Batcher } from '../transport/Batcher';
 import type { Priority } from '../transport/RequestQueue';
 import { BOOL_ARRAY_WORD, findBuiltInType, getElementaryType, TypeCode, type DataType } from './dataTypes';
@@ -74,7 +74,7 @@ export class ProgramCache {
       if (symbol?.record.isStructure)
         await this.templates.loadNestedTemplates(symbol.record.typeId, templatePriority);
     } catch (error) {
-      if (toRequestError(error).details.statusCode === undefined) throw error;
+      requireStatusCode(error);
     }
     return this.findDeclaration(variable);
   }

@@ -1,4 +1,4 @@
-import { EthernetIpError, toRequestError } from '../errors';
+import { createMissingError, EthernetIpError, requireStatusCode, toRequestError } from '../errors';
 import type { TagInfo, TagType } from '../types';
 import { BITS_PER_WORD, BOOL_ARRAY_WORD, type DataType } from './dataTypes';
 import { ExternalAccess, type SymbolRecord } from './definitions/symbolObject';
@@ -41,8 +41,7 @@ async function loadPage(
   try {
     return await program.symbols.loadPage(scope, pageIndex);
   } catch (error) {
-    const { statusCode } = toRequestError(error).details;
-    if (statusCode === undefined) throw error;
+    const statusCode = requireStatusCode(error);
     if (scope !== CONTROLLER_SCOPE) return undefined;
     throw new EthernetIpError('protocol', `The controller did not list its tags (status ${statusCode})`, {
       statusCode,
@@ -108,10 +107,7 @@ export async function listMembers(monitor: ProgramMonitor, path: string): Promis
     program.hasChangeDetection && monitor.detectChange('query'),
   ]);
   const declaration = monitor.program === program ? firstDeclaration : await loadDeclaration(monitor);
-  if (!declaration)
-    throw new EthernetIpError('protocol', `The controller does not list the members of ${path}`, {
-      cause: 'missing',
-    });
+  if (!declaration) throw createMissingError(`The controller does not list the members of ${path}`);
   return Array.from(declaration.dataType.members?.values() ?? [], ({ name, dataType, dimensions }) => ({
     path: `${path}.${name}`,
     name,

@@ -1,7 +1,7 @@
 import { BOOL_TYPE, createValueError } from '../cip/elementaryTypes';
 import { createStatusError, GeneralStatus } from '../cip/status';
 import type { ReadResult } from '../drivers/Driver';
-import { EthernetIpError, markUnsent } from '../errors';
+import { EthernetIpError, rethrowAsUnsent } from '../errors';
 import type { TagWrite } from '../types';
 import { BITS_PER_WORD, BOOL_ARRAY_WORD } from './dataTypes';
 import type { ProgramMonitor } from './ProgramMonitor';
@@ -64,9 +64,7 @@ async function prepareRequests(
 /** Writes one leaf by name. No request is sent twice. */
 export async function writeTag(monitor: ProgramMonitor, reader: TagReader, write: TagWrite): Promise<void> {
   const [firstRequest = [], ...laterRequests] = await prepareRequests(monitor, reader, write).catch(
-    (error: unknown) => {
-      throw error instanceof EthernetIpError ? markUnsent(error) : error;
-    },
+    rethrowAsUnsent,
   );
   const sendRequest = async (request: number[]) => {
     const reply = await monitor.program.batcher.transport.send(request, 'write');

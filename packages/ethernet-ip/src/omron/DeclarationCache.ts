@@ -1,6 +1,6 @@
 import { requireReplyData } from '../cip/message';
 import { encodeSymbolicPath } from '../cip/segments';
-import { createMalformedReplyError, EthernetIpError, toRequestError } from '../errors';
+import { createMalformedReplyError, createMissingError, requireStatusCode } from '../errors';
 import type { TagPathSegment } from '../tagPath';
 import type { Batcher } from '../transport/Batcher';
 import type { Priority } from '../transport/RequestQueue';
@@ -15,9 +15,7 @@ import {
   type TypeInstance,
 } from './variableObjects';
 
-export const INVALID_PATH_ERROR = new EthernetIpError('protocol', 'Not a valid variable path', {
-  cause: 'missing',
-});
+export const INVALID_PATH_ERROR = createMissingError('Not a valid variable path');
 export const DOWNLOAD_STATUS_CODE = '0x0C/0x8010';
 const MAX_MEMBER_COUNT = 2048;
 
@@ -56,8 +54,7 @@ export class DeclarationCache {
     reloadsVariable: boolean,
   ): Promise<Declaration | undefined> {
     return this.resolvePath(segments, reloadsVariable).catch((error: unknown) => {
-      const { statusCode } = toRequestError(error).details;
-      if (statusCode === undefined || statusCode === DOWNLOAD_STATUS_CODE) throw error;
+      if (requireStatusCode(error) === DOWNLOAD_STATUS_CODE) throw error;
       return undefined;
     });
   }

@@ -1,5 +1,5 @@
 import { requireReplyData } from '../cip/message';
-import { createMalformedReplyError, EthernetIpError, toRequestError } from '../errors';
+import { createMalformedReplyError, createMissingError, toRequestError } from '../errors';
 import { parseTagPath } from '../tagPath';
 import type { Priority } from '../transport/RequestQueue';
 import type { Transport } from '../transport/Transport';
@@ -65,10 +65,7 @@ export async function listVariables(
 
 export async function listMembers(declarations: DeclarationCache, path: string): Promise<TagInfo[]> {
   const declaration = await declarations.findDeclaration(parseTagPath(path)?.segments ?? [], false);
-  if (!declaration)
-    throw new EthernetIpError('protocol', 'The controller does not describe this variable', {
-      cause: 'missing',
-    });
+  if (!declaration) throw createMissingError('The controller does not describe this variable');
   const members = await declarations.listMembers(declaration);
   return Promise.all(
     members.map((member) =>

@@ -2,7 +2,7 @@ import { concatenateBytes, encodeUint16, encodeUint32 } from '../bytes';
 import { BOOL_CODE, BOOL_TYPE } from '../cip/elementaryTypes';
 import { REPLY_HEADER_SIZE, type CipReply } from '../cip/message';
 import { countElements, listSubscripts } from '../dimensions';
-import { createMalformedReplyError, EthernetIpError } from '../errors';
+import { createMalformedReplyError, createMissingError, EthernetIpError } from '../errors';
 import { encodeReadTag } from '../cip/tagServices';
 import type { TagPathSegment } from '../tagPath';
 import type { BatchItem } from '../transport/packRequests';
@@ -41,9 +41,7 @@ const TOO_LARGE_ERROR = new EthernetIpError(
   'protocol',
   'Too large to read as a whole. Choose an element or member',
 );
-const INVALID_BIT_ERROR = new EthernetIpError('protocol', 'The variable has no such bit', {
-  cause: 'missing',
-});
+const INVALID_BIT_ERROR = createMissingError('The variable has no such bit');
 
 function createReadItem(path: readonly number[], valueSize: number): ReadItem {
   return { key: path.join(), request: encodeReadTag(path, 1), replySize: REPLY_OVERHEAD + valueSize };

@@ -1,6 +1,6 @@
 import { createValueError } from '../cip/elementaryTypes';
 import { createStatusError, GeneralStatus } from '../cip/status';
-import { EthernetIpError, markUnsent } from '../errors';
+import { EthernetIpError, markUnsent, rethrowAsUnsent } from '../errors';
 import { encodeBitWrite, encodeReadTag, encodeWriteRequests } from '../cip/tagServices';
 import { parseTagPath, type TagPath } from '../tagPath';
 import type { Transport } from '../transport/Transport';
@@ -47,9 +47,7 @@ export async function writeVariable(
 ): Promise<void> {
   const tagPath = parseTagPath(write.path);
   if (!tagPath) throw markUnsent(INVALID_PATH_ERROR);
-  const request = await prepareRequest(transport, declarations, tagPath, write).catch((error: unknown) => {
-    throw error instanceof EthernetIpError ? markUnsent(error) : error;
-  });
+  const request = await prepareRequest(transport, declarations, tagPath, write).catch(rethrowAsUnsent);
   const reply = await transport.send(request, 'write');
   if (reply.status === GeneralStatus.success) return;
   const error = createStatusError(reply);

@@ -1,5 +1,5 @@
 import { ByteReader, concatenateBytes } from '../bytes';
-import { createMalformedReplyError, toRequestError } from '../errors';
+import { createMalformedReplyError, requireStatusCode, toRequestError } from '../errors';
 import type { TagInfo } from '../types';
 import { formatFileName, MAX_FILE_NUMBER, parseAddress, type DataFile } from './address';
 import {
@@ -84,7 +84,7 @@ async function probeFile(channel: PcccChannel, file: DataFile): Promise<TagInfo>
       await channel.sendCommand(createReadCommand(file, count - 1, 1), 'listing');
       minCount = count;
     } catch (error) {
-      if (toRequestError(error).details.statusCode === undefined) throw error;
+      requireStatusCode(error);
       maxCount = count - 1;
     }
   }

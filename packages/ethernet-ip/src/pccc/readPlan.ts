@@ -1,15 +1,13 @@
 import { createDataView } from '../bytes';
 import type { ReadResult } from '../drivers/Driver';
-import { EthernetIpError, toRequestError } from '../errors';
+import { createMissingError, EthernetIpError, toRequestError } from '../errors';
 import type { Priority } from '../transport/RequestQueue';
 import { parseAddress, type Address } from './address';
 import { createReadCommand } from './commands';
 import type { PcccChannel } from './PcccChannel';
 
-export const INVALID_ADDRESS_ERROR = new EthernetIpError(
-  'protocol',
+export const INVALID_ADDRESS_ERROR = createMissingError(
   'Not a data file address such as N7:0, B3:1/4 or T4:0.ACC',
-  { cause: 'missing' },
 );
 
 /** PCCC has no fragmentation, and this is the lowest limit that sources give for a reply. */

@@ -1,7 +1,7 @@
 import { REPLY_HEADER_SIZE } from '../../cip/message';
 import { EMPTY_PACKET_REPLY_SIZE, OFFSET_FIELD_SIZE } from '../../cip/multipleService';
 import { encodeObjectPath } from '../../cip/segments';
-import { EthernetIpError } from '../../errors';
+import { createMissingError, EthernetIpError } from '../../errors';
 import type { Packet } from '../../transport/Batcher';
 import type { BatchItem } from '../../transport/packRequests';
 import type { DataType } from '../dataTypes';
@@ -19,7 +19,7 @@ import { groupBy } from './groupBy';
 import { getElementIndex, mergeMembers, READ_OVERHEAD, type Selection } from './mergeMembers';
 import { getElementPath, type Variable } from './VariableTable';
 
-const INVALID_PATH_ERROR = new EthernetIpError('protocol', 'Not a valid tag path', { cause: 'missing' });
+const INVALID_PATH_ERROR = createMissingError('Not a valid tag path');
 
 /** Without change detection, a large plan confirms this often that its scalars have not become arrays. */
 export const PROBE_INTERVAL_MS = 15_000;
@@ -125,7 +125,7 @@ export class ReadPlan {
       const array = findArrayWithoutIndex(target.variable.parent);
       if (array) {
         const message = `${array.name} is an array; add an index`;
-        this.pathErrors.set(resultIndex, new EthernetIpError('protocol', message, { cause: 'missing' }));
+        this.pathErrors.set(resultIndex, createMissingError(message));
         array.checks?.forEach((check) => this.checks.add(check));
         continue;
       }

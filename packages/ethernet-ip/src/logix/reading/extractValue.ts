@@ -2,7 +2,7 @@ import { readBit } from '../../bytes';
 import { BOOL_TYPE } from '../../cip/elementaryTypes';
 import { countElements } from '../../dimensions';
 import type { ReadResult } from '../../drivers/Driver';
-import { EthernetIpError } from '../../errors';
+import { createMissingError, EthernetIpError } from '../../errors';
 import { BITS_PER_WORD, BOOL_ARRAY_WORD, decodeElements, type DataType } from '../dataTypes';
 import { MAX_ELEMENT_COUNT, type TagData } from '../../cip/tagServices';
 import type { Selection } from './mergeMembers';
@@ -10,7 +10,7 @@ import type { Selection } from './mergeMembers';
 const TRUE_RESULT: ReadResult = { value: true, type: BOOL_TYPE };
 const FALSE_RESULT: ReadResult = { value: false, type: BOOL_TYPE };
 const MISSING_BIT_RESULT: ReadResult = {
-  error: new EthernetIpError('protocol', 'No such bit', { cause: 'missing' }),
+  error: createMissingError('No such bit'),
 };
 const OVERSIZED_ARRAY_RESULT: ReadResult = {
   error: new EthernetIpError('protocol', 'This array is too large to read whole; add an index'),
