@@ -9,7 +9,7 @@ async function expectItems(app: AppDriver, expectedTexts: Record<string, string 
     await expect(app.getByRole('group', label)).toContainText(text);
 }
 
-test('diagnostics show the status of a controller and call out its faults', async ({
+test('diagnostics show the status of a controller and report its faults', async ({
   app,
   page,
   controller,

@@ -65,7 +65,7 @@ describe('a typed note', () => {
   });
 });
 
-test('the tab bar and the footer give way to the keyboard, and a sheet dismisses it', async () => {
+test('the tab bar and the footer are hidden while the keyboard is open, and a sheet dismisses it', async () => {
   const { runtime, store } = await connectSampleProject();
   await renderApp(runtime, `/project/io/${store.getState().ioPoints[0]?.id}`);
   await emitKeyboardEvent('Show');

@@ -224,7 +224,7 @@ test('FrameAssembler restores frames from any chunking', () => {
   );
 });
 
-test('packRequests places each item once, within both size limits', () => {
+test('packRequests assigns each item once, within both size limits', () => {
   const itemArbitrary = fc.record({
     request: fc.uint8Array({ minLength: 2, maxLength: 90, size: 'max' }),
     replySize: fc.integer({ min: 4, max: 600 }),

@@ -235,7 +235,7 @@ describe('connection pool', () => {
     },
   );
 
-  it('returns to one socket and repeats the read when the controller runs short', async () => {
+  it('returns to one socket and repeats the read when the controller is out of resources', async () => {
     const { controller, readValues } = await connectToController({ tagCount: 1000 });
     await waitUntil(
       () => controller.getConnectionCount() === 3,

@@ -17,7 +17,7 @@ interface Bin<Item> {
   freeReplySize: number;
 }
 
-/** Bounds the cost of placing one item when there are many packets. */
+/** Bounds the cost of assigning one item when there are many packets. */
 const MAX_CANDIDATE_COUNT = 16;
 
 /**
@@ -58,7 +58,7 @@ export function packRequests<Item extends BatchItem>(
   const minBinCount = Math.ceil(Math.max(totalRequestSize / requestCapacity, totalReplySize / replyCapacity));
   if (minBinCount === 1 && packets.length === 0) return [[...items]];
 
-  // Dealing the items out in turn, large replies first, lets each packet use both of its directions.
+  // Assigning the items round-robin, large replies first, lets each packet use both of its directions.
   const bins = Array.from({ length: minBinCount }, createBin);
   let binIndex = 0;
   for (const item of largeItems.sort((left, right) => right.replySize - left.replySize).concat(smallItems)) {

@@ -12,6 +12,8 @@ import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { openTarget } from './openTarget';
 
+const RECENT_ROW_COUNT = 5;
+
 type ChangeScope = Omit<ChangeFilter, 'query'>;
 
 interface ChangeRowProps {
@@ -62,27 +64,23 @@ export function ChangeList({ entries, onJump = openTarget }: ChangeListProps) {
   );
 }
 
-interface RecentChangesProps extends ChangeScope {
-  maxRowCount?: number;
-}
-
 /**
  * The latest entries and a link to the rest, for use inside a scrolling column. With a `targetId` the rows are
  * not links, because they are shown beside their target.
  */
-export function RecentChanges({ targetType, targetId, maxRowCount = 5 }: RecentChangesProps) {
+export function RecentChanges({ targetType, targetId }: ChangeScope) {
   const allEntries = useProjectState((state) => state.changeEntries);
   const entries = filterChanges(allEntries, { targetType, targetId });
   return (
     <RowGroup>
       {entries.length === 0 && <Row title="No changes yet" color="muted" />}
       {entries
-        .slice(-maxRowCount)
+        .slice(-RECENT_ROW_COUNT)
         .reverse()
         .map((entry) => (
           <ChangeRow key={entry.id} entry={entry} onJump={targetId ? undefined : openTarget} />
         ))}
-      {entries.length > maxRowCount && (
+      {entries.length > RECENT_ROW_COUNT && (
         <Row
           hasChevron
           title={`Show all ${formatInteger(entries.length)} changes`}

@@ -15,7 +15,7 @@ export interface DiagnosticSection {
   items: DiagnosticItem[];
 }
 
-/** A finding that is called out above the values. */
+/** A finding that is shown above the values. */
 export interface DiagnosticFinding {
   tone: 'warning' | 'error';
   title: string;

@@ -122,7 +122,7 @@ describe('values', () => {
   it.each([
     ['empty fragments', Buffer.from([0xc4, 0])],
     ['fragments that never end', Buffer.from([0xc4, 0, 1, 0, 0, 0])],
-  ])('gives up on %s', async (_, data) => {
+  ])('fails on %s', async (_, data) => {
     let requestCount = 0;
     const { controller, readValues } = await connectToController();
     controller.setOptions({
@@ -294,7 +294,7 @@ describe('instance addressing', () => {
     { supportsChangeDetection: false },
     { supportsInstanceAddressing: false },
     { identity: { revision: '20.011' } },
-  ])('gives way to names with %j', async (options) => {
+  ])('falls back to names with %j', async (options) => {
     const { client, controller, readValues } = await connectToController({ tagCount: 600, ...options });
     await client.listTags();
     expect(await readValues(paths)).toEqual(paths.map((_, index) => index));

@@ -41,7 +41,7 @@ export class ReadCycle {
   }
 
   /** If the program changes meanwhile, only the results that needed no definition are values. */
-  async run(firstPlan: ReadPlan): Promise<ReadResult[]> {
+  async runPlan(firstPlan: ReadPlan): Promise<ReadResult[]> {
     const { monitor, program, paths, retryIndices } = this;
     await this.runRound(firstPlan);
     for (

@@ -36,7 +36,7 @@ export class TagReader {
       priority,
       lookupTimeoutMs: priority === 'poll' ? this.pollLookupTimeoutMs : Infinity,
       readPaths: (componentPaths) => this.readTags(componentPaths, priority),
-    }).run(plan);
+    }).runPlan(plan);
     if (plan !== cachedPlan) {
       this.plans.set(paths, plan);
       prepareLaterCycles(program, plan);

@@ -5,7 +5,7 @@ import type { DataType, Member } from '../dataTypes';
 import type { DefinitionCheck } from '../definitions/DefinitionCheck';
 import { CONTROLLER_SCOPE, PROGRAM_SCOPE_PATTERN, type ListedSymbol } from '../definitions/SymbolTable';
 
-/** The table starts over beyond this many paths, so that browsing for days does not grow it without bound. */
+/** The table is cleared beyond this many paths, so that browsing for days does not grow it without bound. */
 const MAX_PATH_COUNT = 100_000;
 /** Leaves space for the last index and the parameters of any tag service in the smallest message. */
 const MAX_ENCODED_PATH_SIZE = 460;

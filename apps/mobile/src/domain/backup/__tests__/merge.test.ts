@@ -114,7 +114,7 @@ test('a change that follows a merge wins even if its clock is behind', () => {
   expect(local.getPoint(0)?.status).toBe('checked');
 });
 
-test('a later re-import or wiring edit of an open point leaves a check alone', () => {
+test('a later re-import or wiring edit of an open point does not change a check', () => {
   local.editPoint(0, { status: 'checked' });
   local.editPoint(1, { status: 'checked' });
   remote.importPoint(0, { cable: 'W900' });

@@ -39,7 +39,7 @@ function createNetwork(port: Partial<EthernetPortStatus>) {
   return { ports: [{ portNumber: 1, errorCounters: {}, ...port }] };
 }
 
-test('whatever a device does not report says so', () => {
+test('an unreported field is described as "not reported"', () => {
   const { items, findings } = describeSnapshot({});
   const reportedItems = Object.values(items).filter(({ value }) => value !== 'not reported');
   expect(reportedItems.map(({ label, value }) => `${label}: ${value}`)).toEqual([
@@ -85,7 +85,7 @@ test.each([
   );
 });
 
-test('half duplex is called out only for a port with a link', () => {
+test('half duplex is a finding only for a port with a link', () => {
   const listFindings = (isLinkUp: boolean) =>
     describeSnapshot({ network: createNetwork({ isFullDuplex: false, isLinkUp }) }).findings;
   expect(listFindings(true)).toMatchObject([{ title: 'Port 1 runs at half duplex' }]);

@@ -11,7 +11,7 @@ export interface CheckSequence {
   index: number;
 }
 
-/** Checked and N/A points are passed over, unless the status filter selects them. */
+/** Checked and N/A points are skipped, unless the status filter selects them. */
 function needsCheck({ status }: IoPoint, { statuses }: IoQuery): boolean {
   return status === 'open' || status === 'problem' || statuses.includes(status);
 }

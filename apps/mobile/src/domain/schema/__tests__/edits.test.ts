@@ -68,7 +68,7 @@ describe('adding items', () => {
 });
 
 describe('arranging items', () => {
-  test('a move snaps to the grid and takes the group along', () => {
+  test('a move snaps to the grid and includes the whole group', () => {
     const grouped = groupBlocks(hall, context, ['drive', 'splice'])!.schema;
     const edit = moveItems(grouped, ['splice'], { x: 21, y: -3 })!;
     expect(edit.text).toBe('Moved Filler drive, Splice box: (0, 288) → (16, 288)');

@@ -90,7 +90,7 @@ describe('sequence', () => {
     expect(getCurrentTag()).toBe('PE_0');
   });
 
-  test('passes over finished and deleted points, unless the filter selects the finished ones', async () => {
+  test('skips finished and deleted points, unless the filter selects the finished ones', async () => {
     const statuses = ['checked', 'open', 'na', 'problem', 'open'] as const;
     const { store, loopCheck, getCurrentTag } = await startLoopCheck(
       statuses.map((status, index) => createIoPoint(index, { status })),

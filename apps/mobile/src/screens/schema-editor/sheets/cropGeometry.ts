@@ -4,7 +4,7 @@ import type { Point } from '../../../domain/common/geometry';
 const MIN_CROP_FRACTION = 0.03;
 
 /** All values are fractions of the image. A drag either moves the crop, or spans it from a fixed `anchor`. */
-export type CropDrag = { kind: 'move'; grabOffset: Point } | { kind: 'span'; anchor: Point };
+export type CropDrag = { kind: 'move'; pointerOffset: Point } | { kind: 'span'; anchor: Point };
 
 /** `tolerance` is the distance from a corner within which a drag takes that corner. */
 export function startCropDrag({ x, y, w, h }: Rectangle, point: Point, tolerance: Point): CropDrag {
@@ -16,7 +16,8 @@ export function startCropDrag({ x, y, w, h }: Rectangle, point: Point, tolerance
     Math.abs(point.y - (isTop ? y : y + h)) <= tolerance.y;
   if (isOnCorner) return { kind: 'span', anchor: { x: isLeft ? x + w : x, y: isTop ? y + h : y } };
   const isInside = point.x > x && point.x < x + w && point.y > y && point.y < y + h;
-  if (isInside && (w < 1 || h < 1)) return { kind: 'move', grabOffset: { x: point.x - x, y: point.y - y } };
+  if (isInside && (w < 1 || h < 1))
+    return { kind: 'move', pointerOffset: { x: point.x - x, y: point.y - y } };
   return { kind: 'span', anchor: point };
 }
 
@@ -24,8 +25,8 @@ export function applyCropDrag(crop: Rectangle, drag: CropDrag, point: Point): Re
   'worklet';
   const clampFraction = (value: number, max: number) => Math.min(max, Math.max(0, value));
   if (drag.kind === 'move') {
-    const x = clampFraction(point.x - drag.grabOffset.x, 1 - crop.w);
-    return { ...crop, x, y: clampFraction(point.y - drag.grabOffset.y, 1 - crop.h) };
+    const x = clampFraction(point.x - drag.pointerOffset.x, 1 - crop.w);
+    return { ...crop, x, y: clampFraction(point.y - drag.pointerOffset.y, 1 - crop.h) };
   }
   const computeExtent = (from: number, to: number) => {
     const length = Math.max(MIN_CROP_FRACTION, Math.abs(clampFraction(from, 1) - clampFraction(to, 1)));
