@@ -1,3 +1,4 @@
+import { createTestContext } from '@ferrule/dev/testing/createTestContext';
 import type { Locator, Page } from '@playwright/test';
 
 import { appendElements } from '../apps/mobile/src/domain/hmi/elements';
@@ -8,8 +9,7 @@ import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
 
 function createProject(port: number) {
-  let idCount = 0;
-  const context = { generateId: () => `element-${(idCount += 1)}`, getTimeMs: () => 0 };
+  const context = createTestContext();
   const elements = appendElements(
     context,
     [],

@@ -1,8 +1,9 @@
+import { createTestContext } from '@ferrule/dev/testing/createTestContext';
 import { appendElements } from '../../domain/hmi/elements';
 import { buildHmiReport } from '../hmiReport';
 
 test('a long screen draws each element once, escapes its text and watermarks every page', () => {
-  const context = { generateId: () => 'element', getTimeMs: () => 0 };
+  const context = createTestContext();
   const elements = appendElements(context, [], Array(30).fill({ kind: 'value', label: '<b>', unit: '<i>' }));
   const { sections } = buildHmiReport([{ id: 'screen', name: 'Filler', elements }], [], {
     mode: 'simulation',

@@ -1,41 +1,40 @@
+import { DATA_TYPES } from '@ferrule/dev/SimController/dataTypes';
+import { createAlarmDefinition } from '@ferrule/dev/testing/createAlarmDefinition';
+import { createTestContext } from '@ferrule/dev/testing/createTestContext';
 import fc from 'fast-check';
 
-import { createAlarmDefinition } from '../../../../../../dev/testing/createAlarmDefinition';
-import type { TagReading, TagType, TagValue } from '../../tags/types';
+import type { DataType } from '../../../controller/simulator/dataTypes';
+import type { TagReading, TagValue } from '../../tags/types';
 import { compileRule, evaluateAlarms, indexActiveEvents } from '../alarmRules';
 import { createDefinitionForm, definitionFormSchema } from '../definitionForm';
 import { acknowledgeEvent, createCycleEvents } from '../eventEdits';
 import { LIMIT_LEVELS, type AlarmDefinition, type AlarmEvent } from '../types';
 
-const REAL: TagType = { kind: 'float', name: 'REAL', byteSize: 4 };
-const LREAL: TagType = { kind: 'float', name: 'LREAL', byteSize: 8 };
-const BOOL: TagType = { kind: 'boolean', name: 'BOOL' };
-const LINT: TagType = { kind: 'integer', name: 'LINT', byteSize: 8, isSigned: true };
+const { BOOL, LINT, LREAL, REAL, STRING } = DATA_TYPES;
 
-function createReading(value: TagValue, type: TagType): TagReading {
+function createReading(value: TagValue, { type }: DataType): TagReading {
   return {
     status: 'live',
     readAtMs: 0,
     type,
-    value: type === REAL && typeof value === 'number' ? Math.fround(value) : value,
+    value: type === REAL.type && typeof value === 'number' ? Math.fround(value) : value,
   };
 }
 
 const UNUSABLE_READINGS: TagReading[] = [
   { status: 'pending' },
-  { status: 'stale', readAtMs: 0, type: REAL, value: 1e9 },
-  { status: 'stale', readAtMs: 0, type: REAL, value: -1e9 },
+  { status: 'stale', readAtMs: 0, type: REAL.type, value: 1e9 },
+  { status: 'stale', readAtMs: 0, type: REAL.type, value: -1e9 },
   { status: 'unreadable', readAtMs: 0, reason: 'Access denied', isMissing: false },
   createReading(NaN, REAL),
   createReading([1e9], REAL),
-  createReading('1', { kind: 'string', name: 'STRING', maxByteLength: 82, encoding: 'latin1' }),
+  createReading('1', STRING),
 ];
 
 function createEvaluator(fields: Partial<AlarmDefinition>) {
   const rules = [compileRule(createAlarmDefinition('Level', fields))];
   const events = new Map<string, AlarmEvent>();
-  let idCount = 0;
-  const context = { generateId: () => String((idCount += 1)), getTimeMs: () => 0 };
+  const context = createTestContext();
   return {
     events,
     applyReading(reading: TagReading) {
@@ -70,7 +69,7 @@ test('analog alarms match an integer model of the raise, clear and acknowledge r
       ),
     ),
     deadband: fc.nat(4),
-    type: fc.constantFrom<TagType>(REAL, LREAL),
+    type: fc.constantFrom<DataType>(REAL, LREAL),
     steps: fc.array(stepArbitrary, { minLength: 20, maxLength: 50 }),
   });
   fc.assert(

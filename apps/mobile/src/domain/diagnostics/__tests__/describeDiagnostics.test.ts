@@ -1,3 +1,4 @@
+import { REAL } from '../../../controller/simulator/dataTypes';
 import { describeDiagnostics } from '../describeDiagnostics';
 import { listPingItems } from '../ping';
 import { computeClockDriftMs, updateCounterHistory, type DiagnosticsSnapshot } from '../snapshot';
@@ -78,7 +79,7 @@ test.each([
     status: 'live',
     readAtMs: 0,
     value,
-    type: { kind: 'float', name: 'REAL', byteSize: 4 },
+    type: REAL.type,
   } as const;
   expect(describeSnapshot({}, { uptimeTag: { path: 'Seconds', reading } }).items.Uptime?.value).toBe(
     expectedText,

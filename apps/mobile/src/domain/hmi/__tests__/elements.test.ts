@@ -1,6 +1,8 @@
+import { createTestContext } from '@ferrule/dev/testing/createTestContext';
 import fc from 'fast-check';
 
 import { createIoPoint } from '../../../../../../dev/testing/createIoPoint';
+import { BOOL, REAL } from '../../../controller/simulator/dataTypes';
 import { doRectanglesIntersect } from '../../common/geometry';
 import type { TagReading, TagValue } from '../../tags/types';
 import { resolveButtonWrite } from '../buttonAction';
@@ -16,7 +18,7 @@ import {
 } from '../layout';
 import type { HmiElement } from '../types';
 
-const CONTEXT = { generateId: () => 'element', getTimeMs: () => 0 };
+const CONTEXT = createTestContext();
 const LAMP: HmiElement = { id: 'lamp', kind: 'lamp', tagPath: 'Run', label: '', x: 0, y: 0, w: 168, h: 84 };
 
 function createReading(value: TagValue, status: 'live' | 'stale' = 'live'): TagReading {
@@ -24,10 +26,7 @@ function createReading(value: TagValue, status: 'live' | 'stale' = 'live'): TagR
     status,
     value,
     readAtMs: 5,
-    type:
-      typeof value === 'boolean'
-        ? { kind: 'boolean', name: 'BOOL' }
-        : { kind: 'float', name: 'REAL', byteSize: 4 },
+    type: typeof value === 'boolean' ? BOOL.type : REAL.type,
   };
 }
 

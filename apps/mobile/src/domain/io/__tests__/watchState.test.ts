@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createIoPoint } from '../../../../../../dev/testing/createIoPoint';
+import { BOOL, REAL } from '../../../controller/simulator/dataTypes';
 import type { TagReading } from '../../tags/types';
 import { MANUAL_EVIDENCE } from '../checkRecord';
 import { collectEvidence, suggestProblemNote } from '../loop-check/checkEvidence';
@@ -24,7 +25,7 @@ function createReading(symbol: string): TagReading {
   return {
     status: symbol === 's' ? 'stale' : 'live',
     value: symbol !== '0',
-    type: { kind: 'boolean', name: 'BOOL' },
+    type: BOOL.type,
     readAtMs: 0,
   };
 }
@@ -96,7 +97,7 @@ test('a muted input is ignored until it is expected or unmuted', () => {
 });
 
 test('an analog range covers finite live values only', () => {
-  const type = { kind: 'float', name: 'REAL', byteSize: 4 } as const;
+  const type = REAL.type;
   const samples = [
     ['live', NaN],
     ['live', 4.1],
@@ -113,7 +114,7 @@ test('an analog range covers finite live values only', () => {
 });
 
 test('an analog signal that never moves supports a problem but not a live check', () => {
-  const type = { kind: 'float', name: 'REAL', byteSize: 4 } as const;
+  const type = REAL.type;
   const state = applyReadings(EXPECTING_A, ['a'], [{ status: 'live', value: 0, type, readAtMs: 0 }]);
   expect(collectEvidence(state, 'checked')).toBe(MANUAL_EVIDENCE);
   expect(collectEvidence(state, 'problem')).toEqual({ ...LIVE_SOURCE, observedValues: 'min 0.0, max 0.0' });

@@ -1,5 +1,6 @@
 import { createHallNetwork } from '@ferrule/dev/testing/createHallNetwork';
 
+import { createTestContext } from '@ferrule/dev/testing/createTestContext';
 import { getBlockBounds, measureBlock } from '../blockGeometry';
 import { SCHEMA_COLOURS } from '../colours';
 import { createBlock } from '../createItems';
@@ -12,8 +13,7 @@ import { getBlock } from '../items';
 import { containsRectangle, doRectanglesIntersect } from '../../common/geometry';
 import { routeSchema } from '../routing/Router';
 
-let idCount = 0;
-const context = { generateId: () => `id-${(idCount += 1)}`, getTimeMs: () => 0 };
+const context = createTestContext();
 const hall = createHallNetwork();
 const ORIGIN = { x: 0, y: 0 };
 
