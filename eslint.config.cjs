@@ -2,16 +2,18 @@ const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
 const SOURCE = 'apps/mobile/src';
+const FAMILIES = ['logix', 'omron', 'pccc'];
 const TESTS = ['**/__tests__/**'];
 
-/** Each layer may import only from the layers after it. Directories in one layer may import each other. */
+/** Each layer may import only from the layers after it. Directories in one layer are independent. */
 const LAYERS = [
   ['app'],
   ['screens'],
   ['components'],
   ['hooks'],
   ['runtime'],
-  ['controller', 'storage', 'import-export', 'reports'],
+  ['controller', 'import-export', 'reports'],
+  ['storage'],
   ['domain'],
 ];
 const FIRST_PORTABLE_LAYER_INDEX = LAYERS.findIndex((layer) => layer.includes('runtime'));
@@ -25,6 +27,18 @@ const PROTOCOL_PATTERN = { regex: '^@ferrule/ethernet-ip', message: 'Only contro
 const FRAMEWORK_PATTERN = {
   regex: '^(react|expo|@expo|@shopify|zustand$)|/theme$',
   message: 'This layer must be free of React and Expo.',
+};
+const FLASH_LIST_PATTERN = {
+  regex: '^@shopify/flash-list',
+  message: 'Use VirtualList, which guards against the stale layout events that crash FlashList.',
+};
+const FAMILY_PATTERN = {
+  regex: `^(\\.\\./)+(${FAMILIES.join('|')})/`,
+  message: 'A controller family must not import another.',
+};
+const RELATIVE_WORKSPACE_PATTERN = {
+  regex: '^(\\.\\./)+(apps|dev|packages)/',
+  message: 'Import another workspace by its package name.',
 };
 
 const GLOBALS_MISSING_ON_HERMES = [
@@ -56,6 +70,12 @@ function restrictImports(files, patterns) {
   };
 }
 
+function listForbiddenDirectories(directory, layerIndex) {
+  return LAYERS.slice(0, layerIndex + 1)
+    .flat()
+    .filter((other) => other !== directory);
+}
+
 const layerConfigs = LAYERS.flatMap((layer, layerIndex) =>
   layer.map((directory) =>
     restrictImports(
@@ -65,8 +85,8 @@ const layerConfigs = LAYERS.flatMap((layer, layerIndex) =>
         directory !== 'controller' && PROTOCOL_PATTERN,
         layerIndex >= FIRST_PORTABLE_LAYER_INDEX && FRAMEWORK_PATTERN,
         layerIndex > 0 && {
-          regex: `^(\\.\\./)+(${LAYERS.slice(0, layerIndex).flat().join('|')})/`,
-          message: `${directory}/ must not import from a higher layer.`,
+          regex: `^(\\.\\./)+(${listForbiddenDirectories(directory, layerIndex).join('|')})/`,
+          message: `${directory}/ may import only from a lower layer.`,
         },
       ].filter(Boolean),
     ),
@@ -133,4 +153,16 @@ module.exports = [
     [FRAMEWORK_PATTERN, { regex: '^@ferrule/mobile|/apps/', message: 'A package must not import the app.' }],
   ),
   ...layerConfigs,
+  {
+    files: [...TESTS, 'dev/**', 'e2e/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [RELATIVE_WORKSPACE_PATTERN] }] },
+  },
+  // A separate rule, because a later configuration replaces the patterns of an earlier one.
+  ...[
+    { files: [`${SOURCE}/**`], ignores: ['**/VirtualList.tsx', ...TESTS], pattern: FLASH_LIST_PATTERN },
+    { files: [`packages/ethernet-ip/src/{${FAMILIES}}/**`], ignores: TESTS, pattern: FAMILY_PATTERN },
+  ].map(({ pattern, ...scope }) => ({
+    ...scope,
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [pattern] }] },
+  })),
 ];

@@ -1,13 +1,13 @@
+import { addDocumentedProject } from '@ferrule/dev/testing/addDocumentedProject';
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
+import { createTestRuntime } from '@ferrule/dev/testing/createTestRuntime';
+import { createChangeEntry } from '@ferrule/mobile/src/domain/changes/types';
+import { NULL_TASK_MONITOR } from '@ferrule/mobile/src/domain/common/task';
+import type { IoPoint } from '@ferrule/mobile/src/domain/io/types';
+import type { AppRuntime } from '@ferrule/mobile/src/runtime/AppRuntime';
+import { exportBackup } from '@ferrule/mobile/src/runtime/backups';
 import { unzipSync } from 'fflate';
 
-import { createChangeEntry } from '../apps/mobile/src/domain/changes/types';
-import { NULL_TASK_MONITOR } from '../apps/mobile/src/domain/common/task';
-import type { IoPoint } from '../apps/mobile/src/domain/io/types';
-import type { AppRuntime } from '../apps/mobile/src/runtime/AppRuntime';
-import { exportBackup } from '../apps/mobile/src/runtime/backups';
-import { addDocumentedProject } from '../dev/testing/addDocumentedProject';
-import { createIoPoint } from '../dev/testing/createIoPoint';
-import { createTestRuntime } from '../dev/testing/createTestRuntime';
 import type { AppDriver, InputFile } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';

@@ -1,7 +1,8 @@
-import { LOOPBACK_HOST } from '../dev/bridge/listenOnLoopback';
-import { startOmronServer } from '../dev/SimController/omron/OmronDevice';
-import { startPcccServer } from '../dev/SimController/pccc/PcccDevice';
-import { startSimController } from '../dev/SimController/SimController';
+import { LOOPBACK_HOST } from '@ferrule/dev/bridge/listenOnLoopback';
+import { startOmronServer } from '@ferrule/dev/SimController/omron/OmronDevice';
+import { startPcccServer } from '@ferrule/dev/SimController/pccc/PcccDevice';
+import { startSimController } from '@ferrule/dev/SimController/SimController';
+
 import { expect, test as baseTest } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
 

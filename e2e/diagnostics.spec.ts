@@ -1,4 +1,5 @@
-import { SIMULATOR_NETWORK_STATUS } from '../apps/mobile/src/controller/simulator/BottlingLine';
+import { SIMULATOR_NETWORK_STATUS } from '@ferrule/mobile/src/controller/simulator/BottlingLine';
+
 import type { AppDriver } from './support/AppDriver';
 import { capturePrintedReport } from './support/capturePrintedReport';
 import { expect, test } from './support/fixtures';

@@ -1,4 +1,5 @@
-import { addDocumentedProject } from '../dev/testing/addDocumentedProject';
+import { addDocumentedProject } from '@ferrule/dev/testing/addDocumentedProject';
+
 import type { AppDriver } from './support/AppDriver';
 import { TABLET_VIEWPORT } from './support/browser';
 import { capturePrintedReport } from './support/capturePrintedReport';

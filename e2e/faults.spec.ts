@@ -1,5 +1,6 @@
-import { startSimController } from '../dev/SimController/SimController';
-import { createAlarmDefinition } from '../dev/testing/createAlarmDefinition';
+import { startSimController } from '@ferrule/dev/SimController/SimController';
+import { createAlarmDefinition } from '@ferrule/dev/testing/createAlarmDefinition';
+
 import { capturePrintedReport } from './support/capturePrintedReport';
 import { expect, test as baseTest } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';

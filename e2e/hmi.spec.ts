@@ -1,8 +1,8 @@
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
 import { createTestContext } from '@ferrule/dev/testing/createTestContext';
+import { appendElements } from '@ferrule/mobile/src/domain/hmi/elements';
 import type { Locator, Page } from '@playwright/test';
 
-import { appendElements } from '../apps/mobile/src/domain/hmi/elements';
-import { createIoPoint } from '../dev/testing/createIoPoint';
 import { TABLET_VIEWPORT } from './support/browser';
 import { capturePrintedReport } from './support/capturePrintedReport';
 import { expect, test } from './support/fixtures';

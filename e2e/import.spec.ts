@@ -1,8 +1,9 @@
-import { createStatusTransaction } from '../apps/mobile/src/domain/io/pointEdits';
-import { commitImport } from '../apps/mobile/src/import-export/commitImport';
-import { createIoPoint } from '../dev/testing/createIoPoint';
-import { openTestProject } from '../dev/testing/createTestRuntime';
-import { createWorkbook } from '../dev/testing/createWorkbook';
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
+import { openTestProject } from '@ferrule/dev/testing/createTestRuntime';
+import { createWorkbook } from '@ferrule/dev/testing/createWorkbook';
+import { createStatusTransaction } from '@ferrule/mobile/src/domain/io/pointEdits';
+import { commitImport } from '@ferrule/mobile/src/import-export/commitImport';
+
 import type { AppDriver, InputFile } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';

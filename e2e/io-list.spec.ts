@@ -1,5 +1,6 @@
-import type { IoPoint } from '../apps/mobile/src/domain/io/types';
-import { createIoPoint } from '../dev/testing/createIoPoint';
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
+import type { IoPoint } from '@ferrule/mobile/src/domain/io/types';
+
 import type { AppDriver, InputFile } from './support/AppDriver';
 import { TABLET_VIEWPORT } from './support/browser';
 import { capturePrintedReport } from './support/capturePrintedReport';

@@ -1,4 +1,5 @@
-import { createIoPoint } from '../dev/testing/createIoPoint';
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
+
 import { expect, test } from './support/fixtures';
 
 /** What remains of a 360 x 640 phone between the status bar and the keyboard. */

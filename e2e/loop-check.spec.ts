@@ -1,9 +1,9 @@
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
+import { openTestProject } from '@ferrule/dev/testing/createTestRuntime';
+import type { IoPoint } from '@ferrule/mobile/src/domain/io/types';
+import type { ConnectionSettings } from '@ferrule/mobile/src/runtime/ProjectSession';
 import type { Page } from '@playwright/test';
 
-import type { IoPoint } from '../apps/mobile/src/domain/io/types';
-import type { ConnectionSettings } from '../apps/mobile/src/runtime/ProjectSession';
-import { createIoPoint } from '../dev/testing/createIoPoint';
-import { openTestProject } from '../dev/testing/createTestRuntime';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';

@@ -1,6 +1,6 @@
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
 import type { Locator, Page } from '@playwright/test';
 
-import { createIoPoint } from '../dev/testing/createIoPoint';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';

@@ -1,5 +1,6 @@
-import { createHallNetwork } from '../dev/testing/createHallNetwork';
-import { generateSchema } from '../dev/testing/generateSchema';
+import { createHallNetwork } from '@ferrule/dev/testing/createHallNetwork';
+import { generateSchema } from '@ferrule/dev/testing/generateSchema';
+
 import { capturePrintedReport } from './support/capturePrintedReport';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';

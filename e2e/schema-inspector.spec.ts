@@ -1,6 +1,7 @@
-import { createBlock } from '../apps/mobile/src/domain/schema/createItems';
-import { createHallNetwork } from '../dev/testing/createHallNetwork';
-import { openTestProject } from '../dev/testing/createTestRuntime';
+import { createHallNetwork } from '@ferrule/dev/testing/createHallNetwork';
+import { openTestProject } from '@ferrule/dev/testing/createTestRuntime';
+import { createBlock } from '@ferrule/mobile/src/domain/schema/createItems';
+
 import { capturePrintedReport } from './support/capturePrintedReport';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';

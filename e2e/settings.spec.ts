@@ -1,6 +1,6 @@
+import { TEST_LICENCE_CODE } from '@ferrule/dev/testLicence';
 import { toBuffer as createQrImage } from 'qrcode';
 
-import { TEST_LICENCE_CODE } from '../dev/testLicence';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';

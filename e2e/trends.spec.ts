@@ -1,7 +1,7 @@
+import { openTestProject } from '@ferrule/dev/testing/createTestRuntime';
+import { writeTestLog } from '@ferrule/dev/testing/writeTestLog';
 import { unzipSync } from 'fflate';
 
-import { openTestProject } from '../dev/testing/createTestRuntime';
-import { writeTestLog } from '../dev/testing/writeTestLog';
 import type { AppDriver } from './support/AppDriver';
 import { capturePrintedReport } from './support/capturePrintedReport';
 import { expect, test } from './support/fixtures';

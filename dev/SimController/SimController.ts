@@ -1,6 +1,7 @@
-import { BottlingLine } from '../../apps/mobile/src/controller/simulator/BottlingLine';
-import { createTagDefinition, DINT } from '../../apps/mobile/src/controller/simulator/dataTypes';
-import type { TagMemory } from '../../apps/mobile/src/controller/simulator/TagMemory';
+import { BottlingLine } from '@ferrule/mobile/src/controller/simulator/BottlingLine';
+import { createTagDefinition, DINT } from '@ferrule/mobile/src/controller/simulator/dataTypes';
+import type { TagMemory } from '@ferrule/mobile/src/controller/simulator/TagMemory';
+
 import { LogixDevice } from './logix/LogixDevice';
 import { DEFAULT_LOGIX_OPTIONS, type LogixOptions } from './logix/options';
 import { DeviceServer } from './server/DeviceServer';

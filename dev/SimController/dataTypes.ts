@@ -8,7 +8,7 @@ import {
   STRING,
   TIMER,
   type DataType,
-} from '../../apps/mobile/src/controller/simulator/dataTypes';
+} from '@ferrule/mobile/src/controller/simulator/dataTypes';
 
 function defineInteger(name: string, byteSize: 1 | 2 | 4 | 8, isSigned: boolean): DataType {
   return { type: { kind: 'integer', name, byteSize, isSigned } };

@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
-import { getErrorMessage } from '../../apps/mobile/src/domain/common/format';
+import { getErrorMessage } from '@ferrule/mobile/src/domain/common/format';
+
 import { LOOPBACK_HOST } from '../bridge/listenOnLoopback';
 import { parseIntegerOption } from '../cli/parseIntegerOption';
 import { startSimController } from './SimController';

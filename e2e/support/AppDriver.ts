@@ -1,11 +1,14 @@
 import { readFile } from 'node:fs/promises';
 
+import { MemoryFileStore } from '@ferrule/dev/services/MemoryFileStore';
+import {
+  createTestRuntime,
+  createTestServices,
+  openTestProject,
+} from '@ferrule/dev/testing/createTestRuntime';
+import type { AppRuntime } from '@ferrule/mobile/src/runtime/AppRuntime';
+import type { NewProject } from '@ferrule/mobile/src/runtime/ProjectManager';
 import { expect, type Locator, type Page } from '@playwright/test';
-
-import type { AppRuntime } from '../../apps/mobile/src/runtime/AppRuntime';
-import type { NewProject } from '../../apps/mobile/src/runtime/ProjectManager';
-import { MemoryFileStore } from '../../dev/services/MemoryFileStore';
-import { createTestRuntime, createTestServices, openTestProject } from '../../dev/testing/createTestRuntime';
 
 export interface InputFile {
   name: string;

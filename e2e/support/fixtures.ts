@@ -1,6 +1,6 @@
+import { startSimController, type SimController } from '@ferrule/dev/SimController/SimController';
 import { test as baseTest, expect } from '@playwright/test';
 
-import { startSimController, type SimController } from '../../dev/SimController/SimController';
 import { AppDriver } from './AppDriver';
 import { startWebServer } from './startWebServer';
 

@@ -1,10 +1,9 @@
 import { createServer } from 'node:http';
 import path from 'node:path';
 
+import { attachBridge } from '@ferrule/dev/bridge/attachBridge';
+import { listenOnLoopback, LOOPBACK_HOST } from '@ferrule/dev/bridge/listenOnLoopback';
 import sirv from 'sirv';
-
-import { attachBridge } from '../../dev/bridge/attachBridge';
-import { listenOnLoopback, LOOPBACK_HOST } from '../../dev/bridge/listenOnLoopback';
 
 /** Serves the web export and the bridge on one free loopback port. */
 export async function startWebServer() {

@@ -4,7 +4,8 @@ import {
   createTagDefinition,
   defineStructure,
   DINT,
-} from '../../../apps/mobile/src/controller/simulator/dataTypes';
+} from '@ferrule/mobile/src/controller/simulator/dataTypes';
+
 import { startSimController, type SimController, type SimControllerOptions } from '../SimController';
 import { formatPathHex, parseHex, RawClient } from './RawClient';
 

@@ -1,5 +1,6 @@
-import type { BottlingLine } from '../../../apps/mobile/src/controller/simulator/BottlingLine';
-import type { DeviceIdentity } from '../../../apps/mobile/src/domain/diagnostics/types';
+import type { BottlingLine } from '@ferrule/mobile/src/controller/simulator/BottlingLine';
+import type { DeviceIdentity } from '@ferrule/mobile/src/domain/diagnostics/types';
+
 import { AttributeService, executeAttributeService, type Attributes } from '../server/attributeServices';
 import { encodeString, padToWord } from '../server/bytes';
 import { ConnectionStatus } from '../server/ConnectionManager';

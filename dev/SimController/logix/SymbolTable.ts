@@ -1,4 +1,5 @@
-import type { TagMemory } from '../../../apps/mobile/src/controller/simulator/TagMemory';
+import type { TagMemory } from '@ferrule/mobile/src/controller/simulator/TagMemory';
+
 import { TypeRegistry } from './TypeRegistry';
 import type { Template, Variable } from './valueCodecs';
 

@@ -4,7 +4,8 @@ import {
   createTagDefinition,
   type DataType,
   type TagDefinition,
-} from '../../../apps/mobile/src/controller/simulator/dataTypes';
+} from '@ferrule/mobile/src/controller/simulator/dataTypes';
+
 import { DATA_TYPES } from '../dataTypes';
 import { createAtomicCodec, getAtomicTypeCode } from '../server/atomicTypes';
 import { alignOffset, encodeUint16 } from '../server/bytes';

@@ -1,8 +1,9 @@
 import {
   SIMULATOR_IDENTITY,
   SIMULATOR_NETWORK_STATUS,
-} from '../../../apps/mobile/src/controller/simulator/BottlingLine';
-import type { ControllerIdentity, NetworkStatus } from '../../../apps/mobile/src/domain/diagnostics/types';
+} from '@ferrule/mobile/src/controller/simulator/BottlingLine';
+import type { ControllerIdentity, NetworkStatus } from '@ferrule/mobile/src/domain/diagnostics/types';
+
 import { DEFAULT_SERVER_OPTIONS, type ServerOptions } from '../server/types';
 
 export interface LogixOptions extends ServerOptions {

@@ -1,4 +1,5 @@
-import type { ControllerIdentity } from '../../../apps/mobile/src/domain/diagnostics/types';
+import type { ControllerIdentity } from '@ferrule/mobile/src/domain/diagnostics/types';
+
 import type { Attributes } from '../server/attributeServices';
 import { encodeUint16, encodeUint32 } from '../server/bytes';
 

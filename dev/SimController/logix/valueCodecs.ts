@@ -1,4 +1,5 @@
-import type { TagValue } from '../../../apps/mobile/src/domain/tags/types';
+import type { TagValue } from '@ferrule/mobile/src/domain/tags/types';
+
 import type { ValueCodec } from '../server/atomicTypes';
 
 export type StructureValue = Record<string, TagValue>;

@@ -1,4 +1,5 @@
-import type { DeviceIdentity } from '../../../apps/mobile/src/domain/diagnostics/types';
+import type { DeviceIdentity } from '@ferrule/mobile/src/domain/diagnostics/types';
+
 import { AttributeService, executeAttributeService } from '../server/attributeServices';
 import { encodeUint16 } from '../server/bytes';
 import { DeviceServer } from '../server/DeviceServer';

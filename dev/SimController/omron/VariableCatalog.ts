@@ -2,7 +2,8 @@ import {
   createTagDefinition,
   type DataType,
   type TagDefinition,
-} from '../../../apps/mobile/src/controller/simulator/dataTypes';
+} from '@ferrule/mobile/src/controller/simulator/dataTypes';
+
 import { encodeShortString, encodeUint16, encodeUint32, padToWord } from '../server/bytes';
 import type { CipRequest } from '../server/messages';
 import { SYMBOL_CLASS } from '../server/requestPath';

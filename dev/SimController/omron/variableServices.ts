@@ -1,6 +1,7 @@
-import type { DataType } from '../../../apps/mobile/src/controller/simulator/dataTypes';
-import type { TagMemory } from '../../../apps/mobile/src/controller/simulator/TagMemory';
-import type { TagValue } from '../../../apps/mobile/src/domain/tags/types';
+import type { DataType } from '@ferrule/mobile/src/controller/simulator/dataTypes';
+import type { TagMemory } from '@ferrule/mobile/src/controller/simulator/TagMemory';
+import type { TagValue } from '@ferrule/mobile/src/domain/tags/types';
+
 import { createAtomicCodec } from '../server/atomicTypes';
 import { alignOffset, encodeUint16, sliceExactly } from '../server/bytes';
 import type { CipRequest } from '../server/messages';

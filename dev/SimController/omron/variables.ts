@@ -3,8 +3,9 @@ import {
   defineStructure,
   type DataType,
   type TagDefinition,
-} from '../../../apps/mobile/src/controller/simulator/dataTypes';
-import { TagMemory } from '../../../apps/mobile/src/controller/simulator/TagMemory';
+} from '@ferrule/mobile/src/controller/simulator/dataTypes';
+import { TagMemory } from '@ferrule/mobile/src/controller/simulator/TagMemory';
+
 import { DATA_TYPES } from '../dataTypes';
 import { createAtomicCodec, getAtomicTypeCode } from '../server/atomicTypes';
 

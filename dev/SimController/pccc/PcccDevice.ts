@@ -1,4 +1,5 @@
-import type { DeviceIdentity } from '../../../apps/mobile/src/domain/diagnostics/types';
+import type { DeviceIdentity } from '@ferrule/mobile/src/domain/diagnostics/types';
+
 import { EMPTY_BUFFER, sliceExactly } from '../server/bytes';
 import { DeviceServer } from '../server/DeviceServer';
 import type { CipReply, CipRequest } from '../server/messages';

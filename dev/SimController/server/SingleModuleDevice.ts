@@ -1,5 +1,6 @@
-import { SIMULATOR_NETWORK_STATUS } from '../../../apps/mobile/src/controller/simulator/BottlingLine';
-import type { DeviceIdentity } from '../../../apps/mobile/src/domain/diagnostics/types';
+import { SIMULATOR_NETWORK_STATUS } from '@ferrule/mobile/src/controller/simulator/BottlingLine';
+import type { DeviceIdentity } from '@ferrule/mobile/src/domain/diagnostics/types';
+
 import { executeAttributeService } from './attributeServices';
 import { ConnectionStatus } from './ConnectionManager';
 import type { CipReply, CipRequest, RequestHandler } from './messages';

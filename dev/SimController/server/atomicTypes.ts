@@ -1,4 +1,4 @@
-import type { TagType, TagValue } from '../../../apps/mobile/src/domain/tags/types';
+import type { TagType, TagValue } from '@ferrule/mobile/src/domain/tags/types';
 
 export interface ValueCodec {
   byteSize: number;

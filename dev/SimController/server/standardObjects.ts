@@ -2,7 +2,8 @@ import type {
   DeviceIdentity,
   EthernetPortStatus,
   NetworkStatus,
-} from '../../../apps/mobile/src/domain/diagnostics/types';
+} from '@ferrule/mobile/src/domain/diagnostics/types';
+
 import type { Attributes } from './attributeServices';
 import { encodeShortString, encodeString, encodeUint16, encodeUint32, padToWord } from './bytes';
 import type { RequestPath } from './requestPath';

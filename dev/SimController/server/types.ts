@@ -1,4 +1,5 @@
-import type { DeviceIdentity } from '../../../apps/mobile/src/domain/diagnostics/types';
+import type { DeviceIdentity } from '@ferrule/mobile/src/domain/diagnostics/types';
+
 import type { MessageContext, RequestHandler } from './messages';
 import type { RouteHop } from './requestPath';
 

@@ -1,3 +1,4 @@
+import { openTestProject } from '@ferrule/dev/testing/createTestRuntime';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { printAsync, printToFileAsync } from 'expo-print';
@@ -5,7 +6,6 @@ import { AppState, Platform } from 'react-native';
 import BackgroundActions from 'react-native-background-actions';
 import { PdfUtil, PdfView } from 'react-native-pdf-light';
 
-import { openTestProject } from '../../../../dev/testing/createTestRuntime';
 import { backgroundTaskService } from '../native/backgroundTaskService';
 import { imageService } from '../native/imageService';
 import { pdfService } from '../native/pdfService';

@@ -1,10 +1,10 @@
 import path from 'node:path';
 import { format } from 'node:util';
 
+import { createTestRuntime } from '@ferrule/dev/testing/createTestRuntime';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 
-import { createTestRuntime } from '../../../../dev/testing/createTestRuntime';
 import { removeAllOverlays } from '../components/overlay/Portal';
 import { RuntimeContext } from '../hooks/useRuntime';
 import { addSampleProject } from '../runtime/addSampleProject';

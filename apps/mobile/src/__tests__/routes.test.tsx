@@ -1,9 +1,9 @@
 import { readdirSync } from 'node:fs';
 
+import { createTestRuntime, openTestProject } from '@ferrule/dev/testing/createTestRuntime';
 import { screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
-import { createTestRuntime, openTestProject } from '../../../../dev/testing/createTestRuntime';
 import type { AppRuntime } from '../runtime/AppRuntime';
 import { advanceTime, connectSampleProject, renderApp, ROUTE_DIRECTORY } from './renderApp';
 

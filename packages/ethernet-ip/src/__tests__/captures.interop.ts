@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { fromHex, toHex } from '@exodus/bytes/hex.js';
+import { resolveInteropPath } from '@ferrule/dev/testing/interopDirectory';
 
-import { resolveInteropPath } from '../../../../dev/testing/interopDirectory';
 import { decodeForwardOpenReply } from '../cip/connectionManager';
 import { decodeReply, getReplyData, type CipReply } from '../cip/message';
 import { decodeMultipleServiceReply } from '../cip/multipleService';

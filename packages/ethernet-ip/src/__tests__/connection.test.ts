@@ -1,9 +1,9 @@
+import { nodeSocketFactory } from '@ferrule/dev/services/nodeSocketFactory';
 import {
   SIMULATOR_IDENTITY,
   SIMULATOR_NETWORK_STATUS,
-} from '../../../../apps/mobile/src/controller/simulator/BottlingLine';
+} from '@ferrule/mobile/src/controller/simulator/BottlingLine';
 
-import { nodeSocketFactory } from '../../../../dev/services/nodeSocketFactory';
 import { DeviceProber } from '../DeviceProber';
 import {
   connectToController,

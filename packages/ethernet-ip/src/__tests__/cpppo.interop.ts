@@ -3,8 +3,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { listenOnLoopback, LOOPBACK_HOST } from '../../../../dev/bridge/listenOnLoopback';
-import { nodeSocketFactory } from '../../../../dev/services/nodeSocketFactory';
+import { listenOnLoopback, LOOPBACK_HOST } from '@ferrule/dev/bridge/listenOnLoopback';
+import { nodeSocketFactory } from '@ferrule/dev/services/nodeSocketFactory';
+
 import { DeviceProber } from '../DeviceProber';
 import { createTestClient } from './testHarness';
 

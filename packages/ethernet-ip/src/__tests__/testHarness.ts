@@ -1,17 +1,14 @@
-import {
-  createTagDefinition,
-  type DataType,
-} from '../../../../apps/mobile/src/controller/simulator/dataTypes';
-import type { TagMemory } from '../../../../apps/mobile/src/controller/simulator/TagMemory';
-
-import { LOOPBACK_HOST } from '../../../../dev/bridge/listenOnLoopback';
-import { nodeSocketFactory } from '../../../../dev/services/nodeSocketFactory';
-import type { CipRequest } from '../../../../dev/SimController/server/messages';
+import { LOOPBACK_HOST } from '@ferrule/dev/bridge/listenOnLoopback';
+import { nodeSocketFactory } from '@ferrule/dev/services/nodeSocketFactory';
+import type { CipRequest } from '@ferrule/dev/SimController/server/messages';
 import {
   startSimController,
   type SimController,
   type SimControllerOptions,
-} from '../../../../dev/SimController/SimController';
+} from '@ferrule/dev/SimController/SimController';
+import { createTagDefinition, type DataType } from '@ferrule/mobile/src/controller/simulator/dataTypes';
+import type { TagMemory } from '@ferrule/mobile/src/controller/simulator/TagMemory';
+
 import type { ReadResult } from '../drivers/Driver';
 import { EthernetIpClient } from '../EthernetIpClient';
 import type { ScalarValue } from '../types';

@@ -1,7 +1,7 @@
+import { startSimController } from '@ferrule/dev/SimController/SimController';
+import { openTestProject } from '@ferrule/dev/testing/createTestRuntime';
 import { firstValueFrom, toArray } from 'rxjs';
 
-import { startSimController } from '../../../../../dev/SimController/SimController';
-import { openTestProject } from '../../../../../dev/testing/createTestRuntime';
 import type { DiagnosticsSnapshot } from '../../domain/diagnostics/snapshot';
 import { ControllerError, type ControllerClient } from '../ControllerClient';
 import { createDeviceProbe } from '../ethernetIp';

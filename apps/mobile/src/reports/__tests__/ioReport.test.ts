@@ -1,4 +1,5 @@
-import { createIoPoint } from '../../../../../dev/testing/createIoPoint';
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
+
 import type { ChangeEntry } from '../../domain/changes/types';
 import { buildIoReport } from '../ioReport';
 import type { ReportContent } from '../types';

@@ -1,9 +1,10 @@
-import { createAlarmDefinition } from '../../../../../dev/testing/createAlarmDefinition';
+import { createAlarmDefinition } from '@ferrule/dev/testing/createAlarmDefinition';
 import {
   createTestRuntime,
   createTestServices,
   openTestProject,
-} from '../../../../../dev/testing/createTestRuntime';
+} from '@ferrule/dev/testing/createTestRuntime';
+
 import { SimulatorClient } from '../../controller/simulator/SimulatorClient';
 import { describeDuration } from '../../domain/alarms/describeAlarms';
 import { MAX_HISTORY_EVENT_COUNT } from '../../domain/alarms/eventEdits';

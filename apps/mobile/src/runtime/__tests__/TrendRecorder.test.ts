@@ -2,8 +2,9 @@ import {
   createTestRuntime,
   createTestServices,
   openTestProject,
-} from '../../../../../dev/testing/createTestRuntime';
-import { FaultyFileStore } from '../../../../../dev/testing/FaultyFileStore';
+} from '@ferrule/dev/testing/createTestRuntime';
+import { FaultyFileStore } from '@ferrule/dev/testing/FaultyFileStore';
+
 import { ControllerError } from '../../controller/ControllerClient';
 import { SimulatorClient } from '../../controller/simulator/SimulatorClient';
 import type { TrendSession } from '../../domain/trends/types';

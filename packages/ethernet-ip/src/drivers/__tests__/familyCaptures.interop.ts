@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { startOmronServer } from '../../../../../dev/SimController/omron/OmronDevice';
-import { resolveInteropPath } from '../../../../../dev/testing/interopDirectory';
+import { startOmronServer } from '@ferrule/dev/SimController/omron/OmronDevice';
+import { resolveInteropPath } from '@ferrule/dev/testing/interopDirectory';
+
 import { createTestClient } from '../../__tests__/testHarness';
 import { BOOL_TYPE } from '../../cip/elementaryTypes';
 import { decodeConnectedPayload } from '../../encapsulation/commonPacketFormat';

@@ -1,6 +1,6 @@
+import type { ServerOptions } from '@ferrule/dev/SimController/server/types';
 import fc from 'fast-check';
 
-import type { ServerOptions } from '../../../../../dev/SimController/server/types';
 import { createTestClient, SEND_UNIT_DATA } from '../../__tests__/testHarness';
 import { EthernetIpError } from '../../errors';
 import type { EthernetIpClient } from '../../EthernetIpClient';

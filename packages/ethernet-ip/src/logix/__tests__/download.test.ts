@@ -1,6 +1,6 @@
-import { defineStructure } from '../../../../../apps/mobile/src/controller/simulator/dataTypes';
+import { DATA_TYPES } from '@ferrule/dev/SimController/dataTypes';
+import { defineStructure } from '@ferrule/mobile/src/controller/simulator/dataTypes';
 
-import { DATA_TYPES } from '../../../../../dev/SimController/dataTypes';
 import { connectToController, defineTags, listScalarPaths, Service } from '../../__tests__/testHarness';
 
 const { DINT, DWORD } = DATA_TYPES;

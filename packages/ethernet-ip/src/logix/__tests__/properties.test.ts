@@ -1,11 +1,8 @@
-import {
-  defineStructure,
-  type DataType,
-} from '../../../../../apps/mobile/src/controller/simulator/dataTypes';
-import type { TagMemory } from '../../../../../apps/mobile/src/controller/simulator/TagMemory';
+import { DATA_TYPES, defineString } from '@ferrule/dev/SimController/dataTypes';
+import { defineStructure, type DataType } from '@ferrule/mobile/src/controller/simulator/dataTypes';
+import type { TagMemory } from '@ferrule/mobile/src/controller/simulator/TagMemory';
 import fc from 'fast-check';
 
-import { DATA_TYPES, defineString } from '../../../../../dev/SimController/dataTypes';
 import {
   connectToController,
   createTestClient,

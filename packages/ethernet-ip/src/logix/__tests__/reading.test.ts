@@ -1,7 +1,7 @@
-import { defineStructure } from '../../../../../apps/mobile/src/controller/simulator/dataTypes';
+import { DATA_TYPES, defineString } from '@ferrule/dev/SimController/dataTypes';
+import type { CipRequest } from '@ferrule/dev/SimController/server/messages';
+import { defineStructure } from '@ferrule/mobile/src/controller/simulator/dataTypes';
 
-import { DATA_TYPES, defineString } from '../../../../../dev/SimController/dataTypes';
-import type { CipRequest } from '../../../../../dev/SimController/server/messages';
 import {
   connectToController,
   listScalarPaths,

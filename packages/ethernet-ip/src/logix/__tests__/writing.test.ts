@@ -1,6 +1,6 @@
-import { defineStructure } from '../../../../../apps/mobile/src/controller/simulator/dataTypes';
+import { DATA_TYPES, defineString } from '@ferrule/dev/SimController/dataTypes';
+import { defineStructure } from '@ferrule/mobile/src/controller/simulator/dataTypes';
 
-import { DATA_TYPES, defineString } from '../../../../../dev/SimController/dataTypes';
 import { connectToController, defineTags, recordRequests, Service } from '../../__tests__/testHarness';
 
 const { BOOL, COUNTER, DINT, INT, LINT, REAL } = DATA_TYPES;

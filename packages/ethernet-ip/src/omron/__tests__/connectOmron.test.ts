@@ -1,11 +1,7 @@
+import { startOmronServer, type OmronOptions } from '@ferrule/dev/SimController/omron/OmronDevice';
+import { createTagDefinition, DINT, REAL } from '@ferrule/mobile/src/controller/simulator/dataTypes';
 import fc from 'fast-check';
 
-import {
-  createTagDefinition,
-  DINT,
-  REAL,
-} from '../../../../../apps/mobile/src/controller/simulator/dataTypes';
-import { startOmronServer, type OmronOptions } from '../../../../../dev/SimController/omron/OmronDevice';
 import { createTestClient } from '../../__tests__/testHarness';
 import { checkMutatedReplies } from '../../drivers/__tests__/mutatedReplies';
 import type { ScalarValue } from '../../types';

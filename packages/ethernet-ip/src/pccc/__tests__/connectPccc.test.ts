@@ -1,6 +1,6 @@
+import { startPcccServer, type PcccOptions } from '@ferrule/dev/SimController/pccc/PcccDevice';
 import fc from 'fast-check';
 
-import { startPcccServer, type PcccOptions } from '../../../../../dev/SimController/pccc/PcccDevice';
 import { createTestClient } from '../../__tests__/testHarness';
 import { checkMutatedReplies, replaceCipMessage } from '../../drivers/__tests__/mutatedReplies';
 import type { ScalarValue } from '../../types';

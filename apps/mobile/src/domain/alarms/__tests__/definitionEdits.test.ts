@@ -1,4 +1,5 @@
-import { createAlarmDefinition } from '../../../../../../dev/testing/createAlarmDefinition';
+import { createAlarmDefinition } from '@ferrule/dev/testing/createAlarmDefinition';
+
 import { createSaveTransaction } from '../definitionEdits';
 
 test('a save logs the old and the new limits, and an unchanged definition is not saved', () => {

@@ -1,7 +1,7 @@
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
 import { createTestContext } from '@ferrule/dev/testing/createTestContext';
 import fc from 'fast-check';
 
-import { createIoPoint } from '../../../../../../dev/testing/createIoPoint';
 import { BOOL, REAL } from '../../../controller/simulator/dataTypes';
 import { doRectanglesIntersect } from '../../common/geometry';
 import type { TagReading, TagValue } from '../../tags/types';

@@ -1,4 +1,5 @@
-import { createIoPoint } from '../../../../../../dev/testing/createIoPoint';
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
+
 import {
   createDeleteTransaction,
   createEditTransaction,

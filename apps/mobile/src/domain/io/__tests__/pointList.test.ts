@@ -1,4 +1,5 @@
-import { createIoPoint } from '../../../../../../dev/testing/createIoPoint';
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
+
 import { findDuplicatePointIds } from '../duplicateAddresses';
 import { findPointByPath, getLivePath } from '../livePath';
 import { DEFAULT_IO_QUERY, filterPoints, type IoQuery } from '../pointQuery';

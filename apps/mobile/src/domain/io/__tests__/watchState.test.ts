@@ -1,6 +1,6 @@
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
 import fc from 'fast-check';
 
-import { createIoPoint } from '../../../../../../dev/testing/createIoPoint';
 import { BOOL, REAL } from '../../../controller/simulator/dataTypes';
 import type { TagReading } from '../../tags/types';
 import { MANUAL_EVIDENCE } from '../checkRecord';

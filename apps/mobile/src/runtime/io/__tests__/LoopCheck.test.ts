@@ -1,9 +1,10 @@
-import { createIoPoint } from '../../../../../../dev/testing/createIoPoint';
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
 import {
   createTestRuntime,
   createTestServices,
   openTestProject,
-} from '../../../../../../dev/testing/createTestRuntime';
+} from '@ferrule/dev/testing/createTestRuntime';
+
 import { ControllerError, type ControllerClient } from '../../../controller/ControllerClient';
 import { BOOL } from '../../../controller/simulator/dataTypes';
 import { createDeleteTransaction, createEditTransaction } from '../../../domain/io/pointEdits';

@@ -1,9 +1,9 @@
+import { MemoryFileStore } from '@ferrule/dev/services/MemoryFileStore';
+import { TEST_LOG_START_MS, writeTestLog } from '@ferrule/dev/testing/writeTestLog';
 import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 
-import { MemoryFileStore } from '../../../../../../dev/services/MemoryFileStore';
-import { TEST_LOG_START_MS, writeTestLog } from '../../../../../../dev/testing/writeTestLog';
 import { NULL_TASK_MONITOR } from '../../../domain/common/task';
 import { getFileName } from '../../paths';
 import { exportLogArchive, exportLogFile } from '../exportTrendLog';
