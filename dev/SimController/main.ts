@@ -1,3 +1,4 @@
+import { DEFAULT_PORT } from '@ferrule/mobile/src/domain/project/types';
 import { parseArgs } from 'node:util';
 
 import { getErrorMessage } from '@ferrule/mobile/src/domain/common/format';
@@ -12,7 +13,7 @@ const MAX_TAG_COUNT = 50_000;
 async function runSimController(): Promise<void> {
   const { values } = parseArgs({
     options: {
-      port: { type: 'string', default: '44818' },
+      port: { type: 'string', default: String(DEFAULT_PORT) },
       'tag-count': { type: 'string', default: '0' },
       'latency-ms': { type: 'string', default: '0' },
     },

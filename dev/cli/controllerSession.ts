@@ -1,14 +1,15 @@
 import { ControllerError, type ControllerClient } from '@ferrule/mobile/src/controller/ControllerClient';
 import { createEthernetIpClient } from '@ferrule/mobile/src/controller/ethernetIp';
 
+import { DEFAULT_PORT, DEFAULT_TIMEOUT_MS } from '@ferrule/mobile/src/domain/project/types';
 import { nodeSocketFactory } from '../services/nodeSocketFactory';
 import { parseIntegerOption } from './parseIntegerOption';
 
 export const CONTROLLER_OPTIONS = {
   host: { type: 'string', default: '127.0.0.1' },
-  port: { type: 'string', default: '44818' },
+  port: { type: 'string', default: String(DEFAULT_PORT) },
   slot: { type: 'string', default: '0' },
-  'timeout-ms': { type: 'string', default: '3000' },
+  'timeout-ms': { type: 'string', default: String(DEFAULT_TIMEOUT_MS) },
 } as const;
 
 /** Connects, runs `operation` and disconnects. */

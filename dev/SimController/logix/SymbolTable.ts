@@ -1,4 +1,4 @@
-import type { TagMemory } from '@ferrule/mobile/src/controller/simulator/TagMemory';
+import type { TagMemory, ValueReference } from '@ferrule/mobile/src/controller/simulator/TagMemory';
 
 import { TypeRegistry } from './TypeRegistry';
 import type { Template, Variable } from './valueCodecs';
@@ -9,7 +9,7 @@ export interface SymbolEntry {
   /** Attribute 2 of the Symbol object. */
   symbolType: number;
   /** Absent for a system symbol. */
-  tag?: { variable: Variable; reference: ReturnType<TagMemory['resolvePath']> };
+  tag?: { variable: Variable; reference: ValueReference };
 }
 
 /** The symbols of the controller or of one program. */

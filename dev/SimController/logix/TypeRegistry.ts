@@ -7,7 +7,7 @@ import {
 } from '@ferrule/mobile/src/controller/simulator/dataTypes';
 
 import { DATA_TYPES } from '../dataTypes';
-import { createAtomicCodec, getAtomicTypeCode } from '../server/atomicTypes';
+import { ABBREVIATED_STRUCTURE_TYPE, createAtomicCodec, getAtomicTypeCode } from '../server/atomicTypes';
 import { alignOffset, encodeUint16 } from '../server/bytes';
 import {
   BITS_PER_WORD,
@@ -21,7 +21,6 @@ import {
 } from './valueCodecs';
 
 const STRUCTURE_FLAG = 0x8000;
-const ABBREVIATED_STRUCTURE_TYPE = 0x02a0;
 const SHORT_STRING_TYPE = 0xda;
 const FIRST_USER_TEMPLATE_ID = 0x100;
 /** A predefined type's handle equals its template ID. */

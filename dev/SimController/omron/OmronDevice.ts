@@ -1,3 +1,4 @@
+import type { ValueReference } from '@ferrule/mobile/src/controller/simulator/TagMemory';
 import type { DeviceIdentity } from '@ferrule/mobile/src/domain/diagnostics/types';
 
 import { AttributeService, executeAttributeService } from '../server/attributeServices';
@@ -15,7 +16,7 @@ import { GeneralStatus, StatusError } from '../server/status';
 import { DEFAULT_SERVER_OPTIONS, type ReceivedWrite, type ServerOptions } from '../server/types';
 import { encodeNamePage, VariableCatalog } from './VariableCatalog';
 import { createVariableMemory, getStartIndex } from './variables';
-import { readVariable, writeVariable, type ValueReference } from './variableServices';
+import { readVariable, writeVariable } from './variableServices';
 
 export interface OmronOptions extends ServerOptions {
   /** If false, variables can be read and written, but neither listed nor described. */

@@ -1,16 +1,13 @@
 import type { DataType } from '@ferrule/mobile/src/controller/simulator/dataTypes';
-import type { TagMemory } from '@ferrule/mobile/src/controller/simulator/TagMemory';
+import type { ValueReference } from '@ferrule/mobile/src/controller/simulator/TagMemory';
 import type { TagValue } from '@ferrule/mobile/src/domain/tags/types';
 
-import { createAtomicCodec } from '../server/atomicTypes';
+import { ABBREVIATED_STRUCTURE_TYPE, createAtomicCodec } from '../server/atomicTypes';
 import { alignOffset, encodeUint16, sliceExactly } from '../server/bytes';
 import type { CipRequest } from '../server/messages';
 import { assertDataLength, GeneralStatus, StatusError } from '../server/status';
 import { getElementSize, getTypeCode } from './variables';
 
-export type ValueReference = ReturnType<TagMemory['resolvePath']>;
-
-const ABBREVIATED_STRUCTURE_TYPE = 0x02a0;
 const INVALID_ELEMENT_COUNT = 0x8017;
 const WRONG_DATA_TYPE = 0x8022;
 

@@ -6,6 +6,7 @@ export interface ValueCodec {
   decodeValue(buffer: Buffer, offset: number): TagValue;
 }
 
+export const ABBREVIATED_STRUCTURE_TYPE = 0x02a0;
 const TYPE_CODES: Record<string, number> = {
   DT: 0xc0,
   BOOL: 0xc1,

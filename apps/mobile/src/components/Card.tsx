@@ -15,7 +15,7 @@ export function Card({ children, style }: CardProps) {
   return <View style={[styles.surface, styles.padded, style]}>{children}</View>;
 }
 
-export function Divider() {
+function Divider() {
   return <View style={useStyles(createStyles).divider} />;
 }
 

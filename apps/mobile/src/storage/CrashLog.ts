@@ -8,7 +8,7 @@ import type { FileStore } from './FileStore';
 import { readVersionedFile, writeVersionedFile } from './versionedFile';
 
 const CRASH_LOG_PATH = 'crash-log.json';
-export const MAX_CRASH_ENTRY_COUNT = 50;
+const MAX_CRASH_ENTRY_COUNT = 50;
 const MAX_TEXT_LENGTH = 4000;
 
 const crashEntrySchema = z.object({

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { FileStore } from './FileStore';
 import { getFileName } from './paths';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** A stored file that cannot be loaded. The file is left untouched. */
 export class StoredFileError extends Error {

@@ -7,7 +7,7 @@ import { BOOL, createDefaultValue, type TagDefinition } from './dataTypes';
 type Container = Record<string | number, TagValue>;
 
 /** The storage location of a path: `container[key]`, or one bit of it. */
-interface ValueReference {
+export interface ValueReference {
   container: Container;
   key: string | number;
   /** `dimensions` is empty once the path has selected an element. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createIntegerField, isIpv4Address } from '../common/fields';
 
 /** A text field that holds an IPv4 address. A decimal keypad may offer a comma in place of the point. */
-export const ipAddressField = z
+const ipAddressField = z
   .string()
   .transform((text) => text.trim().replaceAll(',', '.'))
   .refine(isIpv4Address, 'Enter an IP address such as 192.168.1.10.');

@@ -5,7 +5,7 @@ import type { TagType, TypedValue } from './types';
 export type Radix = 'decimal' | 'hex' | 'binary';
 
 /** Returns the shortest decimal number that rounds to the same 32-bit float: 0.1, not 0.10000000149. */
-export function shortenFloat32(value: number): number {
+function shortenFloat32(value: number): number {
   const float32 = Math.fround(value);
   if (!Number.isFinite(float32)) return float32;
   // Above the subnormal range, rounding to 6 digits preserves any shorter representation.

@@ -1,9 +1,10 @@
+import { DATA_TYPES } from '@ferrule/dev/SimController/dataTypes';
 import { createAlarmDefinition } from '@ferrule/dev/testing/createAlarmDefinition';
 import { createTestContext } from '@ferrule/dev/testing/createTestContext';
 import fc from 'fast-check';
 
-import { BOOL, LINT, REAL } from '../../../controller/simulator/dataTypes';
-import type { TagReading, TagType, TagValue } from '../../tags/types';
+import type { DataType } from '../../../controller/simulator/dataTypes';
+import type { TagReading, TagValue } from '../../tags/types';
 import { compileRule, evaluateAlarms, indexActiveEvents } from '../alarmRules';
 import { createDefinitionForm, definitionFormSchema } from '../definitionForm';
 import { acknowledgeEvent, createCycleEvents } from '../eventEdits';
