@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { Platform, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 import type { Settings } from './domain/settings/types';
 
@@ -87,16 +87,10 @@ const PALETTES = {
 };
 
 const MONOSPACE_FAMILIES = {
-  '400': 'JetBrainsMono_400Regular',
-  '600': 'JetBrainsMono_600SemiBold',
-  '700': 'JetBrainsMono_700Bold',
+  '400': 'JetBrainsMonoRegular',
+  '600': 'JetBrainsMonoSemiBold',
+  '700': 'JetBrainsMonoBold',
 } as const;
-
-/**
- * JetBrains Mono implements its ligatures as contextual alternates. The native renderer cannot disable those,
- * and logs an error for each Text that requests it.
- */
-const MONOSPACE_VARIANT = Platform.select<TextStyle['fontVariant']>({ web: ['no-contextual'] });
 
 function createTypography(font: Settings['font']) {
   const createTextStyle = (
@@ -107,7 +101,7 @@ function createTypography(font: Settings['font']) {
     fontSize,
     lineHeight,
     ...(font === 'monospace'
-      ? { fontFamily: MONOSPACE_FAMILIES[weight], fontVariant: MONOSPACE_VARIANT }
+      ? { fontFamily: MONOSPACE_FAMILIES[weight] }
       : { fontWeight: weight, fontVariant: ['tabular-nums'] }),
   });
   return {

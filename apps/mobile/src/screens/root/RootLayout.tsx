@@ -1,6 +1,3 @@
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
-import { JetBrainsMono_600SemiBold } from '@expo-google-fonts/jetbrains-mono/600SemiBold';
-import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
@@ -9,6 +6,9 @@ import { useMemo } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import JetBrainsMonoBold from '../../../assets/fonts/JetBrainsMonoNL-Bold.ttf';
+import JetBrainsMonoRegular from '../../../assets/fonts/JetBrainsMonoNL-Regular.ttf';
+import JetBrainsMonoSemiBold from '../../../assets/fonts/JetBrainsMonoNL-SemiBold.ttf';
 import { commitTextDrafts } from '../../components/AutosaveTextField';
 import { OverlayHost } from '../../components/overlay/Portal';
 import { ToastHost } from '../../components/overlay/Toast';
@@ -18,10 +18,11 @@ import { RecoveryBoundary } from './RecoveryBoundary';
 import { StackLayout } from './StackLayout';
 import { useAppLifecycle } from './useAppLifecycle';
 
+/** The NL variant of JetBrains Mono has no ligatures, which React Native cannot disable in the standard one. */
 const FONTS = {
-  JetBrainsMono_400Regular,
-  JetBrainsMono_600SemiBold,
-  JetBrainsMono_700Bold,
+  JetBrainsMonoRegular,
+  JetBrainsMonoSemiBold,
+  JetBrainsMonoBold,
   ...Ionicons.font,
 };
 
