@@ -1,7 +1,7 @@
 import { REPLY_HEADER_SIZE } from '../../cip/message';
 import { EMPTY_PACKET_REPLY_SIZE, OFFSET_FIELD_SIZE } from '../../cip/multipleService';
 import { encodeObjectPath } from '../../cip/segments';
-import { createMissingError, EthernetIpError } from '../../errors';
+import { createMissingError, type EthernetIpError } from '../../errors';
 import type { Packet } from '../../transport/Batcher';
 import type { BatchItem } from '../../transport/packRequests';
 import type { DataType } from '../dataTypes';
