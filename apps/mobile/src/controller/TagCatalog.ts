@@ -8,6 +8,9 @@ import type { ControllerConnection } from './ControllerConnection';
 /** Some devices close the connection on a listing request, so retrying on every reconnect would never end. */
 const MAX_AUTOMATIC_ATTEMPT_COUNT = 2;
 
+/** Publishing a partial listing costs time for each of its tags, so it must first have grown by this factor. */
+const PARTIAL_LISTING_GROWTH_FACTOR = 1.25;
+
 export interface TagListing {
   /** In natural order of their paths. */
   tags: readonly TagInfo[];
@@ -110,7 +113,9 @@ export class TagCatalog {
           entries,
           createSortedEntries(page, (tag) => tag.path),
         );
-        if (showsPages && generation === this.generation) this.state.setState({ tags: getSortedTags() });
+        const hasGrown = entries.length >= this.state.getState().tags.length * PARTIAL_LISTING_GROWTH_FACTOR;
+        if (showsPages && hasGrown && generation === this.generation)
+          this.state.setState({ tags: getSortedTags() });
       });
       if (generation !== this.generation) return;
       this.attemptCount = 0;

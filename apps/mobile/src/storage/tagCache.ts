@@ -12,6 +12,8 @@ export interface TagCache {
   readings: ReadonlyMap<string, TagReading>;
 }
 
+const EMPTY_CACHE: TagCache = { tags: [], membersByPath: new Map(), readings: new Map() };
+
 const tagTypeSchema: z.ZodType<TagType> = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['boolean', 'structure', 'raw']), name: z.string() }),
   z.object({
@@ -29,31 +31,121 @@ const tagTypeSchema: z.ZodType<TagType> = z.discriminatedUnion('kind', [
   }),
 ]);
 
-const tagListSchema = z.array(
-  z.object({
-    path: z.string(),
-    name: z.string(),
-    type: tagTypeSchema,
-    dimensions: z.array(z.number()),
-    startIndices: z.array(z.number()).optional(),
-    notation: z.literal('dataFile').optional(),
-    isReadOnly: z.boolean(),
-  }),
-);
+const tagAttributesSchema = z.object({
+  type: tagTypeSchema,
+  dimensions: z.array(z.number()),
+  startIndices: z.array(z.number()).optional(),
+  notation: z.literal('dataFile').optional(),
+  isReadOnly: z.boolean(),
+});
+
+/** A column with few distinct values stores each of them once, which makes it quick to parse and validate. */
+interface IndexedColumn<Value> {
+  distinctValues: Value[];
+  indices: number[];
+}
+
+function createIndexedColumnSchema<Value>(valueSchema: z.ZodType<Value>) {
+  return z.object({ distinctValues: z.array(valueSchema), indices: z.array(z.number()) });
+}
+
+const tagListSchema = z.object({
+  paths: z.array(z.string()),
+  names: z.array(z.string()),
+  attributes: createIndexedColumnSchema(tagAttributesSchema),
+});
 
 const tagCacheSchema = z.object({
   tags: tagListSchema,
   members: z.array(z.tuple([z.string(), tagListSchema])),
-  /** `value` is text, because JSON cannot represent 64-bit integers or non-finite numbers. */
-  values: z.array(
-    z.object({ path: z.string(), type: tagTypeSchema, value: z.string(), readAtMs: z.number() }),
-  ),
+  readings: z.object({
+    paths: z.array(z.string()),
+    types: createIndexedColumnSchema(tagTypeSchema),
+    /** Text, because JSON cannot represent 64-bit integers or non-finite numbers. */
+    values: z.array(z.string()),
+    readTimesMs: z.array(z.number()),
+  }),
 });
+type StoredCache = z.infer<typeof tagCacheSchema>;
+
+function encodeIndexedColumn<Value>(values: readonly Value[]): IndexedColumn<Value> {
+  const distinctValues: Value[] = [];
+  const indicesByJson = new Map<string, number>();
+  const indices = values.map((value) => {
+    const json = JSON.stringify(value);
+    let index = indicesByJson.get(json);
+    if (index === undefined) indicesByJson.set(json, (index = distinctValues.push(value) - 1));
+    return index;
+  });
+  return { distinctValues, indices };
+}
+
+function getCell<Value>(column: readonly Value[], index: number): Value {
+  const value = column[index];
+  if (value === undefined)
+    throw new RangeError(`index ${index} is outside a column of length ${column.length}`);
+  return value;
+}
+
+function getIndexedCell<Value>({ distinctValues, indices }: IndexedColumn<Value>, index: number): Value {
+  return getCell(distinctValues, getCell(indices, index));
+}
+
+function encodeTags(tags: readonly TagInfo[]) {
+  return {
+    paths: tags.map(({ path }) => path),
+    names: tags.map(({ name }) => name),
+    attributes: encodeIndexedColumn(
+      tags.map(({ type, dimensions, startIndices, notation, isReadOnly }) => ({
+        type,
+        dimensions,
+        startIndices,
+        notation,
+        isReadOnly,
+      })),
+    ),
+  };
+}
+
+function decodeTags({ paths, names, attributes }: StoredCache['tags']): TagInfo[] {
+  return paths.map((path, index) => ({
+    path,
+    name: getCell(names, index),
+    ...getIndexedCell(attributes, index),
+  }));
+}
 
 function decodeValue(text: string, type: TagType): ScalarValue {
   if (type.kind === 'string') return text;
   if (type.kind === 'boolean') return text === 'true';
   return type.kind === 'integer' && type.byteSize === 8 ? BigInt(text) : Number(text);
+}
+
+function encodeReadings(readings: TagCache['readings']): StoredCache['readings'] {
+  const rows = [...readings].flatMap(([path, reading]) =>
+    'value' in reading && isScalarValue(reading.value) ? { path, reading } : [],
+  );
+  return {
+    paths: rows.map(({ path }) => path),
+    types: encodeIndexedColumn(rows.map(({ reading }) => reading.type)),
+    values: rows.map(({ reading }) => String(reading.value)),
+    readTimesMs: rows.map(({ reading }) => reading.readAtMs),
+  };
+}
+
+function decodeReadings({
+  paths,
+  types,
+  values,
+  readTimesMs,
+}: StoredCache['readings']): TagCache['readings'] {
+  return new Map(
+    paths.map((path, index) => {
+      const type = getIndexedCell(types, index);
+      const value = decodeValue(getCell(values, index), type);
+      return [path, { status: 'stale', type, value, readAtMs: getCell(readTimesMs, index) }];
+    }),
+  );
 }
 
 function getCachePath(projectDirectory: string, sourceKey: string): string {
@@ -64,13 +156,14 @@ function getCachePath(projectDirectory: string, sourceKey: string): string {
 export function readTagCache(files: FileStore, projectDirectory: string, sourceKey: string): TagCache {
   try {
     const cache = readVersionedFile(files, getCachePath(projectDirectory, sourceKey), tagCacheSchema);
-    const readings = cache?.values.map(({ path, type, value, readAtMs }): [string, TagReading] => [
-      path,
-      { status: 'stale', type, value: decodeValue(value, type), readAtMs },
-    ]);
-    return { tags: cache?.tags ?? [], membersByPath: new Map(cache?.members), readings: new Map(readings) };
+    if (!cache) return EMPTY_CACHE;
+    return {
+      tags: decodeTags(cache.tags),
+      membersByPath: new Map(cache.members.map(([path, members]) => [path, decodeTags(members)])),
+      readings: decodeReadings(cache.readings),
+    };
   } catch {
-    return { tags: [], membersByPath: new Map(), readings: new Map() };
+    return EMPTY_CACHE;
   }
 }
 
@@ -80,14 +173,9 @@ export function writeTagCache(
   sourceKey: string,
   cache: TagCache,
 ): void {
-  const values = [...cache.readings].flatMap(([path, reading]) =>
-    'value' in reading && isScalarValue(reading.value)
-      ? { path, type: reading.type, value: String(reading.value), readAtMs: reading.readAtMs }
-      : [],
-  );
   writeVersionedFile(files, getCachePath(projectDirectory, sourceKey), {
-    tags: cache.tags,
-    members: [...cache.membersByPath],
-    values,
+    tags: encodeTags(cache.tags),
+    members: Array.from(cache.membersByPath, ([path, members]) => [path, encodeTags(members)]),
+    readings: encodeReadings(cache.readings),
   });
 }
