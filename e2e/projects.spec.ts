@@ -116,3 +116,21 @@ test('a project with damaged files opens with its checks after a repair', async 
   await expect(app.getByRole('heading', 'Repaired project')).toBeVisible();
   await expect(app.getText('1 of 1 checked')).toBeVisible();
 });
+
+test('a long grid mounts the tiles near the viewport and keeps its scroll position', async ({
+  app,
+  page,
+}) => {
+  await app.openDevice('/', ({ projects }) => {
+    for (let index = 1; index <= 41; index += 1) projects.addProject({ fields: { name: `Line ${index}` } });
+  });
+  await app.getButton('Open Line 1').hover();
+  await expect(app.getButton('Open Line 41')).toHaveCount(0);
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(app.getButton('Open Line 41')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await expect(app.getButton('Open Line 1')).toHaveCount(0);
+  await app.pressButtons('Open Line 41', 'Back');
+  await expect(app.getButton('Open Line 37')).toBeInViewport();
+});

@@ -14,9 +14,9 @@ import { IO_STATUS_LABELS, IO_STATUSES, type IoStatusCounts } from '../../domain
 import type { Project } from '../../domain/project/types';
 import { useRuntime } from '../../hooks/useRuntime';
 import { radius, spacing, useStyles, useTheme, type Theme } from '../../theme';
-import { useRowHeight } from './useRowHeight';
+import { MIN_CONTENT_HEIGHT, useContentHeight, useRowHeight } from './useRowHeight';
 
-interface ProjectTileProps {
+export interface ProjectTileProps {
   projectId: string;
   columnCount: number;
   onOpen: (projectId: string) => void;
@@ -39,6 +39,12 @@ function StatusLegend({ counts }: { counts: IoStatusCounts }) {
       </View>
     );
   });
+}
+
+/** Keeps the size of a tile that is not mounted. */
+export function TilePlaceholder({ projectId }: Pick<ProjectTileProps, 'projectId'>) {
+  const styles = useStyles(createStyles);
+  return <View style={[styles.tile, styles.placeholder, { height: useContentHeight(projectId) }]} />;
 }
 
 export function ProjectTile({ projectId, columnCount, onOpen, onShowMenu, onDelete }: ProjectTileProps) {
@@ -135,8 +141,9 @@ const createStyles = ({ colors, tones }: Theme) =>
       borderColor: colors.hairline,
       backgroundColor: colors.card,
     },
+    placeholder: { boxSizing: 'content-box' },
     openTile: { borderColor: colors.accent },
-    content: { minHeight: 178, gap: spacing.sm, padding: spacing.md },
+    content: { minHeight: MIN_CONTENT_HEIGHT, gap: spacing.sm, padding: spacing.md },
     name: { marginRight: spacing.lg },
     menuButton: { position: 'absolute', top: -2, right: -spacing.sm },
     legendRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -1,7 +1,3 @@
-import { useIsFocused } from 'expo-router';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -14,13 +10,10 @@ import { runAction, showMenu } from '../../components/overlay/dialogs';
 import { Screen } from '../../components/Screen';
 import type { Project } from '../../domain/project/types';
 import { useRuntime } from '../../hooks/useRuntime';
-import { spacing } from '../../theme';
 import { useBackupActions } from '../backup/useBackupActions';
 import { OpenSampleButton } from '../sample/OpenSampleButton';
-import { ProjectTile } from './ProjectTile';
+import { ProjectGrid } from './ProjectGrid';
 import { useProjectActions } from './useProjectActions';
-
-const TILE_TARGET_WIDTH = 230;
 
 export function ProjectsScreen() {
   const { projects } = useRuntime();
@@ -33,9 +26,6 @@ export function ProjectsScreen() {
   const unreadableProjects = useStore(projects.state, (state) => state.unreadableProjects);
   const actions = useProjectActions();
   const backupActions = useBackupActions();
-  const isFocused = useIsFocused();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const columnCount = Math.max(2, Math.floor(useWindowDimensions().width / TILE_TARGET_WIDTH));
   const isEmpty = projectIds.length + unreadableProjects.length === 0;
 
   const showProjectMenu = (project: Project) => {
@@ -81,12 +71,9 @@ export function ProjectsScreen() {
           <HeroButton icon="download-outline" title="Import a backup" onPress={backupActions.importBackup} />
         </EmptyState>
       ) : (
-        <Animated.ScrollView
-          ref={scrollRef}
-          showsVerticalScrollIndicator={false}
-          contentContainerStyle={styles.content}
-        >
-          {unreadableProjects.map(({ id, reason }) => (
+        <ProjectGrid
+          projectIds={projectIds}
+          header={unreadableProjects.map(({ id, reason }) => (
             <Notice key={id} tone="error" title="A project cannot be read" message={reason}>
               <Button label="Repair…" onPress={() => actions.openProject(id)} />
               <Button
@@ -95,37 +82,14 @@ export function ProjectsScreen() {
               />
             </Notice>
           ))}
-          <Sortable.Grid
-            columns={columnCount}
-            rowGap={spacing.md}
-            columnGap={spacing.md}
-            dragActivationDelay={350}
-            activeItemScale={1.04}
-            // Auto-scroll runs a callback on every frame while it is enabled.
-            autoScrollEnabled={isFocused}
-            scrollableRef={scrollRef}
-            itemEntering={null}
-            itemExiting={null}
-            data={projectIds}
-            onDragEnd={({ indexToKey }) =>
-              runAction('The order could not be saved', () => projects.reorderProjects(indexToKey))
-            }
-            renderItem={({ item }) => (
-              <ProjectTile
-                projectId={item}
-                columnCount={columnCount}
-                onOpen={actions.openProject}
-                onShowMenu={showProjectMenu}
-                onDelete={actions.deleteProject}
-              />
-            )}
-          />
-        </Animated.ScrollView>
+          onReorder={(reorderedIds) =>
+            runAction('The order could not be saved', () => projects.reorderProjects(reorderedIds))
+          }
+          onOpen={actions.openProject}
+          onShowMenu={showProjectMenu}
+          onDelete={actions.deleteProject}
+        />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-});

@@ -5,8 +5,22 @@ import { createStore } from 'zustand/vanilla';
 
 import { useRuntime } from '../../hooks/useRuntime';
 
+export const MIN_CONTENT_HEIGHT = 178;
+
 /** The height that each tile's content needs, by project ID. A measurement re-renders only the shorter tiles of its row. */
 const contentHeightStore = createStore<Record<string, number>>(() => ({}));
+
+export function useContentHeight(projectId: string): number {
+  return useStore(contentHeightStore, (heights) => heights[projectId] ?? MIN_CONTENT_HEIGHT);
+}
+
+/** Returns the height of the tallest content in each grid row. */
+export function listRowHeights(projectIds: readonly string[], columnCount: number): number[] {
+  const heights = projectIds.map((id) => contentHeightStore.getState()[id] ?? MIN_CONTENT_HEIGHT);
+  return Array.from({ length: Math.ceil(heights.length / columnCount) }, (_, rowIndex) =>
+    Math.max(...heights.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)),
+  );
+}
 
 /** Gives the tiles of a grid row one height. The sortable grid positions each tile absolutely, so none stretches. */
 export function useRowHeight(projectId: string, columnCount: number) {
@@ -24,7 +38,8 @@ export function useRowHeight(projectId: string, columnCount: number) {
   });
   const measureContent = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     // A screen that is covered by another one can report a height of 0.
-    if (layout.height > 0) contentHeightStore.setState({ [projectId]: layout.height });
+    if (layout.height > 0 && layout.height !== contentHeightStore.getState()[projectId])
+      contentHeightStore.setState({ [projectId]: layout.height });
   };
   return { minHeight, measureContent };
 }
