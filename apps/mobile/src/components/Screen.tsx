@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDeferredMount } from '../hooks/useDeferredMount';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { CONTENT_MAX_WIDTH, spacing, useStyles, type Theme } from '../theme';
 import { FormScrollView } from './FormScrollView';
@@ -28,6 +29,7 @@ export interface ScreenProps {
   layout?: 'scroll' | 'fill' | 'canvas';
   /** Keeps the toolbar and footer at full width in the `scroll` layout. */
   hasWideBars?: boolean;
+  /** Mounted after the bars, so that the screen appears without waiting for it. */
   children: ReactNode;
 }
 
@@ -65,6 +67,7 @@ export function Screen({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isBodyMounted = useDeferredMount();
   const barStyle = [styles.bar, layout === 'scroll' && !hasWideBars && styles.column];
   return (
     <View
@@ -92,7 +95,7 @@ export function Screen({
         {toolbar ? <View style={[barStyle, styles.toolbar]}>{toolbar}</View> : null}
       </View>
       <View style={[styles.flex, layout !== 'canvas' && [styles.padded, styles.bar]]}>
-        {layout === 'scroll' ? <ScrollColumn>{children}</ScrollColumn> : children}
+        {isBodyMounted && (layout === 'scroll' ? <ScrollColumn>{children}</ScrollColumn> : children)}
       </View>
       {footer ? (
         <View style={[styles.padded, isKeyboardVisible && styles.hidden]}>

@@ -1,8 +1,19 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useTheme, type Theme, type Tone } from '../theme';
+import { useStyles, type Theme } from '../theme';
 
-export type TextColor = 'main' | 'secondary' | 'muted' | 'stale' | 'onAccent' | Tone;
+const TEXT_COLORS = [
+  'main',
+  'secondary',
+  'muted',
+  'stale',
+  'onAccent',
+  'neutral',
+  'success',
+  'warning',
+  'error',
+] as const;
+export type TextColor = (typeof TEXT_COLORS)[number];
 
 interface TextProps extends NativeTextProps {
   variant?: keyof Theme['typography'];
@@ -30,13 +41,21 @@ export function resolveTextColor({ colors, tones }: Theme, color: TextColor): st
 }
 
 export function Text({ variant = 'body', color, style, ...props }: TextProps) {
-  const theme = useTheme();
+  const styles = useStyles(createStyles);
   const defaultColor = variant === 'caption' || variant === 'label' ? 'muted' : 'main';
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[theme.typography[variant], { color: resolveTextColor(theme, color ?? defaultColor) }, style]}
+      style={[styles[variant], styles[color ?? defaultColor], style]}
     />
   );
 }
+
+const createStyles = (theme: Theme) => {
+  const colorStyles = TEXT_COLORS.map((color) => [color, { color: resolveTextColor(theme, color) }]);
+  return StyleSheet.create({
+    ...theme.typography,
+    ...(Object.fromEntries(colorStyles) as Record<TextColor, { color: string }>),
+  });
+};

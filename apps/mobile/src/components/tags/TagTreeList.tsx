@@ -38,6 +38,11 @@ const TagRow = memo(function TagRow({
   const styles = useStyles(createStyles);
   const indent = Math.min(node.depth, MAX_INDENT_DEPTH) * INDENT_WIDTH;
   const isLeaf = hasOwnValue(node);
+  const details = joinDetails(
+    formatTagType(node.type, node.range ? [] : node.dimensions),
+    node.isReadOnly && 'read-only',
+    description,
+  );
   const chevron = (
     <Icon
       name={isExpanded ? 'chevron-down' : 'chevron-forward'}
@@ -57,11 +62,7 @@ const TagRow = memo(function TagRow({
         <View style={styles.text}>
           <Text>{node.name}</Text>
           <Text variant="caption" numberOfLines={2}>
-            {joinDetails(
-              formatTagType(node.type, node.range ? [] : node.dimensions),
-              node.isReadOnly && 'read-only',
-              description,
-            ) || 'Typed path'}
+            {details || 'Typed path'}
           </Text>
         </View>
         {isPinnedRoot(node) && <Icon name="star" size={14} color="muted" />}

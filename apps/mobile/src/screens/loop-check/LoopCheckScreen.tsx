@@ -14,6 +14,7 @@ import { SplitView } from '../../components/SplitView';
 import type { CheckSequence } from '../../domain/io/loop-check/checkSequence';
 import { DEFAULT_IO_QUERY } from '../../domain/io/pointQuery';
 import { IO_STATUS_LABELS } from '../../domain/io/types';
+import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useSession } from '../../hooks/useSession';
@@ -35,7 +36,8 @@ const SCREEN_PROPS = { title: 'Loop check', backHref: '/project/io', layout: 'fi
  */
 function useCheckSequence(): CheckSequence | undefined {
   const session = useSession();
-  const isVisible = useIsScreenVisible();
+  const isMounted = useDeferredMount();
+  const isVisible = useIsScreenVisible() && isMounted;
   const sequence = useStore(session.loopCheck.state, (state) => state.sequence);
   const needsSequence = isVisible && !sequence;
   useEffect(() => {
@@ -50,7 +52,7 @@ function useCheckSequence(): CheckSequence | undefined {
     };
   }, [session, isVisible]);
   useEffect(() => () => session.loopCheck.endSequence(), [session]);
-  return sequence;
+  return isMounted ? sequence : undefined;
 }
 
 function UndoButton() {

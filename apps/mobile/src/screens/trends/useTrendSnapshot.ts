@@ -1,18 +1,19 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { filter, throttleTime } from 'rxjs';
 
+import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useSession } from '../../hooks/useSession';
 import type { TrendRecorder, TrendSnapshot } from '../../runtime/TrendRecorder';
 
 const REDRAW_INTERVAL_MS = 200;
 
-function createSnapshotSource(recorder: TrendRecorder, isVisible: boolean) {
+function createSnapshotSource(recorder: TrendRecorder, isRedrawing: boolean) {
   return {
     subscribe: (onChange: () => void) => {
       const subscription = recorder.changes
         .pipe(
-          filter(() => isVisible),
+          filter(() => isRedrawing),
           throttleTime(REDRAW_INTERVAL_MS, undefined, { leading: true, trailing: true }),
         )
         .subscribe(onChange);
@@ -26,6 +27,8 @@ function createSnapshotSource(recorder: TrendRecorder, isVisible: boolean) {
 export function useTrendSnapshot(): TrendSnapshot {
   const { trends } = useSession();
   const isVisible = useIsScreenVisible();
-  const source = useMemo(() => createSnapshotSource(trends, isVisible), [trends, isVisible]);
+  // Each redraw would restart the deferred render of the screen's body.
+  const isRedrawing = useDeferredMount() && isVisible;
+  const source = useMemo(() => createSnapshotSource(trends, isRedrawing), [trends, isRedrawing]);
   return useSyncExternalStore(source.subscribe, source.getSnapshot);
 }
