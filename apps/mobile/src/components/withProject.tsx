@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import type { ComponentType, ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 
 import { ScreenVisibilityContext } from '../hooks/useIsScreenVisible';
 import { SessionContext, useOptionalSession } from '../hooks/useSession';
@@ -8,8 +8,13 @@ import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
 function SessionProvider({ title, children }: { title: string; children: ReactNode }) {
-  const session = useOptionalSession();
+  const openSession = useOptionalSession();
   const isFocused = useIsFocused();
+  // When another project opens, a hidden screen unmounts at once but mounts again only when it is focused.
+  const [mountedSession, setMountedSession] = useState(openSession);
+  const session = isFocused || openSession === mountedSession ? openSession : undefined;
+  if (session !== mountedSession) setMountedSession(session);
+  if (session !== openSession) return null;
   if (!session) {
     return (
       <Screen title={title}>

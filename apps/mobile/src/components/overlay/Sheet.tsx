@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
+import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { radius, spacing, useStyles, type Theme } from '../../theme';
@@ -30,6 +31,13 @@ interface SheetProps {
   /** Stays visible above the keyboard. */
   footer?: ReactNode;
   children?: ReactNode;
+}
+
+/** The sheet's height does not depend on this body, so the sheet can appear before it. */
+function FillingBody({ children }: Pick<SheetProps, 'children'>) {
+  const styles = useStyles(createStyles);
+  const isMounted = useDeferredMount();
+  return <View style={[styles.fill, styles.body]}>{isMounted && children}</View>;
 }
 
 function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', footer, children }: SheetProps) {
@@ -82,7 +90,7 @@ function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', foote
           </View>
           {onClose && <IconButton icon="close" color="muted" label="Close" onPress={requestClose} />}
         </View>
-        {layout !== 'scroll' ? <View style={[styles.fill, styles.body]}>{children}</View> : null}
+        {layout !== 'scroll' ? <FillingBody>{children}</FillingBody> : null}
         {layout === 'scroll' && children ? (
           <FormScrollView style={styles.scrollView} contentContainerStyle={styles.body}>
             {children}

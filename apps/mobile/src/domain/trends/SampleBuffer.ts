@@ -34,8 +34,10 @@ interface SeriesNodes {
   maxima: Float64Array;
 }
 
-function createSeriesNodes(): SeriesNodes {
-  return { minima: new Float64Array(NODE_COUNT).fill(NaN), maxima: new Float64Array(NODE_COUNT).fill(NaN) };
+/** Only the nodes of existing samples are read, so an empty buffer leaves the memory untouched. */
+function createSeriesNodes(hasSamples: boolean): SeriesNodes {
+  const createNodes = () => new Float64Array(NODE_COUNT).fill(NaN, 0, hasSamples ? NODE_COUNT : 0);
+  return { minima: createNodes(), maxima: createNodes() };
 }
 
 /**
@@ -49,12 +51,12 @@ export class SampleBuffer {
   private series: SeriesNodes[];
 
   constructor(seriesCount: number) {
-    this.series = Array.from({ length: seriesCount }, createSeriesNodes);
+    this.series = Array.from({ length: seriesCount }, () => createSeriesNodes(false));
   }
 
   /** Series `i` becomes the former series `previousIndices[i]`, or an empty one for an index of -1. */
   rearrangeSeries(previousIndices: readonly number[]): void {
-    this.series = previousIndices.map((index) => this.series[index] ?? createSeriesNodes());
+    this.series = previousIndices.map((index) => this.series[index] ?? createSeriesNodes(this.endIndex > 0));
   }
 
   /** `timeMs` must not precede the previous sample. A non-finite value is stored as missing. */

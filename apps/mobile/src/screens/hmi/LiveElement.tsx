@@ -37,10 +37,11 @@ function describeElement(element: HmiElement, { status, text, note }: ElementDis
 export function LiveElement({ element, scale, actions }: LiveElementProps) {
   const { isSimulating, requestWrite, showDetails } = actions;
   const reading = useTagReading(isSimulating ? undefined : element.tagPath);
-  const points = useProjectState((state) => state.ioPoints);
   const display = isSimulating ? createSimulatedDisplay(element) : createReadingDisplay(element, reading);
   const isButton = element.kind === 'button';
-  const buttonPoint = isButton ? findBoundPoint(element, points) : undefined;
+  const buttonPoint = useProjectState((state) =>
+    isButton ? findBoundPoint(element, state.ioPoints) : undefined,
+  );
   return (
     <View style={[createFrameStyle(element, scale), styles.frame]}>
       <Touchable

@@ -15,7 +15,6 @@ import { SplitView } from '../../components/SplitView';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatCount } from '../../domain/common/format';
-import { resolveTagPaths } from '../../domain/hmi/elements';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useProjectState } from '../../hooks/useSession';
 import { spacing, TOUCH_TARGET } from '../../theme';
@@ -32,7 +31,6 @@ function selectScreen(screenId: string): void {
 export function LiveHmiScreen() {
   const { screenId } = useLocalSearchParams<{ screenId?: string }>();
   const screens = useProjectState((state) => state.hmiScreens);
-  const points = useProjectState((state) => state.ioPoints);
   const isTablet = useIsTablet();
   const printScreens = usePrintScreens();
   const [simulatedScreenId, setSimulatedScreenId] = useState<string>();
@@ -81,7 +79,7 @@ export function LiveHmiScreen() {
         />
       </View>
       {screen.elements.length > 0 ? (
-        <LiveCanvas key={screen.id} elements={resolveTagPaths(screen.elements, points)} actions={actions} />
+        <LiveCanvas key={screen.id} elements={screen.elements} actions={actions} />
       ) : (
         <EmptyState icon="speedometer-outline" title="This screen is empty">
           <Button variant="primary" label="Add elements" onPress={() => openEditor(screen.id)} />
