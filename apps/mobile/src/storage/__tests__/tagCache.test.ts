@@ -1,4 +1,5 @@
-import { MemoryFileStore } from '../../../../../dev/services/MemoryFileStore';
+import { MemoryFileStore } from '@ferrule/dev/services/MemoryFileStore';
+
 import type { TagInfo, TagReading, TagType } from '../../domain/tags/types';
 import { readTagCache, writeTagCache } from '../tagCache';
 
