@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { Dimensions, useWindowDimensions } from 'react-native';
 
 import { useTheme } from '../../theme';
+import { createStackListeners } from './tabHistory';
 
 /** On a smaller screen, the bars would leave no room for content in landscape. */
 const LANDSCAPE_MIN_HEIGHT = 600;
@@ -14,6 +15,7 @@ export function StackLayout() {
   );
   return (
     <Stack
+      screenListeners={createStackListeners}
       screenOptions={{
         headerShown: false,
         // From iOS 26, a swipe anywhere goes back by default, which competes with panning a chart or drawing.

@@ -1,0 +1,49 @@
+import { addSampleProject } from '../apps/mobile/src/runtime/addSampleProject';
+import { expect, test } from './support/fixtures';
+
+test.beforeEach(({ app }) =>
+  app.openDevice('/', (runtime) => {
+    addSampleProject(runtime);
+    runtime.projects.addProject({ fields: { name: 'Line 3' } });
+  }),
+);
+
+test('Back returns to the tab whose link opened the screen, until a tab is selected', async ({ app }) => {
+  await app.pressButtons('Open Bottling line', 'Line network', 'Back', 'Change Log', /^Line network/);
+  await expect(app.getText('Line PLC')).toBeVisible();
+  await app.pressButtons('Back');
+  await expect(app.getByRole('heading', 'Change Log')).toBeVisible();
+
+  await app.selectTab('Live');
+  await app.selectSegment('HMI');
+  await app.pressButtons('Edit screen', 'Back');
+  await app.selectSegment('Faults');
+  await app.pressButtons('Edit the Fault List', 'Import and export', 'Import', 'Back', 'Back');
+  await expect(app.getByRole('radio', 'Faults')).toBeChecked();
+
+  await app.pressButtons('Edit the Fault List');
+  await app.selectTab('Settings');
+  await app.selectTab('Projects');
+  await app.pressButtons('Back');
+  await expect(app.getByRole('heading', 'Change Log')).toBeVisible();
+});
+
+test('switching or deleting the project closes its screens on the other tabs', async ({ app }) => {
+  await app.pressButtons('Open Bottling line', 'Line network');
+  await app.selectTab('Live');
+  await app.selectSegment('Trends');
+  await app.pressButtons('Logs');
+  await app.selectTab('Projects');
+  await app.pressButtons('Back', 'Open Line 3');
+  await app.selectTab('Live');
+  await expect(app.getText('No tags in the trend')).toBeVisible();
+  await app.selectTab('Schemas');
+  await app.pressButtons('New schema', 'Create', 'Add switch');
+
+  await app.selectTab('Projects');
+  await app.pressButtons('Project menu', 'Delete', 'Delete');
+  await app.selectTab('Schemas');
+  await app.pressButtons('Go to Projects', 'Open Bottling line');
+  await app.selectTab('Schemas');
+  await expect(app.getButton('Open Line network')).toBeVisible();
+});
