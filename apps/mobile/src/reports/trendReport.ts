@@ -1,6 +1,7 @@
 import { escape as escapeHtml } from 'html-escaper';
 
 import { formatDateTime, formatInteger, joinDetails } from '../domain/common/format';
+import type { TagDescription } from '../domain/tags/records';
 import {
   buildChartGeometry,
   CHART_FONT_SIZE,
@@ -35,6 +36,8 @@ interface TrendReportInput extends Pick<ChartInput, 'data' | 'range' | 'cursor'>
   source: string;
   intervalMs: number;
   slowIntervalMs?: number;
+  /** Keyed by lower-case path. */
+  descriptionsByPath?: ReadonlyMap<string, TagDescription>;
 }
 
 function renderChartSvg({ paths, labels }: ChartGeometry): string {
@@ -63,16 +66,8 @@ function createChartBlock(input: TrendReportInput): ReportBlock {
   };
 }
 
-function listStatisticCells({
-  path,
-  isDigital,
-  extremes,
-  edgeCount,
-  shortestPulse,
-  missingCount,
-}: SeriesSummary) {
+function listStatisticCells({ isDigital, extremes, edgeCount, shortestPulse, missingCount }: SeriesSummary) {
   return [
-    path,
     formatSampleValue(extremes?.min ?? NaN, isDigital),
     formatSampleValue(extremes?.max ?? NaN, isDigital),
     isDigital ? formatInteger(edgeCount) : '',
@@ -83,11 +78,11 @@ function listStatisticCells({
   ];
 }
 
-function createTagTable({ data, cursor }: TrendReportInput): ReportBlock {
+function createTagTable({ data, cursor, descriptionsByPath }: TrendReportInput): ReportBlock {
   return {
     type: 'table',
     columns: [
-      { header: 'Tag', weight: 9 },
+      { header: 'Tag', weight: 15 },
       { header: 'Minimum', weight: 4 },
       { header: 'Maximum', weight: 4 },
       { header: 'Edges', weight: 2.5 },
@@ -96,6 +91,7 @@ function createTagTable({ data, cursor }: TrendReportInput): ReportBlock {
       ...(cursor ? [{ header: `At ${formatPreciseTime(cursor.timeMs)}`, weight: 4 }] : []),
     ],
     rows: data.series.map((series, index) => [
+      joinDetails(series.path, descriptionsByPath?.get(series.path.toLowerCase())?.description),
       ...listStatisticCells(series),
       ...(cursor ? [formatSampleValue(cursor.values[index] ?? NaN, series.isDigital)] : []),
     ]),

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { getErrorMessage } from '../../domain/common/format';
+import { selectDescriptionIndex } from '../../domain/io/tagDescriptionIndex';
 import { createSearchIndex, searchTags } from '../../domain/tags/searchTags';
 import { createRootNode, flattenTagTree, needsMembers, type TagNode } from '../../domain/tags/tagTree';
 import type { TagInfo } from '../../domain/tags/types';
@@ -18,7 +19,7 @@ export function isPinnedRoot({ key, depth }: TagNode): boolean {
 export function useTagTree(query: string, showsPinnedOnly = false) {
   const { catalog } = useSession();
   const { tags, membersByPath, status, error } = useStore(catalog.state);
-  const descriptions = useProjectState((state) => state.tagDescriptions);
+  const descriptionsByPath = useProjectState(selectDescriptionIndex);
   const pinnedTags = useProjectState((state) => state.pinnedTags);
   const [expandedNodes, setExpandedNodes] = useState<readonly TagNode[]>([]);
   const [memberError, setMemberError] = useState<string>();
@@ -32,10 +33,6 @@ export function useTagTree(query: string, showsPinnedOnly = false) {
   }, [catalog, expandedNodes, status]);
 
   const index = useMemo(() => createSearchIndex(tags), [tags]);
-  const descriptionsByPath = useMemo(
-    () => new Map(descriptions.map((entry) => [entry.id, entry])),
-    [descriptions],
-  );
   const { nodes, typedPath, describedPaths } = useMemo(
     () => searchTags(index, descriptionsByPath, query),
     [index, descriptionsByPath, query],

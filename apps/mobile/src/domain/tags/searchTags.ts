@@ -32,6 +32,17 @@ export interface TagSearchResult {
   describedPaths: string[];
 }
 
+/** Ranks whole-word matches of `phrase` first, so that the result limit cannot drop B1 in favour of B100. */
+function selectBestPaths(matches: Iterable<TagDescription>, phrase: string): string[] {
+  const wholeWordPaths: string[] = [];
+  const otherPaths: string[] = [];
+  for (const { path, description } of matches) {
+    (` ${description.toLowerCase()} `.includes(` ${phrase} `) ? wholeWordPaths : otherPaths).push(path);
+    if (wholeWordPaths.length === MAX_DESCRIBED_MEMBER_COUNT) break;
+  }
+  return wholeWordPaths.concat(otherPaths).slice(0, MAX_DESCRIBED_MEMBER_COUNT);
+}
+
 /** `descriptionsByPath` is keyed by lower-case path. */
 export function searchTags(
   index: readonly SearchEntry[],
@@ -43,10 +54,11 @@ export function searchTags(
   const words = trimmedQuery.toLowerCase().split(/\s+/);
   const containsWords = (text: string) => words.every((word) => text.includes(word));
 
-  const describedMatches = new Map<string, string>();
-  for (const { id, path, description } of descriptionsByPath.values()) {
+  const describedMatches = new Map<string, TagDescription>();
+  for (const entry of descriptionsByPath.values()) {
+    const { id, description } = entry;
     if (!containsWords(id) && containsWords(`${id} ${description.toLowerCase()}`))
-      describedMatches.set(id, path);
+      describedMatches.set(id, entry);
   }
   const nodes: TagNode[] = [];
   for (const { node, lowerCasePath } of index) {
@@ -58,6 +70,6 @@ export function searchTags(
   return {
     nodes,
     typedPath: !isListed && TYPED_PATH_PATTERN.test(trimmedQuery) ? trimmedQuery : undefined,
-    describedPaths: [...describedMatches.values()].slice(0, MAX_DESCRIBED_MEMBER_COUNT),
+    describedPaths: selectBestPaths(describedMatches.values(), words.join(' ')),
   };
 }

@@ -13,6 +13,7 @@ import { listPointsSharingAddress } from '../../domain/io/duplicateAddresses';
 import { getLivePath } from '../../domain/io/livePath';
 import { IO_KIND_LABELS, IO_STATUS_LABELS, IO_STATUSES, type IoPoint } from '../../domain/io/types';
 import { useProjectState } from '../../hooks/useSession';
+import { useTrendSetup } from '../trends/useTrendSetup';
 import { PointFields } from './PointFields';
 import { usePointActions } from './usePointActions';
 
@@ -97,6 +98,8 @@ interface IoDetailProps extends PointProps {
 /** The content of a scrolling column. Give it a `key` per point. */
 export function IoDetail({ point, onDeleted }: IoDetailProps) {
   const { deletePoints, openLoopCheck } = usePointActions();
+  const { showInTrend } = useTrendSetup();
+  const path = getLivePath(point);
   const deletePoint = async () => {
     if (await deletePoints([point.id])) onDeleted?.();
   };
@@ -107,6 +110,7 @@ export function IoDetail({ point, onDeleted }: IoDetailProps) {
       <PhotoSection point={point} />
       <PointFields point={point} />
       <Button icon="checkmark-done" label="Loop check from here" onPress={() => openLoopCheck(point.id)} />
+      {path ? <Button icon="pulse" label="Show in trend" onPress={() => showInTrend(path)} /> : null}
       <Section title="Changes">
         <RecentChanges targetType="io" targetId={point.id} />
       </Section>

@@ -18,7 +18,7 @@ export function TagBrowserEmptyState({ tree, isSearching, showsPinnedOnly }: Tag
     return (
       <EmptyState
         icon="search"
-        title="No matching tags"
+        title="No tags match"
         message="Search for part of a name or description, or type a full path such as Motor[3].Speed."
       />
     );

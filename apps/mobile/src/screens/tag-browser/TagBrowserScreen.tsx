@@ -22,6 +22,7 @@ import { hasOwnValue, type TagNode } from '../../domain/tags/tagTree';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useProjectState, useSession } from '../../hooks/useSession';
 import { buildTagValuesReport } from '../../reports/tagValuesReport';
+import { useTrendSetup } from '../trends/useTrendSetup';
 import { TagBrowserEmptyState } from './TagBrowserEmptyState';
 import { TagDetail } from './TagDetail';
 
@@ -51,6 +52,7 @@ function RefreshRateButton() {
 export function TagBrowserScreen() {
   const { poller, store } = useSession();
   const isTablet = useIsTablet();
+  const { showInTrend } = useTrendSetup();
   const { showPrintMenu } = usePrintReport();
   const [query, setQuery] = useState('');
   const [showsPinnedOnly, setShowsPinnedOnly] = useState(false);
@@ -113,6 +115,10 @@ export function TagBrowserScreen() {
       description={tree.getDescription(selectedNode.path)}
       radix={radixByPath.get(selectedNode.path)}
       onChangeRadix={(radix) => setRadixByPath(new Map(radixByPath).set(selectedNode.path, radix))}
+      onShowTrend={() => {
+        if (!isTablet) setSelectedNode(undefined);
+        showInTrend(selectedNode.path);
+      }}
       onWrite={() => setIsWriting(true)}
     />
   );

@@ -12,6 +12,7 @@ import { formatTagValue, type Radix } from '../../domain/tags/formatTagValue';
 import type { TagInfo } from '../../domain/tags/types';
 import { useProjectState, useSession } from '../../hooks/useSession';
 import { useTagReading } from '../../hooks/useTagReading';
+import { TREND_TAG_KINDS } from '../trends/useTrendSetup';
 
 const RADIX_OPTIONS = [
   { value: 'decimal', label: 'Decimal' },
@@ -24,10 +25,18 @@ interface TagDetailProps {
   description?: string;
   radix?: Radix;
   onChangeRadix: (radix: Radix) => void;
+  onShowTrend: () => void;
   onWrite: () => void;
 }
 
-export function TagDetail({ tag, description, radix = 'decimal', onChangeRadix, onWrite }: TagDetailProps) {
+export function TagDetail({
+  tag,
+  description,
+  radix = 'decimal',
+  onChangeRadix,
+  onShowTrend,
+  onWrite,
+}: TagDetailProps) {
   const { store } = useSession();
   const { path } = tag;
   const reading = useTagReading(path);
@@ -70,6 +79,9 @@ export function TagDetail({ tag, description, radix = 'decimal', onChangeRadix, 
           onPress={() => setStringAsync(path).then(() => showToast('Path copied'))}
         />
       </ButtonRow>
+      {TREND_TAG_KINDS.includes(type.kind) && (
+        <Button icon="pulse" label="Show in trend" onPress={onShowTrend} />
+      )}
       <Button
         variant="primary"
         icon={isReadOnly ? 'lock-closed-outline' : 'create-outline'}

@@ -12,7 +12,7 @@ import { navigateBack, Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatDateTime } from '../../domain/common/format';
+import { formatCount, formatDateTime } from '../../domain/common/format';
 import type { TrendSession } from '../../domain/trends/types';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useProjectState, useSession } from '../../hooks/useSession';
@@ -90,7 +90,12 @@ export function LogListScreen() {
     />
   );
   return (
-    <Screen title="Logs" backHref={TRENDS_HREF} layout="fill">
+    <Screen
+      title="Logs"
+      subtitle={formatCount(storedLogs.length, 'log')}
+      backHref={TRENDS_HREF}
+      layout="fill"
+    >
       {isTablet ? (
         <SplitView sidebar={list}>
           {selectedLog ? (

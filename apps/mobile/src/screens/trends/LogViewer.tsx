@@ -9,6 +9,7 @@ import { ScrollColumn } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { usePrintReport } from '../../components/usePrintReport';
 import { formatCount, joinDetails } from '../../domain/common/format';
+import { selectDescriptionIndex } from '../../domain/io/tagDescriptionIndex';
 import { readCursor } from '../../domain/trends/chart/viewport';
 import { formatInterval } from '../../domain/trends/trendText';
 import type { TrendSession } from '../../domain/trends/types';
@@ -32,6 +33,7 @@ interface LogViewerProps {
 
 function LogChart({ log, loadedLog }: LogViewerProps & { loadedLog: LoadedTrendLog }) {
   const { overview, sampleCount, wasClockSetBack } = loadedLog;
+  const { store } = useSession();
   const isTablet = useIsTablet();
   const { shareLog } = useLogActions();
   const { showPrintMenu } = usePrintReport();
@@ -43,7 +45,13 @@ function LogChart({ log, loadedLog }: LogViewerProps & { loadedLog: LoadedTrendL
   const status = getLogStatus(log);
   const printChart = () =>
     showPrintMenu('Trend, as shown', () =>
-      buildTrendReport({ ...log, data, range: navigation.range, cursor }),
+      buildTrendReport({
+        ...log,
+        data,
+        range: navigation.range,
+        cursor,
+        descriptionsByPath: selectDescriptionIndex(store.getState()),
+      }),
     );
   return (
     <ScrollColumn ref={scrollView}>

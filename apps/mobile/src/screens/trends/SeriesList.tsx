@@ -7,6 +7,7 @@ import { showMenu, showMessage, type MenuItem } from '../../components/overlay/d
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { formatDateTime, joinDetails } from '../../domain/common/format';
+import { selectDescriptionIndex } from '../../domain/io/tagDescriptionIndex';
 import type { CursorReadout } from '../../domain/trends/chart/viewport';
 import type { SeriesSummary } from '../../domain/trends/SeriesAnalyzer';
 import type { TrendData } from '../../domain/trends/TrendHistory';
@@ -18,6 +19,7 @@ import {
 } from '../../domain/trends/trendText';
 import type { TagReading } from '../../domain/tags/types';
 import type { TimeRange } from '../../domain/trends/types';
+import { useProjectState } from '../../hooks/useSession';
 import { radius, useTheme } from '../../theme';
 
 interface SeriesListProps {
@@ -32,6 +34,7 @@ interface SeriesListProps {
 /** The chart's legend: one row per tag with its statistics and value. */
 export function SeriesList({ data, cursor, readings, onFocusEvent, onRemove }: SeriesListProps) {
   const seriesColors = useTheme().series;
+  const descriptionsByPath = useProjectState(selectDescriptionIndex);
 
   const focusEvent = (startMs: number, durationMs = 0) => {
     if (data.range && startMs >= data.range.startMs)
@@ -77,11 +80,12 @@ export function SeriesList({ data, cursor, readings, onFocusEvent, onRemove }: S
       {data.series.map((series, index) => {
         const pulse = series.isDigital ? series.shortestPulse : undefined;
         const reading = readings?.[index];
+        const description = descriptionsByPath.get(series.path.toLowerCase())?.description;
         return (
           <Row
             key={series.path}
             title={series.path}
-            subtitle={describeSeries(series)}
+            subtitle={[description, describeSeries(series)].filter(Boolean).join('\n')}
             leading={<View style={[styles.swatch, { backgroundColor: seriesColors[index] }]} />}
             trailing={
               cursor ? (

@@ -8,17 +8,17 @@ import { IconButton } from '../../components/IconButton';
 import { ConnectButton } from '../../components/live/ConnectButton';
 import { LiveScreen } from '../../components/live/LiveScreen';
 import { confirmAction } from '../../components/overlay/dialogs';
-import { showToast } from '../../components/overlay/Toast';
 import { ScrollColumn } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { TagPicker } from '../../components/tags/TagPicker';
 import { usePrintReport } from '../../components/usePrintReport';
+import { selectDescriptionIndex } from '../../domain/io/tagDescriptionIndex';
 import { describeDataSource } from '../../domain/project/describeDataSource';
 import { getLiveDurationMs, readCursor } from '../../domain/trends/chart/viewport';
-import { DEFAULT_TREND_SETUP, MAX_TREND_TAG_COUNT, type TrendSetup } from '../../domain/trends/types';
+import { MAX_TREND_TAG_COUNT } from '../../domain/trends/types';
 import { useIsLive } from '../../hooks/useConnection';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { useProjectState, useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/useSession';
 import { buildTrendReport } from '../../reports/trendReport';
 import { LogListRow, RecordingControls } from './RecordingControls';
 import { SeriesList } from './SeriesList';
@@ -26,9 +26,9 @@ import { ToolbarPill } from './ChartToolbar';
 import { PHONE_CHART_HEIGHT, TrendChart } from './TrendChart';
 import { useChartNavigation } from './useChartNavigation';
 import { useLogStopAlert } from './useLogStopAlert';
+import { TREND_TAG_KINDS, useTrendSetup } from './useTrendSetup';
 import { useTrendSnapshot } from './useTrendSnapshot';
 
-const TREND_TAG_KINDS = ['boolean', 'integer', 'float'] as const;
 /** The header, view switcher, chart toolbars, connection strip and tab bar. */
 const TABLET_RESERVED_HEIGHT = 350;
 
@@ -39,28 +39,14 @@ export function TrendsScreen() {
   const windowHeight = useWindowDimensions().height;
   const { showPrintMenu } = usePrintReport();
   const [isPicking, setIsPicking] = useState(false);
-  const { tagPaths, intervalMs } = useProjectState((state) => state.trendSetups[0] ?? DEFAULT_TREND_SETUP);
+  const { tagPaths, intervalMs, updateSetup, checkCapacity, addTag } = useTrendSetup();
   const { data, readings, slowIntervalMs, isInGap, loggedSampleCount } = useTrendSnapshot();
   const scrollView = useRef<ScrollView>(null);
   const navigation = useChartNavigation(data, intervalMs, getLiveDurationMs(intervalMs));
   const cursor = readCursor(data, navigation.cursorMs);
   useLogStopAlert();
 
-  const updateSetup = (fields: Partial<TrendSetup>) => {
-    const wasLogging = trends.state.getState().runningLogId !== undefined;
-    trends.updateSetup(fields);
-    if (wasLogging)
-      showToast(trends.state.getState().runningLogId ? 'Log saved. A new log has started.' : 'Log saved.');
-  };
-  const openPicker = () => {
-    if (tagPaths.length < MAX_TREND_TAG_COUNT) setIsPicking(true);
-    else showToast(`A trend holds up to ${MAX_TREND_TAG_COUNT} tags. Tap one to remove it.`);
-  };
-  const addTag = (path: string) => {
-    if (tagPaths.some((tagPath) => tagPath.toLowerCase() === path.toLowerCase()))
-      showToast(`${path} is already in the trend.`);
-    else updateSetup({ tagPaths: [...tagPaths, path] });
-  };
+  const openPicker = () => setIsPicking(checkCapacity());
   const clearChart = async () => {
     const isConfirmed = await confirmAction({
       title: 'Restart the chart?',
@@ -78,6 +64,7 @@ export function TrendsScreen() {
         source: describeDataSource(store.getState().project),
         intervalMs,
         slowIntervalMs,
+        descriptionsByPath: selectDescriptionIndex(store.getState()),
       }),
     );
 
