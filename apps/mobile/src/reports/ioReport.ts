@@ -1,7 +1,8 @@
 import type { ChangeEntry } from '../domain/changes/types';
-import { formatDateTime, joinDetails } from '../domain/common/format';
+import { formatCount, formatDateTime, formatInteger, joinDetails } from '../domain/common/format';
 import { describeCheckSource, describePathMismatch } from '../domain/io/checkRecord';
 import { sortPoints, type IoSortField } from '../domain/io/sortPoints';
+import { countIoStatuses } from '../domain/io/statusCounts';
 import type { CheckRecord, IoPoint } from '../domain/io/types';
 import { buildChangeLogSection } from './changeLogSection';
 import { buildStatisticsSections, createStatusCell } from './ioReportStatistics';
@@ -114,6 +115,20 @@ function buildPhotoSections(
   return images.length > 0 ? [{ title: 'Photos', blocks: [{ type: 'images', images, columnCount: 4 }] }] : [];
 }
 
+/** The signed page may hold nothing else, so it repeats the result. */
+function buildSignatureSection(points: readonly IoPoint[]): ReportSection {
+  const { checked, open, na, problem } = countIoStatuses(points);
+  const simulatedCount = points.filter(
+    ({ status, check }) => status === 'checked' && check?.source === 'simulator',
+  ).length;
+  const simulatorNote = simulatedCount > 0 ? ` (${formatInteger(simulatedCount)} only on the simulator)` : '';
+  const statement = `This report covers ${formatCount(points.length, 'I/O point')}: ${formatInteger(checked)} checked${simulatorNote}, ${formatInteger(open)} open, ${formatInteger(na)} N/A and ${formatCount(problem, 'problem')}.`;
+  return {
+    title: 'Signatures',
+    blocks: [{ type: 'signatures', statement, roles: ['Checked by', 'Accepted by'] }],
+  };
+}
+
 export function buildIoReport({
   points,
   changeEntries,
@@ -134,7 +149,7 @@ export function buildIoReport({
       buildProblemSection(sortedPoints),
       ...(photos ? buildPhotoSections(sortedPoints, photos) : []),
       buildChangeLogSection(entries),
-      { title: 'Signatures', blocks: [{ type: 'signatures', roles: ['Checked by', 'Accepted by'] }] },
+      buildSignatureSection(points),
     ],
   };
 }

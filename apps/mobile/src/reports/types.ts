@@ -33,4 +33,5 @@ export type ReportBlock =
   /** `svg` is trusted markup for the inside of an svg element. It is scaled to fit `heightFraction` of a page. */
   | { type: 'drawing'; svg: string; viewBox: Rectangle; heightFraction: number }
   | { type: 'images'; images: { dataUri: string; caption: string }[]; columnCount: number }
-  | { type: 'signatures'; roles: string[] };
+  /** `statement` says what is signed, and always shares a page with the signature boxes. */
+  | { type: 'signatures'; statement: string; roles: string[] };

@@ -57,7 +57,7 @@ const blockArbitrary = fc.oneof<fc.Arbitrary<ReportBlock>[]>(
     heightFraction: tenths / 10,
   })),
   fc.constant<ReportBlock>({ type: 'statistics', items: [{ label: 'Total', value: '1' }] }),
-  fc.constant<ReportBlock>({ type: 'signatures', roles: ['Checked by'] }),
+  fc.constant<ReportBlock>({ type: 'signatures', statement: '4 points', roles: ['Checked by'] }),
 );
 
 test('every page fits, starts with a heading, ends with content and has its number', async () => {
@@ -126,7 +126,7 @@ test('text cannot add markup in any position', async () => {
       { type: 'paragraph', text },
       { type: 'statistics', items: [{ label: text, value: text }] },
       { type: 'images', images: [{ dataUri: text, caption: text }], columnCount: 1 },
-      { type: 'signatures', roles: [text] },
+      { type: 'signatures', statement: text, roles: [text] },
     ];
     const html = await renderReport(createReport([{ title: text, blocks }], text));
     return html.match(/<\/?\w*|[>"]|&(?!(?:amp|lt|gt|quot|#39);)/g);

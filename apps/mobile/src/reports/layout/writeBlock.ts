@@ -10,7 +10,7 @@ import {
   FONT_SIZE,
   LINE_HEIGHT,
 } from './metrics';
-import type { PageWriter } from './PageWriter';
+import type { Fragment, PageWriter } from './PageWriter';
 import { renderFittedLine } from './renderFittedLine';
 import { wrapText } from './wrapText';
 import { writeTable } from './writeTable';
@@ -24,16 +24,28 @@ function computeColumnWidth(columnCount: number): number {
   return Math.floor((CONTENT_WIDTH - BLOCK_GAP * (columnCount - 1)) / columnCount);
 }
 
-function writeColumns(writer: PageWriter, height: number, columnsHtml: readonly string[]): void {
-  writer.writeFragment({
-    html: `<div class="columns" style="height:${height}pt">${columnsHtml.join('')}</div>`,
-    height,
-  });
+function writeColumns(
+  writer: PageWriter,
+  height: number,
+  columnsHtml: readonly string[],
+  header?: Fragment,
+): void {
+  writer.writeFragment(
+    {
+      html: `<div class="columns" style="height:${height}pt">${columnsHtml.join('')}</div>`,
+      height,
+    },
+    header,
+  );
+}
+
+function renderLine(line: string): string {
+  return `<p class="line">${escapeHtml(line)}</p>`;
 }
 
 function writeParagraph(writer: PageWriter, text: string): void {
   for (const line of wrapText(text, CONTENT_WIDTH)) {
-    writer.writeFragment({ html: `<p class="line">${escapeHtml(line)}</p>`, height: LINE_HEIGHT });
+    writer.writeFragment({ html: renderLine(line), height: LINE_HEIGHT });
   }
 }
 
@@ -80,6 +92,16 @@ function renderSignatureBox(role: string): string {
   return `<div class="box"><b>${escapeHtml(role)}</b>${fields.join('')}</div>`;
 }
 
+function writeSignatures(
+  writer: PageWriter,
+  { statement, roles }: Extract<ReportBlock, { type: 'signatures' }>,
+): void {
+  const lines = wrapText(statement, CONTENT_WIDTH);
+  const height = lines.length * LINE_HEIGHT + BLOCK_GAP;
+  const html = `${lines.map(renderLine).join('')}<div style="height:${BLOCK_GAP}pt"></div>`;
+  writeColumns(writer, SIGNATURES_HEIGHT, roles.map(renderSignatureBox), { html, height });
+}
+
 /** Yields once per table row. */
 export function* writeBlock(writer: PageWriter, block: ReportBlock): Generator<void> {
   switch (block.type) {
@@ -105,7 +127,7 @@ export function* writeBlock(writer: PageWriter, block: ReportBlock): Generator<v
       writeImages(writer, block);
       break;
     case 'signatures':
-      writeColumns(writer, SIGNATURES_HEIGHT, block.roles.map(renderSignatureBox));
+      writeSignatures(writer, block);
       break;
   }
   writer.endBlock();
