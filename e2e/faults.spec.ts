@@ -152,7 +152,7 @@ test('the Fault List searches, copies, deletes, restores and prints definitions'
     ),
   ];
   await app.openProject('/project/faults', { collections: { alarmDefinitions } });
-  await expect(app.getText('61 definitions')).toBeVisible();
+  await expect(app.getText('61 faults')).toBeVisible();
   await inspectScreen(page, 'fault-list');
   await app.getField('Search text or tag').fill('drive 59');
   await app.pressButtons(/^Drive 59 overload/);

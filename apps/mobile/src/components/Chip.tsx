@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, TOUCH_TARGET, useStyles, type Theme } from '../theme';
+import { spacing, TOUCH_TARGET, useStyles, type Theme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -46,7 +46,8 @@ const createStyles = ({ colors }: Theme) =>
       alignItems: 'center',
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,
-      borderRadius: radius.pill,
+      paddingVertical: spacing.xs,
+      borderRadius: TOUCH_TARGET / 2,
       borderWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.input,

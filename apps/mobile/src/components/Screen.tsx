@@ -78,7 +78,7 @@ export function Screen({
     >
       <View style={styles.header}>
         {backHref && <IconButton icon="chevron-back" label="Back" onPress={() => navigateBack(backHref)} />}
-        <View style={[styles.titles, !backHref && styles.rootTitles]}>
+        <View style={[styles.titles, !backHref && styles.rootTitles, !actions && styles.trailingTitles]}>
           <Text role="heading" variant="header" numberOfLines={subtitle ? 1 : 2}>
             {title}
           </Text>
@@ -113,7 +113,8 @@ const createStyles = ({ colors }: Theme) =>
     hidden: { display: 'none' },
     padded: { paddingHorizontal: spacing.lg },
     header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-    titles: { flex: 1, minWidth: 0 },
+    titles: { flex: 1, minWidth: 0, paddingVertical: spacing.xs },
+    trailingTitles: { paddingRight: spacing.md },
     rootTitles: { paddingLeft: spacing.md },
     column: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, alignSelf: 'center' },
     scrollContent: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },

@@ -59,7 +59,7 @@ const createStyles = ({ colors }: Theme) =>
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: spacing.xs,
+      paddingHorizontal: 2,
       borderRadius: radius.sm,
     },
     selectedSegment: { backgroundColor: colors.accent },

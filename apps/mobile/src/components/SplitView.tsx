@@ -5,16 +5,21 @@ import { SIDEBAR_WIDTH, spacing } from '../theme';
 
 interface SplitViewProps {
   sidebar: ReactNode;
+  /** The buttons that act on the list, fixed below it. */
+  sidebarFooter?: ReactNode;
   /** Shows the sidebar alone at full width. It keeps its state when this changes, as on rotation. */
   isCollapsed?: boolean;
   children: ReactNode;
 }
 
 /** The tablet layout: a list in a fixed-width sidebar, and its detail beside it. Use it in a `fill` Screen. */
-export function SplitView({ sidebar, isCollapsed, children }: SplitViewProps) {
+export function SplitView({ sidebar, sidebarFooter, isCollapsed, children }: SplitViewProps) {
   return (
     <View style={styles.container}>
-      <View style={isCollapsed ? styles.detail : styles.sidebar}>{sidebar}</View>
+      <View style={isCollapsed ? styles.detail : styles.sidebar}>
+        {sidebar}
+        {sidebarFooter ? <View style={styles.footer}>{sidebarFooter}</View> : null}
+      </View>
       {!isCollapsed && <View style={styles.detail}>{children}</View>}
     </View>
   );
@@ -23,5 +28,6 @@ export function SplitView({ sidebar, isCollapsed, children }: SplitViewProps) {
 const styles = StyleSheet.create({
   container: { flex: 1, flexDirection: 'row', gap: spacing.lg },
   sidebar: { width: SIDEBAR_WIDTH, gap: spacing.sm },
+  footer: { gap: spacing.sm, paddingBottom: spacing.sm },
   detail: { flex: 1, minWidth: 0, gap: spacing.sm },
 });

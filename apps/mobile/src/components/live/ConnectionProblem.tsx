@@ -52,7 +52,7 @@ export function ConnectionProblem({ onSelectSlot, onAcceptController }: Connecti
       <Notice
         tone="warning"
         title="A different controller answered"
-        message={`This project belongs to serial ${expectedSerial}, but ${target?.ip} is ${identity?.productName} with serial ${identity?.serial}. Live values, alarms, logs and writes are paused.`}
+        message={`This project belongs to serial ${expectedSerial}, but ${target?.ip} is ${identity?.productName} with serial ${identity?.serial}. Live values, faults, logs and writes are paused.`}
       >
         <Button
           label="Accept this controller"
@@ -70,7 +70,7 @@ export function ConnectionProblem({ onSelectSlot, onAcceptController }: Connecti
       <Notice
         tone="error"
         title={`The connection to ${target.ip} was lost`}
-        message={`Check the Wi-Fi and the controller's power. (${error.kind}: ${error.message})`}
+        message={`Reason: ${error.kind}. Check the Wi-Fi and the controller's power.`}
       />
     );
   }

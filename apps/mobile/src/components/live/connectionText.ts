@@ -49,12 +49,12 @@ export function describeConnectionError(
     case 'refused':
       return {
         title: `Error: refused. No connection to ${ip}:${port}`,
-        message: `${networkAdvice} (${message})`,
+        message: `${networkAdvice}\nDetails: ${message}`,
       };
     case 'protocol':
       return {
         title: `Error: protocol. ${ip} gave an unexpected answer`,
-        message: `Check that the address, port and slot belong to an EtherNet/IP controller. (${message})`,
+        message: `Check that the address, port and slot belong to an EtherNet/IP controller.\nDetails: ${message}`,
       };
   }
 }

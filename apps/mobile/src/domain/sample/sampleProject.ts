@@ -63,7 +63,7 @@ const HMI_ELEMENTS: ElementTemplate[] = [
 ];
 
 const DATASHEET: Record<DatasheetSectionId, Record<string, string>> = {
-  customer: { Customer: 'Sample customer', 'Order number': '4711' },
+  customer: { Company: 'Sample customer', 'Order number': '4711' },
   plant: { Plant: 'Bottling line', 'Plant code': '=BL', Output: '1,800 bottles per hour' },
   cabinet: { Cabinet: '+CAB1', 'Protection rating': 'IP54' },
   supply: { 'Rated voltage': '3 × 400 V, 50 Hz', 'Upstream fuse': '32 A gG', 'Control voltage': '24 V DC' },

@@ -65,17 +65,18 @@ export function LogScreen(props: LogScreenProps) {
         <ButtonRow>
           <SearchField
             label={`Search ${entryNoun}s`}
+            placeholder="Search"
             value={query}
             onChangeText={onChangeQuery}
             style={styles.search}
           />
-          <Button label="Filter" onPress={props.onShowFilter} />
+          <Button icon="funnel-outline" label="Filter" onPress={props.onShowFilter} />
         </ButtonRow>
         {matchCount > 0 ? (
           props.children
         ) : (
           <ScrollColumn>
-            <EmptyState icon="search" title={`No ${entryNoun} matches`}>
+            <EmptyState icon="search" title={`No ${entryNoun}s match`}>
               <Button label={`Show all ${entryNoun}s`} onPress={showAllEntries} />
             </EmptyState>
           </ScrollColumn>

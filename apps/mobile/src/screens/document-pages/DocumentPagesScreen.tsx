@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { openTarget } from '../../components/changes/openTarget';
 import { EmptyState } from '../../components/EmptyState';
-import { HeroButton } from '../../components/HeroButton';
 import { IconButton } from '../../components/IconButton';
 import { navigateBack, Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
+import { formatCount } from '../../domain/common/format';
 import { PAGE_COLLECTIONS, type PageKind } from '../../domain/documents/pageEdits';
 import type { DocumentPage } from '../../domain/documents/types';
 import { useIsTablet } from '../../hooks/useIsTablet';
@@ -38,9 +38,14 @@ function DocumentPagesScreen({ kind }: { kind: PageKind }) {
     return (
       <Screen title={title} backHref="/project">
         <EmptyState icon={icon} title={emptyTitle} message={emptyMessage}>
-          <HeroButton isPrimary icon="document-outline" title="From a PDF" onPress={actions.addPdfPages} />
-          <HeroButton icon="camera-outline" title="From a photo" onPress={actions.addPhotoPage} />
-          <HeroButton icon="create-outline" title="Notes only" onPress={actions.addNotesPage} />
+          <Button
+            variant="primary"
+            icon="document-outline"
+            label="From a PDF"
+            onPress={actions.addPdfPages}
+          />
+          <Button icon="camera-outline" label="From a photo" onPress={actions.addPhotoPage} />
+          <Button icon="create-outline" label="Notes only" onPress={actions.addNotesPage} />
         </EmptyState>
       </Screen>
     );
@@ -56,7 +61,7 @@ function DocumentPagesScreen({ kind }: { kind: PageKind }) {
     />
   ) : (
     <EmptyState icon="trash-outline" title="This page has been deleted">
-      <Button label="Show all pages" onPress={() => router.dismissTo(listHref)} />
+      <Button variant="primary" label="Show all pages" onPress={() => router.dismissTo(listHref)} />
     </EmptyState>
   );
   if (pageId && !isTablet) {
@@ -107,6 +112,7 @@ function DocumentPagesScreen({ kind }: { kind: PageKind }) {
   return (
     <Screen
       title={title}
+      subtitle={formatCount(pages.length, 'page')}
       backHref="/project"
       layout="fill"
       actions={
@@ -131,4 +137,4 @@ export function DistributionPlanScreen() {
   return <DocumentPagesScreen kind="plan" />;
 }
 
-const styles = StyleSheet.create({ addButton: { marginBottom: spacing.md } });
+const styles = StyleSheet.create({ addButton: { marginBottom: spacing.sm } });

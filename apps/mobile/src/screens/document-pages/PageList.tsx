@@ -50,7 +50,7 @@ export function PageList({ pages, selectedPageId, onSelect, onShowMenu }: PageLi
       )}
       {rows.length === 0 ? (
         <ScrollColumn>
-          <EmptyState icon="search" title="No page matches" message="The search covers names and notes." />
+          <EmptyState icon="search" title="No pages match" message="The search covers names and notes." />
         </ScrollColumn>
       ) : (
         <GroupedList
@@ -59,7 +59,7 @@ export function PageList({ pages, selectedPageId, onSelect, onShowMenu }: PageLi
           renderRow={({ page, pageNumber }) => (
             <Row
               title={page.name}
-              subtitle={joinDetails(`${pageNumber} of ${pages.length}`, createNotesPreview(page.notes))}
+              subtitle={joinDetails(`Page ${pageNumber}`, createNotesPreview(page.notes))}
               accessibilityLabel={`Open ${page.name}`}
               isSelected={page.id === selectedPageId}
               leading={
@@ -73,8 +73,7 @@ export function PageList({ pages, selectedPageId, onSelect, onShowMenu }: PageLi
               }
               action={
                 <IconButton
-                  icon="ellipsis-vertical"
-                  color="muted"
+                  icon="ellipsis-horizontal"
                   label={`More for ${page.name}`}
                   onPress={() => onShowMenu(page)}
                 />

@@ -85,7 +85,7 @@ export function FaultListScreen() {
         data={matches}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={
-          <EmptyState icon="search" title="Nothing found" message="Try fewer or other words." />
+          <EmptyState icon="search" title="No faults match" message="Try fewer or other words." />
         }
         renderRow={(definition) => (
           <Row
@@ -100,48 +100,36 @@ export function FaultListScreen() {
       />
     </>
   );
+  const listButtons = (
+    <ButtonRow>
+      <Button isStretched icon="pulse" label="Live faults" onPress={() => router.navigate('/live/faults')} />
+      <Button isStretched variant="primary" icon="add" label="Add fault" onPress={() => setEditor({})} />
+    </ButtonRow>
+  );
 
   return (
     <Screen
       title="Fault List"
-      subtitle={isEmpty ? undefined : formatCount(definitions.length, 'definition')}
+      subtitle={isEmpty ? undefined : formatCount(definitions.length, 'fault')}
       backHref="/project"
       layout={isEmpty ? 'scroll' : 'fill'}
       actions={
         <>
-          <IconButton icon="swap-vertical" label="Import or export" onPress={showTransferMenu} />
           <IconButton
             icon="print-outline"
             label="Print fault list"
             disabled={isEmpty}
             onPress={() => showPrintMenu('Fault list', () => buildFaultListReport(definitions))}
           />
+          <IconButton icon="ellipsis-horizontal" label="Import and export" onPress={showTransferMenu} />
         </>
       }
-      footer={
-        !isEmpty && (
-          <ButtonRow>
-            <Button
-              isStretched
-              icon="pulse"
-              label="Live faults"
-              onPress={() => router.navigate('/live/faults')}
-            />
-            <Button
-              isStretched
-              variant="primary"
-              icon="add"
-              label="Add fault"
-              onPress={() => setEditor({})}
-            />
-          </ButtonRow>
-        )
-      }
+      footer={!isEmpty && !isTablet && listButtons}
     >
       {isEmpty && (
         <EmptyState
           icon="warning-outline"
-          title="The Fault List is empty"
+          title="No faults defined yet"
           message="Define a bit that signals a fault, or limits for an analog value. Ferrule watches them whenever it is connected."
         >
           <Button variant="primary" icon="add" label="Add fault" onPress={() => setEditor({})} />
@@ -150,7 +138,7 @@ export function FaultListScreen() {
       )}
       {!isEmpty && !isTablet && list}
       {!isEmpty && isTablet && (
-        <SplitView sidebar={list}>
+        <SplitView sidebar={list} sidebarFooter={listButtons}>
           <ScrollColumn>
             {selected && (
               <DefinitionDetail

@@ -10,6 +10,7 @@ import { openEditor } from './navigation';
 import { PointPickerSheet } from './PointPickerSheet';
 
 interface CreateScreenButtonsProps {
+  /** For a ButtonRow, where the main action is last. In a column it is first. */
   isStretched?: boolean;
 }
 
@@ -28,9 +29,17 @@ export function CreateScreenButtons({ isStretched }: CreateScreenButtonsProps) {
     store.commitTransaction({ hmiScreens: { put: [{ id, name, elements }] } });
     openEditor(id);
   };
+  const pickButton = (
+    <Button
+      isStretched={isStretched}
+      icon={isStretched ? undefined : 'list'}
+      label="From I/O points"
+      onPress={() => setIsPicking(true)}
+    />
+  );
   return (
     <>
-      <Button isStretched={isStretched} label="From I/O points" onPress={() => setIsPicking(true)} />
+      {isStretched && pickButton}
       <Button
         isStretched={isStretched}
         variant="primary"
@@ -38,6 +47,7 @@ export function CreateScreenButtons({ isStretched }: CreateScreenButtonsProps) {
         label="New screen"
         onPress={() => createScreen([])}
       />
+      {!isStretched && pickButton}
       {isPicking && (
         <PointPickerSheet
           capacity={MAX_ELEMENT_COUNT}

@@ -81,6 +81,7 @@ function IndicatorContent({ element, display, scale }: ElementTileProps) {
   const note = status === 'design' ? undefined : display.note;
   const { width, height } = measureContent(element, scale);
   const textProps = createTextProps(scale, 12);
+  const substituteProps = createTextProps(scale, 10);
   const { lineHeight } = textProps.style;
   const valueHeight = Math.max(MIN_VALUE_HEIGHT * scale.y, Math.min(height * 0.38, width * 0.3));
   const freeHeight = height - valueHeight - (note || readAtMs !== undefined ? lineHeight : 0);
@@ -128,10 +129,10 @@ function IndicatorContent({ element, display, scale }: ElementTileProps) {
             </Text>
           ) : (
             <Text
-              {...createTextProps(scale, 10)}
+              {...substituteProps}
               color={isValueUnknown(display) ? 'stale' : 'muted'}
-              numberOfLines={2}
-              style={styles.substituteText}
+              numberOfLines={Math.max(1, Math.round(valueHeight / substituteProps.style.lineHeight))}
+              style={[substituteProps.style, styles.substituteText]}
             >
               {status === 'design' ? joinDetails(display.note, element.unit) : 'Tap to read'}
             </Text>
@@ -218,7 +219,7 @@ const createStyles = ({ colors }: Theme) =>
       borderColor: colors.staleText,
       backgroundColor: colors.screen,
     },
-    substituteText: { flex: 1 },
+    substituteText: { flex: 1, minWidth: 0 },
     centeredText: { textAlign: 'center' },
     reading: { paddingBottom: 2 },
     valueRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -12,7 +12,7 @@ export function HmiEditorScreen() {
   if (screen) return <ScreenEditor key={screen.id} screen={screen} />;
   return (
     <Screen title="HMI Screen" backHref="/project/hmi">
-      <EmptyState icon="speedometer-outline" title="This screen no longer exists">
+      <EmptyState icon="trash-outline" title="This screen has been deleted">
         <Button variant="primary" label="Show all screens" onPress={() => router.replace('/project/hmi')} />
       </EmptyState>
     </Screen>

@@ -73,6 +73,7 @@ export function HmiListScreen() {
   return (
     <Screen
       title="HMI Screens"
+      subtitle={selected && formatCount(screens.length, 'screen')}
       backHref="/project"
       layout={selected ? 'fill' : 'scroll'}
       actions={
@@ -84,7 +85,8 @@ export function HmiListScreen() {
         />
       }
       footer={
-        selected && (
+        selected &&
+        !isTablet && (
           <ButtonRow>
             <CreateScreenButtons isStretched />
           </ButtonRow>
@@ -94,7 +96,7 @@ export function HmiListScreen() {
       {!selected && <NoScreensState />}
       {selected && !isTablet && list}
       {selected && isTablet && (
-        <SplitView sidebar={list}>
+        <SplitView sidebar={list} sidebarFooter={<CreateScreenButtons />}>
           <ScreenPreview key={selected.id} screen={selected} />
         </SplitView>
       )}

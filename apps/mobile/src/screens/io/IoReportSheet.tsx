@@ -28,6 +28,7 @@ export function IoReportSheet({ query, filteredPoints, onClose }: IoReportSheetP
   const [isFilteredOnly, setIsFilteredOnly] = useState(false);
   const [includesPhotos, setIncludesPhotos] = useState(false);
   const points = isFilteredOnly ? filteredPoints : allPoints;
+  const hasFilter = filteredPoints.length < allPoints.length;
   const photoCount = points.filter(({ photoFile }) => photoFile).length;
   const scope = joinDetails(
     describeFilters(query),
@@ -68,22 +69,26 @@ export function IoReportSheet({ query, filteredPoints, onClose }: IoReportSheetP
       <Text color="secondary">
         Statistics, the points with their check records, open problems, the change log and a signature block.
       </Text>
-      <RowGroup>
-        {filteredPoints.length < allPoints.length && (
-          <SwitchRow
-            title="Filtered points only"
-            subtitle={scope}
-            value={isFilteredOnly}
-            onValueChange={setIsFilteredOnly}
-          />
-        )}
-        <SwitchRow
-          title="Include photos"
-          subtitle={formatCount(photoCount, 'photo')}
-          value={includesPhotos}
-          onValueChange={setIncludesPhotos}
-        />
-      </RowGroup>
+      {(hasFilter || photoCount > 0) && (
+        <RowGroup>
+          {hasFilter && (
+            <SwitchRow
+              title="Filtered points only"
+              subtitle={scope}
+              value={isFilteredOnly}
+              onValueChange={setIsFilteredOnly}
+            />
+          )}
+          {photoCount > 0 && (
+            <SwitchRow
+              title="Include photos"
+              subtitle={formatCount(photoCount, 'photo')}
+              value={includesPhotos}
+              onValueChange={setIncludesPhotos}
+            />
+          )}
+        </RowGroup>
+      )}
     </Sheet>
   );
 }

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AutosaveTextField } from '../../components/AutosaveTextField';
-import { ButtonRow } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../components/overlay/Toast';
@@ -10,7 +9,11 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { TagPicker } from '../../components/tags/TagPicker';
 import { IO_FIELD_LABELS, IO_KIND_OPTIONS, type IoTextField } from '../../domain/io/pointFields';
 import type { IoPoint } from '../../domain/io/types';
+import { spacing } from '../../theme';
 import { usePointActions } from './usePointActions';
+
+/** The character count that fits a half-width field on a 360-point screen at font scale 1. */
+const HALF_WIDTH_CAPACITY = 14;
 
 interface PointFieldsProps {
   point: IoPoint;
@@ -22,6 +25,8 @@ export function PointFields({ point }: PointFieldsProps) {
   const [rejection, setRejection] = useState<{ field: IoTextField; message: string }>();
   const [rejectionCounts, setRejectionCounts] = useState<Partial<Record<IoTextField, number>>>({});
   const [isPickingAddress, setIsPickingAddress] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const fitsInRow = Math.max(point.terminal.length, point.cable.length) * fontScale <= HALF_WIDTH_CAPACITY;
 
   const commitField = (field: IoTextField, text: string) => {
     const error = setField(point.id, field, text);
@@ -44,10 +49,10 @@ export function PointFields({ point }: PointFieldsProps) {
     <>
       <AutosaveTextField key={`tag-${rejectionCounts.tag}`} {...bindField('tag')} />
       <AutosaveTextField autoCapitalize="sentences" {...bindField('description')} />
-      <ButtonRow>
-        <AutosaveTextField style={styles.column} {...bindField('terminal')} />
-        <AutosaveTextField style={styles.column} {...bindField('cable')} />
-      </ButtonRow>
+      <View style={[styles.wiring, fitsInRow && styles.row]}>
+        <AutosaveTextField style={fitsInRow && styles.column} {...bindField('terminal')} />
+        <AutosaveTextField style={fitsInRow && styles.column} {...bindField('cable')} />
+      </View>
       <AutosaveTextField
         key={`address-${rejectionCounts.address}`}
         accessory={
@@ -75,4 +80,8 @@ export function PointFields({ point }: PointFieldsProps) {
   );
 }
 
-const styles = StyleSheet.create({ column: { flex: 1 } });
+const styles = StyleSheet.create({
+  wiring: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  column: { flex: 1 },
+});

@@ -122,11 +122,7 @@ export function SchemaEditorScreen() {
   if (schema) return <OpenSchema key={schema.id} schema={schema} itemId={itemId} />;
   return (
     <Screen title="Schema" backHref="/schemas">
-      <EmptyState
-        icon="git-network-outline"
-        title="This schema is not available"
-        message="It was deleted, or it belongs to another project."
-      >
+      <EmptyState icon="trash-outline" title="This schema has been deleted">
         <Button variant="primary" label="Show all schemas" onPress={() => router.dismissTo('/schemas')} />
       </EmptyState>
     </Screen>
