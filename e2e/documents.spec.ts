@@ -209,7 +209,7 @@ test('the change log filters, searches, jumps and prints', async ({ app, page })
   await app.pressButtons('Back', /^Added Switch 1/);
   await expect(page).toHaveURL(/\/schemas\/schema-1\?.*itemId=block-1/);
   await app.pressButtons('Back');
-  await expect(app.getByRole('heading', 'Schemas')).toBeVisible();
+  await expect(app.getByRole('heading', 'Change Log')).toBeVisible();
 });
 
 test('project home opens a schema by its quick link, and prints the reports of other screens', async ({

@@ -28,6 +28,15 @@ test('Back returns to the tab whose link opened the screen, until a tab is selec
   await expect(app.getByRole('heading', 'Change Log')).toBeVisible();
 });
 
+test('a link to a covered first screen of a tab removes the screens above it', async ({ app, page }) => {
+  await app.pressButtons('Open Bottling line', 'Line network');
+  await expect(app.getButton('Add switch')).toBeVisible();
+  await app.selectTab('Projects');
+  await app.pressButtons('Schemas');
+  await expect(page.getByLabel('Add switch')).toHaveCount(0);
+  await expect(page.getByLabel('New schema')).toHaveCount(1);
+});
+
 test('switching or deleting the project closes its screens on the other tabs', async ({ app }) => {
   await app.pressButtons('Open Bottling line', 'Line network');
   await app.selectTab('Live');
