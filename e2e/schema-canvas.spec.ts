@@ -156,7 +156,9 @@ test('a network of 15 devices is drawn and printed', async ({ app, page }) => {
   await canvas.tapBlock('Switch 2');
   await app.pressButtons('Connect', ...Array<string>(7).fill('Add PLC'), 'Add PLC');
   await expect(app.getText('Switch 2 has no free port')).toBeVisible();
-  await app.pressButtons('OK', 'Done', 'Fit to screen');
+  await app.pressButtons('Use 16 ports', 'Done', 'Fit to screen');
+  await expect(canvas.getBlock()).toHaveCount(16);
+  await app.pressButtons('Undo', 'Undo', 'Fit to screen');
   await expect(canvas.getBlock()).toHaveCount(15);
 
   await canvas.tapBlock('Drive 1');

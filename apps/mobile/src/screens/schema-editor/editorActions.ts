@@ -16,7 +16,7 @@ import {
   listFreePorts,
   listItems,
 } from '../../domain/schema/items';
-import type { Link, NetworkSchema } from '../../domain/schema/types';
+import { MAX_PORT_COUNT, type Block, type Link, type NetworkSchema } from '../../domain/schema/types';
 import type { RenderedImage } from '../../services';
 import type { MediaStore } from '../../storage/MediaStore';
 import type { SchemaEditor } from './SchemaEditor';
@@ -56,18 +56,32 @@ export async function changePortCount(
   return true;
 }
 
+/** Resolves with true if the user gave the block more ports. */
+async function offerMorePorts(editor: SchemaEditor, { id, name, ports }: Block): Promise<boolean> {
+  const title = `${name} has no free port`;
+  const portCount = Math.min(MAX_PORT_COUNT, ports * 2);
+  if (portCount === ports) {
+    await showMessage(title, 'Connect the new block to another one.');
+    return false;
+  }
+  const isConfirmed = await confirmAction({
+    title,
+    message: 'Give it more ports, or connect the new block to another one.',
+    confirmLabel: `Use ${portCount} ports`,
+  });
+  return isConfirmed && changePortCount(editor, id, portCount);
+}
+
 /** In the `connect` mode, the new block is linked to the selected one, which stays selected. */
-export function insertBlock(editor: SchemaEditor, fields: NewBlockFields): void {
+export async function insertBlock(editor: SchemaEditor, fields: NewBlockFields): Promise<void> {
   const { schema, mode, selectedIds } = editor.getState();
   const [sourceId] = selectedIds;
   if (mode !== 'connect' || !sourceId) {
     editor.insertItems((current, context) => addBlock(current, context, fields, editor.getViewCentre()));
-  } else if (listFreePorts(schema, sourceId).length === 0) {
-    void showMessage(
-      `${getBlock(schema, sourceId).name} has no free port`,
-      'Raise its port count, or connect the new block to another one.',
-    );
-  } else {
+  } else if (
+    listFreePorts(schema, sourceId).length > 0 ||
+    (await offerMorePorts(editor, getBlock(schema, sourceId)))
+  ) {
     const edit = editor.applyEdit((current, context) => addLinkedBlock(current, context, fields, sourceId));
     if (edit?.createdIds) editor.revealItems(edit.createdIds);
   }

@@ -2,6 +2,7 @@ import { clampNumber } from '../../common/clampNumber';
 import type { Rectangle } from '../../common/fields';
 import { MAX_NAME_LENGTH } from '../../project/types';
 import { getBlockBounds, GRID_SIZE } from '../blockGeometry';
+import { listFreePorts } from '../items';
 import { computeBoundingBox, type Point, type Size } from '../../common/geometry';
 import type { Block, NetworkSchema } from '../types';
 
@@ -59,8 +60,13 @@ export function findChildPosition(schema: NetworkSchema, parent: Block, size: Si
   if (drawing.w <= PAGE_WIDTH)
     left = clampNumber(left, drawing.x + drawing.w - PAGE_WIDTH, drawing.x + PAGE_WIDTH - rowWidth);
   left = snapToGrid(left);
-  for (let y = snapToGrid(bounds.y + bounds.h) + ROW_GAP + 2 * GRID_SIZE; ; y += ROW_PITCH) {
-    const x = findFreeX(schema, { x: left, y, ...size }, 1);
+  // The last ports are on the right, so a further row that they cannot fill is right-aligned.
+  const remainingWidth =
+    size.w + GRID_SIZE + Math.max(0, listFreePorts(schema, parent.id).length - 1) * COLUMN_PITCH;
+  const overflowLeft = Math.max(left, snapToGrid(left + rowWidth - remainingWidth));
+  const top = snapToGrid(bounds.y + bounds.h) + ROW_GAP + 2 * GRID_SIZE;
+  for (let y = top; ; y += ROW_PITCH) {
+    const x = findFreeX(schema, { x: y === top ? left : overflowLeft, y, ...size }, 1);
     if (x + size.w <= left + rowWidth) return { x, y };
   }
 }

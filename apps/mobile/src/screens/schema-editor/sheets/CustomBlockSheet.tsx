@@ -16,7 +16,7 @@ export function CustomBlockSheet({ editor }: EditorProps) {
   const submitBlock = () =>
     form.submitForm((fields) => {
       editor.closeSheet();
-      insertBlock(editor, { type: 'custom', ...fields });
+      void insertBlock(editor, { type: 'custom', ...fields });
     });
   return (
     <Sheet
