@@ -80,8 +80,11 @@ export function useProjectActions() {
       confirmLabel: 'Create',
       placeholder: 'e.g. Line 3',
     });
-    if (name)
-      await runAction('The project could not be created', () => projects.addProject({ fields: { name } }));
+    if (!name) return;
+    await runAction('The project could not be created', () => {
+      const { id } = projects.addProject({ fields: { name } });
+      if (!projects.state.getState().session) projects.openProject(id);
+    });
   };
 
   const renameProject = async (project: Project) => {
