@@ -120,7 +120,7 @@ test('the live view reports coverage, filters, exports and prints, and separates
   await app.getField('Search text or tag').fill('GUARD');
   await app.selectSegment('Controller');
   await inspectScreen(page, 'faults-filter');
-  await app.pressButtons('Show 1');
+  await app.pressButtons('Show 1 fault');
   const { buffer } = await app.captureSharedFile(() => app.pressButtons('Export history', 'CSV'));
   const [, ...rows] = buffer.toString().trim().split('\r\n');
   expect(rows).toEqual([expect.stringMatching(/'=L3 guard door.*Cleared, acknowledged.*Controller/)]);

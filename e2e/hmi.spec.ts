@@ -176,13 +176,13 @@ test('a screen is generated from selected I/O points, printed, renamed and delet
   );
   await app.openProject('/project/hmi', { collections: { ioPoints } });
   await app.pressButtons('From I/O points', 'Select all');
-  await expect(app.getButton('Use 240')).toBeDisabled();
+  await expect(app.getButton('Use 240 points')).toBeDisabled();
   await app.pressButtons('Select none');
   await app.getField('Search I/O points').fill('infeed');
   await inspectScreen(page, 'hmi-point-picker');
   await app.pressButtons('Select all');
   await app.getByRole('checkbox', /^PE_0 /).click();
-  await app.pressButtons('Use 19', 'Create');
+  await app.pressButtons('Use 19 points', 'Create');
   await expect(app.getButton('Value: Conveyor 1 photo eye 2')).toBeVisible();
   await page.mouse.move(180, 400);
   await page.mouse.wheel(0, 500);

@@ -9,7 +9,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { SearchField } from '../../components/TextField';
 import { EMPTY_HISTORY_FILTER, type HistoryFilter } from '../../domain/alarms/eventLists';
 import { ALARM_SEVERITIES, ALARM_SEVERITY_LABELS } from '../../domain/alarms/types';
-import { formatInteger } from '../../domain/common/format';
+import { formatCount } from '../../domain/common/format';
 import { useSession } from '../../hooks/useSession';
 
 const PERIOD_OPTIONS = [
@@ -52,7 +52,7 @@ export function HistoryFilterSheet({ filter, matchCount, onChange, onClose }: Hi
           <Button
             isStretched
             variant="primary"
-            label={`Show ${formatInteger(matchCount)}`}
+            label={`Show ${formatCount(matchCount, 'fault')}`}
             onPress={onClose}
           />
         </ButtonRow>

@@ -9,7 +9,7 @@ import { Sheet } from '../../components/overlay/Sheet';
 import { Row } from '../../components/Row';
 import { SearchField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
-import { formatCount, formatInteger, joinDetails } from '../../domain/common/format';
+import { formatCount, joinDetails } from '../../domain/common/format';
 import { DEFAULT_IO_QUERY, filterPoints } from '../../domain/io/pointQuery';
 import type { IoPoint } from '../../domain/io/types';
 import { useProjectState } from '../../hooks/useSession';
@@ -66,7 +66,7 @@ export function PointPickerSheet({ capacity, onSelect, onClose }: PointPickerShe
           <Button
             isStretched
             variant="primary"
-            label={`Use ${formatInteger(selectedIds.size)}`}
+            label={`Use ${formatCount(selectedIds.size, 'point')}`}
             disabled={selectedIds.size === 0 || isOverCapacity}
             onPress={() => onSelect(points.filter(({ id }) => selectedIds.has(id)))}
           />

@@ -36,8 +36,8 @@ export async function confirmUndo(
       onClose={() => close(undefined)}
       footer={
         <>
-          <Button variant="primary" label="Keep my work, undo the rest" onPress={() => close('keep')} />
           <Button variant="danger" label="Undo everything" onPress={() => close('discard')} />
+          <Button variant="primary" label="Keep my work, undo the rest" onPress={() => close('keep')} />
         </>
       }
     >

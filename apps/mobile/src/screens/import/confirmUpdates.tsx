@@ -30,16 +30,16 @@ export function confirmUpdates({
       onClose={() => close(undefined)}
       footer={
         <>
-          <Button
-            variant="primary"
-            label={addedCount > 0 ? 'Update and add' : 'Update'}
-            onPress={() => close('update')}
-          />
           {addedCount + tagDescriptions.length > 0 ? (
             <Button label="Add only what is new" onPress={() => close('addOnly')} />
           ) : (
             <Button label="Cancel" onPress={() => close(undefined)} />
           )}
+          <Button
+            variant="primary"
+            label={addedCount > 0 ? 'Update and add' : 'Update'}
+            onPress={() => close('update')}
+          />
         </>
       }
     >
