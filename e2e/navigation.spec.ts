@@ -1,4 +1,5 @@
-import { addSampleProject } from '../apps/mobile/src/runtime/addSampleProject';
+import { addSampleProject } from '@ferrule/mobile/src/runtime/addSampleProject';
+
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ app }) =>

@@ -1,4 +1,5 @@
-import { createIoPoint } from '../../../../../../dev/testing/createIoPoint';
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
+
 import { searchTags } from '../../tags/searchTags';
 import { selectDescriptionIndex } from '../tagDescriptionIndex';
 
