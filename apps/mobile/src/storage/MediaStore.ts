@@ -24,6 +24,7 @@ export class MediaStore {
 
   /** Moves a JPEG or PNG file into the project and returns the name for a record to reference. */
   addImage(temporaryPath: string): string {
+    if (!this.files.exists(this.projectDirectory)) throw new Error('The project has been deleted.');
     const mediaFile = `${this.context.generateId()}.${temporaryPath.endsWith('.png') ? 'png' : 'jpg'}`;
     this.files.movePath(temporaryPath, this.getPath(mediaFile));
     return mediaFile;

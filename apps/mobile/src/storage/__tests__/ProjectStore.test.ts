@@ -116,6 +116,14 @@ test('the journal is compacted when it exceeds 4 MB', () => {
   expect(getContent(reopenStore())).toEqual(getContent(store));
 });
 
+test('an image that arrives after its project was deleted does not recreate the directory', () => {
+  const { files, store, runtime } = openProject();
+  runtime.projects.deleteProject(store.getState().project.id);
+  files.writeFile('tmp/photo.jpg', 'photo');
+  expect(() => store.media.addImage('tmp/photo.jpg')).toThrow(/has been deleted/);
+  expect(files.exists(store.directory)).toBe(false);
+});
+
 test('a lost journal entry is reported as damage', () => {
   const { files, store, reopenStore } = openProject();
   [0, 1, 2].forEach((index) => checkPoint(store, index));
