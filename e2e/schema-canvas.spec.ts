@@ -4,6 +4,7 @@ import { generateSchema } from '@ferrule/dev/testing/generateSchema';
 import { capturePrintedReport } from './support/capturePrintedReport';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
+import { performTouch } from './support/performTouch';
 import { SchemaCanvasDriver } from './support/SchemaCanvasDriver';
 
 function listLinkPaths(canvas: SchemaCanvasDriver): Promise<string[]> {
@@ -65,7 +66,7 @@ test.describe('touch input', () => {
     await app.openProject('/schemas/hall?itemId=splice', { collections: { schemas: [createHallNetwork()] } });
     const canvas = new SchemaCanvasDriver(page);
     const before = await canvas.measureBlock('Splice box');
-    await canvas.performTouch((fraction) =>
+    await performTouch(page, (fraction) =>
       [-1, 1].map((side) => ({
         x: before.x + side * (20 + 45 * fraction),
         y: before.y + side * 90 * fraction,
@@ -89,11 +90,11 @@ test.describe('touch input', () => {
     await expect(app.getButton('Undo')).toBeDisabled();
 
     const plc = await canvas.measureBlock('Line PLC');
-    await canvas.performTouch((fraction) => [{ x: plc.x, y: plc.y + 48 * fraction }], 800);
+    await performTouch(page, (fraction) => [{ x: plc.x, y: plc.y + 48 * fraction }], 800);
     await expect(app.getByRole('toolbar', 'Selected: Splice box')).toBeVisible();
     const pannedPlc = await canvas.measureBlock('Line PLC');
     expect(pannedPlc.y).toBeGreaterThan(plc.y + 20);
-    await canvas.performTouch(() => [pannedPlc], 800);
+    await performTouch(page, () => [pannedPlc], 800);
     await expect(app.getByRole('toolbar', 'Selected: 2 items')).toBeVisible();
   });
 });

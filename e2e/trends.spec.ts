@@ -3,9 +3,11 @@ import { writeTestLog } from '@ferrule/dev/testing/writeTestLog';
 import { unzipSync } from 'fflate';
 
 import type { AppDriver } from './support/AppDriver';
+import { TABLET_VIEWPORT } from './support/browser';
 import { capturePrintedReport } from './support/capturePrintedReport';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
+import { performTouch } from './support/performTouch';
 
 test.use({ timezoneId: 'UTC' });
 
@@ -223,4 +225,38 @@ test('a log of several files opens in the chart, can be navigated, shared and de
   await app.pressButtons('Delete log', 'Delete');
   await expect(app.getText('No logs yet')).toBeVisible();
   await inspectScreen(page, 'logs-empty');
+});
+
+test.describe('on a tablet with touch input', () => {
+  test.use({ viewport: TABLET_VIEWPORT, hasTouch: true });
+
+  test('hold and drag moves the cursor, and a pinch keeps the time at its centre', async ({ app, page }) => {
+    await app.openDevice('/live/logs', (runtime) => {
+      const { session, store } = openTestProject({}, runtime);
+      const log = writeTestLog(session.trends.logFiles, {
+        fields: { tagPaths: ['Row_Index'], booleanPaths: [] },
+        rowCount: 1000,
+        getValues: (rowIndex) => [rowIndex],
+      });
+      store.commitTransaction({ trendSessions: { put: [log] } });
+    });
+    await app.pressButtons(/^2026-03-09 06:00:00/);
+    await getChart(app).hover();
+    const { x, y } = (await getChart(app).boundingBox()) ?? { x: 0, y: 0 };
+    const locatePoint = (offsetX: number) => ({ x: x + offsetX, y: y + 60 });
+    const readCursorRowIndex = async () =>
+      Number(/(\d+)\s+cursor/.exec(await app.getButton(/^Row_Index.*cursor/).innerText())?.[1]);
+
+    await performTouch(page, (fraction) => [locatePoint(500 - 300 * fraction)], 800);
+    await expect.poll(readCursorRowIndex).toBeLessThan(280);
+    const centreRowIndex = await readCursorRowIndex();
+    await performTouch(page, (fraction) =>
+      [-1, 1].map((side) => locatePoint(200 + side * (30 + 90 * fraction))),
+    );
+    await expect(app.getButton('Show all')).toBeVisible();
+    await getChart(app).tap({ position: { x: 600, y: 60 } });
+    await expect.poll(readCursorRowIndex).toBeGreaterThan(centreRowIndex + 100);
+    await getChart(app).tap({ position: { x: 200, y: 60 } });
+    await expect.poll(async () => Math.abs((await readCursorRowIndex()) - centreRowIndex)).toBeLessThan(20);
+  });
 });

@@ -72,20 +72,4 @@ export class SchemaCanvasDriver {
   async drawLink(fromName: string, fromPort: number, toName: string, toPort: number): Promise<void> {
     await this.dragPointer(await this.locatePort(fromName, fromPort), await this.locatePort(toName, toPort));
   }
-
-  /** Touches at `getPoints(0)`, rests for `holdMs`, moves to `getPoints(1)` and releases. */
-  async performTouch(getPoints: (fraction: number) => Point[], holdMs = 0): Promise<void> {
-    const session = await this.page.context().newCDPSession(this.page);
-    const dispatchTouch = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) =>
-      session.send('Input.dispatchTouchEvent', {
-        type,
-        touchPoints: points.map(({ x, y }, id) => ({ x, y, id })),
-      });
-    await dispatchTouch('touchStart', getPoints(0));
-    await this.page.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), holdMs);
-    for (let step = 1; step <= STEP_COUNT; step += 1)
-      await dispatchTouch('touchMove', getPoints(step / STEP_COUNT));
-    await dispatchTouch('touchEnd', []);
-    await session.detach();
-  }
 }

@@ -19,8 +19,11 @@ function createChartGesture() {
   };
   const getClampedFraction = (x: number) => clampNumber(getFraction(x), 0, 1);
   const handlePan = (changeX: number) => target?.navigation.panRange(getFraction(0) - getFraction(changeX));
-  const handlePinch = (factor: number, x: number) =>
-    target?.navigation.zoomRange(factor, getClampedFraction(x));
+  // The recogniser's focalX is not view-relative on every platform, but the touch coordinates are.
+  let pinchCentreX = 0;
+  const setPinchCentre = (x: number) => void (pinchCentreX = x);
+  const handlePinch = (factor: number) =>
+    target?.navigation.zoomRange(factor, getClampedFraction(pinchCentreX));
   const handleCursor = (x: number) => {
     const { startMs = 0, endMs = 0 } = target?.timeAxis.range ?? {};
     target?.navigation.setCursor(startMs + getClampedFraction(x) * (endMs - startMs));
@@ -34,10 +37,16 @@ function createChartGesture() {
           'worklet';
           if (event.numberOfPointers === 1) scheduleOnRN(handlePan, event.changeX);
         }),
-      Gesture.Pinch().onChange((event) => {
-        'worklet';
-        if (event.numberOfPointers > 1) scheduleOnRN(handlePinch, event.scaleChange, event.focalX);
-      }),
+      Gesture.Pinch()
+        .onTouchesMove(({ allTouches }) => {
+          'worklet';
+          const [first, second] = allTouches;
+          if (first && second) scheduleOnRN(setPinchCentre, (first.x + second.x) / 2);
+        })
+        .onChange((event) => {
+          'worklet';
+          if (event.numberOfPointers > 1) scheduleOnRN(handlePinch, event.scaleChange);
+        }),
     ),
     Gesture.Pan()
       .maxPointers(1)
