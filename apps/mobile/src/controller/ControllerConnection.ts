@@ -43,6 +43,10 @@ export interface ConnectionDependencies {
   setExpectedSerial(serial: string): void;
 }
 
+export function isConnectionIdle({ status }: ConnectionState): boolean {
+  return status === 'disconnected' || status === 'error';
+}
+
 export function isAwaitingControllerAcceptance({ status, client }: ConnectionState): boolean {
   return status === 'connected' && !client;
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { isConnectionIdle } from '../../controller/ControllerConnection';
 import { connectionFormSchema } from '../../domain/project/connectionForm';
 import { useConnectionState } from '../../hooks/useConnection';
 import { useForm } from '../../hooks/useForm';
@@ -54,7 +55,7 @@ export function ConnectionSheet({ onClose, onConnected }: ConnectionSheetProps) 
     if (isSimulator) void connectWithSettings({ useSimulator: true });
     else form.submitForm((fields) => void connectWithSettings({ ...fields, useSimulator: false }));
   };
-  const isIdle = state.status === 'disconnected' || state.status === 'error';
+  const isIdle = isConnectionIdle(state);
 
   return (
     <Sheet

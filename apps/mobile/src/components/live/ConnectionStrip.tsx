@@ -2,6 +2,7 @@ import { BlurView } from 'expo-blur';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isConnectionIdle } from '../../controller/ControllerConnection';
 import { joinDetails } from '../../domain/common/format';
 import { formatLatency, summarizeLatency } from '../../domain/diagnostics/latency';
 import { MODE_LABELS, MODE_TONES } from '../../domain/diagnostics/modeLabels';
@@ -32,7 +33,7 @@ export function ConnectionStrip() {
         latency && formatLatency(latency.meanMs),
       )
     : describeProjectTarget(project);
-  const isIdle = state.status === 'disconnected' || state.status === 'error';
+  const isIdle = isConnectionIdle(state);
 
   return (
     <>

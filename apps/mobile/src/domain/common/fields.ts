@@ -15,6 +15,11 @@ export type Rectangle = z.infer<typeof rectangleSchema>;
 
 const ipv4Schema = z.ipv4();
 
+/** A decimal keypad may offer a comma in place of the point. */
+export function normalizeIpv4Address(text: string): string {
+  return text.trim().replaceAll(',', '.');
+}
+
 export function isIpv4Address(text: string): boolean {
   return ipv4Schema.safeParse(text).success;
 }

@@ -49,6 +49,12 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Formats "A, B and 3 more". */
+export function formatNameList(names: readonly string[], maxCount: number): string {
+  const suffix = names.length > maxCount ? ` and ${formatInteger(names.length - maxCount)} more` : '';
+  return names.slice(0, maxCount).join(', ') + suffix;
+}
+
 /** Keeps `maxLength` characters, and appends an ellipsis if `text` has more. */
 export function truncateText(text: string, maxLength: number): string {
   return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, rectangleSchema } from '../common/fields';
+import { NUMERIC_TAG_KINDS } from '../tags/types';
 
 export const LAMP_COLOUR_NAMES = ['green', 'amber', 'red', 'blue'] as const;
 
@@ -47,7 +48,7 @@ export type HmiScreen = z.infer<typeof hmiScreenSchema>;
 
 /** The kinds of tag that each kind of element can be bound to. */
 export const ACCEPTED_TAG_KINDS = {
-  lamp: ['boolean', 'integer', 'float'],
-  value: ['boolean', 'integer', 'float', 'string'],
-  button: ['boolean', 'integer', 'float', 'string'],
+  lamp: NUMERIC_TAG_KINDS,
+  value: [...NUMERIC_TAG_KINDS, 'string'],
+  button: [...NUMERIC_TAG_KINDS, 'string'],
 } as const;

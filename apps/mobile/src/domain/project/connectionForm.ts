@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { createIntegerField, isIpv4Address } from '../common/fields';
+import { createIntegerField, isIpv4Address, normalizeIpv4Address } from '../common/fields';
 
-/** A text field that holds an IPv4 address. A decimal keypad may offer a comma in place of the point. */
+/** A text field that holds an IPv4 address. */
 const ipAddressField = z
   .string()
-  .transform((text) => text.trim().replaceAll(',', '.'))
+  .transform(normalizeIpv4Address)
   .refine(isIpv4Address, 'Enter an IP address such as 192.168.1.10.');
 
 export const connectionFormSchema = z.object({

@@ -62,6 +62,14 @@ export function expandToGroups({ blocks }: NetworkSchema, ids: readonly string[]
   return [...idSet];
 }
 
+/** Returns two ends per link. `peerId` is the block at the other end. */
+export function listLinkEnds(links: readonly Link[]) {
+  return links.flatMap(({ id, fromBlock, fromPort, toBlock, toPort }) => [
+    { linkId: id, blockId: fromBlock, port: fromPort, peerId: toBlock },
+    { linkId: id, blockId: toBlock, port: toPort, peerId: fromBlock },
+  ]);
+}
+
 export function listFreePorts(topology: Topology, blockId: string): number[] {
   const layout = getBlockLayouts(topology).get(blockId);
   return layout ? listPorts(layout.block).filter((port) => !layout.usedPorts.includes(port)) : [];

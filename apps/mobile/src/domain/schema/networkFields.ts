@@ -1,4 +1,4 @@
-import { isIpv4Address } from '../common/fields';
+import { isIpv4Address, normalizeIpv4Address } from '../common/fields';
 import type { NetworkField } from './types';
 
 export const NETWORK_FIELD_LABELS: Record<NetworkField, string> = {
@@ -38,8 +38,7 @@ export function parseNetworkField(field: NetworkField, text: string): FieldResul
       return pairs ? { value: pairs.join(':') } : { error: 'Enter six hex pairs such as 00:1D:9C:C7:B0:70.' };
     }
     default: {
-      // A decimal keypad may offer a comma in place of the point.
-      const address = value.replaceAll(',', '.');
+      const address = normalizeIpv4Address(value);
       return isIpv4Address(address) ? { value: address } : { error: ADDRESS_ERRORS[field] };
     }
   }

@@ -1,5 +1,5 @@
 import { appendToGroup } from '../common/lists';
-import { describePort, joinNames } from './items';
+import { describePort, joinNames, listLinkEnds } from './items';
 import { NETWORK_FIELD_LABELS } from './networkFields';
 import type { Block, Topology } from './types';
 
@@ -45,15 +45,12 @@ export function listWarnings(topology: Topology): SchemaWarning[] {
     const problem = findSubnetProblem(block);
     if (problem) warnings.push({ message: `${block.name}: ${problem}`, itemIds: [block.id] });
   }
-  const linkEnds = topology.links.flatMap(({ id, fromBlock, fromPort, toBlock, toPort }) => [
-    { id, blockId: fromBlock, port: fromPort },
-    { id, blockId: toBlock, port: toPort },
-  ]);
+  const linkEnds = listLinkEnds(topology.links);
   for (const ends of listRepeatedGroups(linkEnds, ({ blockId, port }) => `${port} ${blockId}`)) {
     const { blockId, port } = ends[0];
     warnings.push({
       message: `${describePort(topology, blockId, port)} is used ${ends.length === 2 ? 'twice' : `${ends.length} times`}`,
-      itemIds: [blockId, ...ends.map(({ id }) => id)],
+      itemIds: [blockId, ...ends.map(({ linkId }) => linkId)],
     });
   }
   return warnings;

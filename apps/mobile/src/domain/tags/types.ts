@@ -12,6 +12,9 @@ export type TagType =
   | { kind: 'structure'; name: string }
   | { kind: 'raw'; name: string };
 
+/** The kinds that `convertToNumber` accepts, and so those that alarms, trends and lamps can use. */
+export const NUMERIC_TAG_KINDS: readonly TagType['kind'][] = ['boolean', 'integer', 'float'];
+
 /** A listed tag or structure member. */
 export interface TagInfo {
   /** Full path, such as `Program:Main.Motor[3].Speed`. */

@@ -3,6 +3,7 @@ import { indexById } from '../../domain/common/lists';
 import { measureBlock } from '../../domain/schema/blockGeometry';
 import { snapToGrid } from '../../domain/schema/edits/placement';
 import { computeBoundingBox, type Point, type Size } from '../../domain/common/geometry';
+import { listLinkEnds } from '../../domain/schema/items';
 import type { Block, Link } from '../../domain/schema/types';
 
 const COLUMN_GAP = 48;
@@ -26,10 +27,7 @@ type Neighbours = ReadonlyMap<Block, readonly Block[]>;
 function listNeighbours(blocks: readonly Block[], links: readonly Link[]): Neighbours {
   const blocksById = indexById(blocks);
   const neighbours = new Map<Block, Block[]>(blocks.map((block) => [block, []]));
-  const ends = links.flatMap(({ fromBlock, fromPort, toBlock, toPort }) => [
-    { blockId: fromBlock, port: fromPort, peerId: toBlock },
-    { blockId: toBlock, port: toPort, peerId: fromBlock },
-  ]);
+  const ends = listLinkEnds(links);
   for (const { blockId, peerId } of ends.sort((left, right) => left.port - right.port)) {
     const [block, peer] = [blocksById.get(blockId), blocksById.get(peerId)];
     if (block && peer) neighbours.get(block)?.push(peer);

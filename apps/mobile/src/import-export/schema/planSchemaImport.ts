@@ -2,6 +2,7 @@ import type { EditContext } from '../../domain/common/EditContext';
 import { formatInteger } from '../../domain/common/format';
 import { getBlockBounds } from '../../domain/schema/blockGeometry';
 import { createBlock } from '../../domain/schema/createItems';
+import { listLinkEnds } from '../../domain/schema/items';
 import {
   MAX_BLOCK_COUNT,
   MAX_LINK_COUNT,
@@ -49,10 +50,8 @@ function parseBlockRows(context: ParseContext): Promise<ParsedRow<BlockRow>[]> {
 
 function findHighestPorts(links: readonly Link[]): Map<string, number> {
   const portsByBlockId = new Map<string, number>();
-  for (const { fromBlock, fromPort, toBlock, toPort } of links) {
-    portsByBlockId.set(fromBlock, Math.max(fromPort, portsByBlockId.get(fromBlock) ?? 0));
-    portsByBlockId.set(toBlock, Math.max(toPort, portsByBlockId.get(toBlock) ?? 0));
-  }
+  for (const { blockId, port } of listLinkEnds(links))
+    portsByBlockId.set(blockId, Math.max(port, portsByBlockId.get(blockId) ?? 0));
   return portsByBlockId;
 }
 

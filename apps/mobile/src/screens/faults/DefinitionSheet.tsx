@@ -16,7 +16,7 @@ import {
   type AlarmDefinitionFields,
 } from '../../domain/alarms/types';
 import { findPointByPath } from '../../domain/io/livePath';
-import type { TagType } from '../../domain/tags/types';
+import { NUMERIC_TAG_KINDS, type TagType } from '../../domain/tags/types';
 import { useForm } from '../../hooks/useForm';
 import { useSession } from '../../hooks/useSession';
 
@@ -83,7 +83,7 @@ export function DefinitionSheet({
     >
       <TagField
         label="Tag"
-        acceptedKinds={['boolean', 'integer', 'float']}
+        acceptedKinds={NUMERIC_TAG_KINDS}
         onPick={suggestFields}
         {...form.bindField('tagPath')}
       />

@@ -8,7 +8,7 @@ import { Row } from '../../components/Row';
 import { Screen, ScrollColumn } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { Text } from '../../components/Text';
-import { formatCount } from '../../domain/common/format';
+import { formatCount, formatNameList } from '../../domain/common/format';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { detectSettings, type ImportPreview, type ImportSettings } from '../../import-export/buildPreview';
@@ -42,11 +42,7 @@ function getImportLabel({ plan, tagDescriptions }: ImportPreview): string | unde
 }
 
 function describeNames(label: string, names: readonly string[]): string | false {
-  const otherCount = names.length - MAX_LISTED_NAME_COUNT;
-  return (
-    names.length > 0 &&
-    `${label}: ${names.slice(0, MAX_LISTED_NAME_COUNT).join(', ')}${otherCount > 0 ? ` and ${otherCount} more` : ''}`
-  );
+  return names.length > 0 && `${label}: ${formatNameList(names, MAX_LISTED_NAME_COUNT)}`;
 }
 
 function describeOmissions(layouts: readonly TableLayout[]): string {

@@ -7,7 +7,7 @@ import { LiveValue } from '../../components/live/ReadingView';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { formatDateTime, formatInteger, joinDetails } from '../../domain/common/format';
+import { formatDateTime, formatNameList, joinDetails } from '../../domain/common/format';
 import { describeCheckSource, describePathMismatch } from '../../domain/io/checkRecord';
 import { listPointsSharingAddress } from '../../domain/io/duplicateAddresses';
 import { getLivePath } from '../../domain/io/livePath';
@@ -40,13 +40,11 @@ function DuplicateAddressNotice({ point }: PointProps) {
   const points = useProjectState((state) => state.ioPoints);
   const tags = listPointsSharingAddress(points, point).map(({ tag }) => tag);
   if (tags.length === 0) return null;
-  const unnamedCount = tags.length - MAX_NAMED_DUPLICATE_COUNT;
-  const suffix = unnamedCount > 0 ? ` and ${formatInteger(unnamedCount)} more` : '';
   return (
     <Notice
       tone="warning"
       title="Address used twice"
-      message={`${point.address} is also the address of ${tags.slice(0, MAX_NAMED_DUPLICATE_COUNT).join(', ')}${suffix}.`}
+      message={`${point.address} is also the address of ${formatNameList(tags, MAX_NAMED_DUPLICATE_COUNT)}.`}
     />
   );
 }

@@ -9,10 +9,9 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { joinDetails } from '../../domain/common/format';
 import { formatTagValue, type Radix } from '../../domain/tags/formatTagValue';
-import type { TagInfo } from '../../domain/tags/types';
+import { NUMERIC_TAG_KINDS, type TagInfo } from '../../domain/tags/types';
 import { useProjectState, useSession } from '../../hooks/useSession';
 import { useTagReading } from '../../hooks/useTagReading';
-import { TREND_TAG_KINDS } from '../trends/useTrendSetup';
 
 const RADIX_OPTIONS = [
   { value: 'decimal', label: 'Decimal' },
@@ -79,7 +78,7 @@ export function TagDetail({
           onPress={() => setStringAsync(path).then(() => showToast('Path copied'))}
         />
       </ButtonRow>
-      {TREND_TAG_KINDS.includes(type.kind) && (
+      {NUMERIC_TAG_KINDS.includes(type.kind) && (
         <Button icon="pulse" label="Show in trend" onPress={onShowTrend} />
       )}
       <Button

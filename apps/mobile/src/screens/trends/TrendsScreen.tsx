@@ -14,6 +14,7 @@ import { TagPicker } from '../../components/tags/TagPicker';
 import { usePrintReport } from '../../components/usePrintReport';
 import { selectDescriptionIndex } from '../../domain/io/tagDescriptionIndex';
 import { describeDataSource } from '../../domain/project/describeDataSource';
+import { NUMERIC_TAG_KINDS } from '../../domain/tags/types';
 import { getLiveDurationMs, readCursor } from '../../domain/trends/chart/viewport';
 import { MAX_TREND_TAG_COUNT } from '../../domain/trends/types';
 import { useIsLive } from '../../hooks/useConnection';
@@ -26,7 +27,7 @@ import { ToolbarPill } from './ChartToolbar';
 import { PHONE_CHART_HEIGHT, TrendChart } from './TrendChart';
 import { useChartNavigation } from './useChartNavigation';
 import { useLogStopAlert } from './useLogStopAlert';
-import { TREND_TAG_KINDS, useTrendSetup } from './useTrendSetup';
+import { useTrendSetup } from './useTrendSetup';
 import { useTrendSnapshot } from './useTrendSnapshot';
 
 /** The header, view switcher, chart toolbars, connection strip and tab bar. */
@@ -155,7 +156,7 @@ export function TrendsScreen() {
         </ScrollColumn>
       )}
       {isPicking && (
-        <TagPicker acceptedKinds={TREND_TAG_KINDS} onSelect={addTag} onClose={() => setIsPicking(false)} />
+        <TagPicker acceptedKinds={NUMERIC_TAG_KINDS} onSelect={addTag} onClose={() => setIsPicking(false)} />
       )}
     </LiveScreen>
   );

@@ -1,11 +1,8 @@
 import { router } from 'expo-router';
 
 import { showToast } from '../../components/overlay/Toast';
-import type { TagType } from '../../domain/tags/types';
 import { DEFAULT_TREND_SETUP, MAX_TREND_TAG_COUNT, type TrendSetup } from '../../domain/trends/types';
 import { useProjectState, useSession } from '../../hooks/useSession';
-
-export const TREND_TAG_KINDS: readonly TagType['kind'][] = ['boolean', 'integer', 'float'];
 
 export function useTrendSetup() {
   const { trends } = useSession();
