@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDeferredMount } from '../hooks/useDeferredMount';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { CONTENT_MAX_WIDTH, spacing, useStyles, type Theme } from '../theme';
+import { navigateBack } from './actions/navigation';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { SaveErrorBanner } from './SaveErrorBanner';
@@ -31,11 +32,6 @@ export interface ScreenProps {
   hasWideBars?: boolean;
   /** Mounted after the bars, so that the screen appears without waiting for it. */
   children: ReactNode;
-}
-
-export function navigateBack(fallbackHref: Href): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(fallbackHref);
 }
 
 /** A scrolling column of limited width, for use inside a padded area. */

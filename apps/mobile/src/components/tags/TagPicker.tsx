@@ -4,16 +4,15 @@ import type { TagNode } from '../../domain/tags/tagTree';
 import type { TagType } from '../../domain/tags/types';
 import { useIsLive } from '../../hooks/useConnection';
 import { EmptyState, LoadingState } from '../EmptyState';
-import { IconButton } from '../IconButton';
 import { ConnectionStrip } from '../live/ConnectionStrip';
 import { Notice } from '../Notice';
 import { Sheet } from '../overlay/Sheet';
-import { SearchField, TextField, type TextFieldProps } from '../TextField';
+import { SearchField } from '../TextField';
 import { TagTreeList } from './TagTreeList';
 import { UNRESOLVED_TYPE } from './useResolvedTags';
 import { useTagTree } from './useTagTree';
 
-interface TagPickerProps {
+export interface TagPickerProps {
   /** The kinds that may be chosen; all by default. A path whose type is unknown, as when offline, is accepted. */
   acceptedKinds?: readonly TagType['kind'][];
   /** `type` is undefined if the path could not be read. */
@@ -58,33 +57,5 @@ export function TagPicker({ acceptedKinds, onSelect, onClose }: TagPickerProps) 
           />
         ))}
     </Sheet>
-  );
-}
-
-interface TagFieldProps extends TextFieldProps, Pick<TagPickerProps, 'acceptedKinds'> {
-  /** Called after `onChangeText` when the path came from the picker. */
-  onPick?: TagPickerProps['onSelect'];
-}
-
-/** A text field for a tag path, with a button that opens the picker. */
-export function TagField({ acceptedKinds, onPick, ...props }: TagFieldProps) {
-  const [isPicking, setIsPicking] = useState(false);
-  return (
-    <>
-      <TextField
-        {...props}
-        accessory={<IconButton icon="search" label="Choose a tag" onPress={() => setIsPicking(true)} />}
-      />
-      {isPicking && (
-        <TagPicker
-          acceptedKinds={acceptedKinds}
-          onClose={() => setIsPicking(false)}
-          onSelect={(path, type) => {
-            props.onChangeText(path);
-            onPick?.(path, type);
-          }}
-        />
-      )}
-    </>
   );
 }

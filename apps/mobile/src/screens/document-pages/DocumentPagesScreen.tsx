@@ -1,11 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { navigateBack } from '../../components/actions/navigation';
 import { Button } from '../../components/Button';
 import { openTarget } from '../../components/changes/openTarget';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { navigateBack, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { formatCount } from '../../domain/common/format';
 import { PAGE_COLLECTIONS, type PageKind } from '../../domain/documents/pageEdits';

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { NUMERIC_KEYBOARD } from '../../components/keyboardTypes';
 import { Sheet } from '../../components/overlay/Sheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { TagField } from '../../components/tags/TagPicker';
+import { TagField } from '../../components/tags/TagField';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { createDefinitionForm, definitionFormSchema } from '../../domain/alarms/definitionForm';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 
+import { openImport } from '../../components/actions/navigation';
 import { Button, ButtonRow } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
@@ -28,10 +29,6 @@ import { buildFaultListReport } from '../../reports/faultListReport';
 import { DefinitionDetail } from './DefinitionDetail';
 import { DefinitionSheet } from './DefinitionSheet';
 import { SeverityIcon } from './SeverityIcon';
-
-function openImport(): void {
-  router.push('/project/import?type=faults');
-}
 
 export function FaultListScreen() {
   const { store } = useSession();
@@ -67,7 +64,7 @@ export function FaultListScreen() {
         label: 'Import',
         description: 'XLSX, CSV or alarm XML',
         icon: 'download-outline',
-        onSelect: openImport,
+        onSelect: () => openImport('faults'),
       },
       {
         label: 'Export',
@@ -133,7 +130,7 @@ export function FaultListScreen() {
           message="Define a bit that signals a fault, or limits for an analog value. Ferrule watches them whenever it is connected."
         >
           <Button variant="primary" icon="add" label="Add fault" onPress={() => setEditor({})} />
-          <Button icon="download-outline" label="Import a fault list" onPress={openImport} />
+          <Button icon="download-outline" label="Import a fault list" onPress={() => openImport('faults')} />
         </EmptyState>
       )}
       {!isEmpty && !isTablet && list}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Sheet } from '../../components/overlay/Sheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { TagField } from '../../components/tags/TagPicker';
+import { TagField } from '../../components/tags/TagField';
 import { TextField } from '../../components/TextField';
 import { createAddTransaction } from '../../domain/io/pointEdits';
 import {

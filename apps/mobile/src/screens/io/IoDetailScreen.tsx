@@ -1,9 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { navigateBack } from '../../components/actions/navigation';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ConnectionStrip } from '../../components/live/ConnectionStrip';
-import { navigateBack, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { useProjectState } from '../../hooks/useSession';
 import { IoDetail, StatusControl } from './IoDetail';
 

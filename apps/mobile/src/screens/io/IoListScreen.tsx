@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
+import { openImport } from '../../components/actions/navigation';
 import { Button, ButtonRow } from '../../components/Button';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -30,10 +31,6 @@ import { SelectionActions } from './SelectionActions';
 import { useListedPoints } from './useListedPoints';
 import { useMissingPaths } from './useMissingPaths';
 import { usePointActions } from './usePointActions';
-
-function openImport(): void {
-  router.push('/project/import?type=io');
-}
 
 function describeList(allPoints: readonly IoPoint[], filteredCount: number): string | undefined {
   if (allPoints.length === 0) return undefined;
@@ -86,7 +83,7 @@ export function IoListScreen() {
       : router.navigate({ pathname: '/project/io/[pointId]', params: { pointId } });
   const showListMenu = () =>
     showMenu('I/O List', [
-      { label: 'Import', icon: 'download-outline', onSelect: openImport },
+      { label: 'Import', icon: 'download-outline', onSelect: () => openImport('io') },
       allPoints.length > 0 && {
         label: 'Export',
         icon: 'share-outline',
@@ -179,7 +176,7 @@ export function IoListScreen() {
               variant="primary"
               icon="download-outline"
               label="Import an I/O list"
-              onPress={openImport}
+              onPress={() => openImport('io')}
             />
             <Button icon="add" label="Add a point" onPress={() => setOpenSheet('add')} />
           </EmptyState>

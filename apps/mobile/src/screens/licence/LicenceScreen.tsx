@@ -2,9 +2,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { navigateBack } from '../../components/actions/navigation';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { navigateBack, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { formatDate } from '../../domain/common/format';
 import { useRuntime } from '../../hooks/useRuntime';
 import { ActivationForm } from './ActivationForm';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { openImport } from '../../components/actions/navigation';
 import { Button, ButtonRow } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { RecentChanges } from '../../components/changes/ChangeList';
@@ -50,7 +51,7 @@ function IoProgressCard() {
             isStretched
             icon="download-outline"
             label="Import an I/O list"
-            onPress={() => router.push('/project/import?type=io')}
+            onPress={() => openImport('io')}
           />
         ) : (
           <Button

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
+import { offerActivation } from '../../components/offerActivation';
 import { confirmAction, runAction, type MenuItem } from '../../components/overlay/dialogs';
 import { promptForName } from '../../components/overlay/promptForName';
 import { hideToast } from '../../components/overlay/Toast';
-import { offerActivation } from '../../components/requestNetworkAccess';
 import type { Project } from '../../domain/project/types';
 import { useRuntime } from '../../hooks/useRuntime';
 import { StoredFileError } from '../../storage/versionedFile';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
+import { UndoRedoButtons } from '../../components/editor/UndoRedoButtons';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { showMessage } from '../../components/overlay/dialogs';
@@ -29,17 +30,11 @@ function HeaderActions({ editor }: EditorProps) {
   const canRedo = useStore(editor.state, ({ history }) => history.redoStack.length > 0);
   return (
     <>
-      <IconButton
-        icon="arrow-undo-outline"
-        label="Undo"
-        disabled={!canUndo}
-        onPress={() => editor.undoEdit()}
-      />
-      <IconButton
-        icon="arrow-redo-outline"
-        label="Redo"
-        disabled={!canRedo}
-        onPress={() => editor.redoEdit()}
+      <UndoRedoButtons
+        canUndo={canUndo}
+        canRedo={canRedo}
+        onUndo={() => editor.undoEdit()}
+        onRedo={() => editor.redoEdit()}
       />
       <IconButton icon="share-outline" label="Print, export or import" onPress={showShareMenu} />
     </>

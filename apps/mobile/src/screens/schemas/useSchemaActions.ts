@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { openImport } from '../../components/actions/navigation';
 import { openChangeLog } from '../../components/changes/ChangeList';
 import { confirmAction, type MenuItem } from '../../components/overlay/dialogs';
 import { promptForName } from '../../components/overlay/promptForName';
@@ -23,7 +24,7 @@ export function openSchema(schemaId: string): void {
 }
 
 export function openSchemaImport(): void {
-  router.push('/project/import?type=schema');
+  openImport('schema');
 }
 
 async function buildReport(store: ProjectStore, schema: NetworkSchema, monitor: TaskMonitor) {

@@ -2,13 +2,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { navigateBack } from '../../components/actions/navigation';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
 import { IconButton } from '../../components/IconButton';
 import { showMenu } from '../../components/overlay/dialogs';
 import { Pill } from '../../components/Pill';
-import { navigateBack, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { navigateBack } from '../../components/actions/navigation';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { navigateBack, Screen } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { formatDateTime } from '../../domain/common/format';
 import { useProjectState } from '../../hooks/useSession';
 import { LogViewer } from './LogViewer';

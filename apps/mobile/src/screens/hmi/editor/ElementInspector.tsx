@@ -5,7 +5,7 @@ import { ButtonRow } from '../../../components/Button';
 import { Section } from '../../../components/Card';
 import { NUMERIC_KEYBOARD } from '../../../components/keyboardTypes';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { TagField } from '../../../components/tags/TagPicker';
+import { TagField } from '../../../components/tags/TagField';
 import { TextField } from '../../../components/TextField';
 import { parseDecimal } from '../../../domain/common/parseDecimal';
 import { findBoundPoint } from '../../../domain/hmi/elements';

@@ -1,12 +1,14 @@
 import { useMemo, useRef, useState } from 'react';
 
+import { navigateBack } from '../../../components/actions/navigation';
 import { Button } from '../../../components/Button';
 import { Chip, ChipGroup } from '../../../components/Chip';
+import { UndoRedoButtons } from '../../../components/editor/UndoRedoButtons';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { runAction } from '../../../components/overlay/dialogs';
 import { Sheet } from '../../../components/overlay/Sheet';
-import { navigateBack, Screen, ScrollColumn } from '../../../components/Screen';
+import { Screen, ScrollColumn } from '../../../components/Screen';
 import { SplitView } from '../../../components/SplitView';
 import { Text } from '../../../components/Text';
 import type { Rectangle } from '../../../domain/common/fields';
@@ -113,17 +115,11 @@ export function ScreenEditor({ screen }: ScreenEditorProps) {
       layout="fill"
       actions={
         <>
-          <IconButton
-            icon="arrow-undo-outline"
-            label="Undo"
-            disabled={!editor.canUndo}
-            onPress={editor.undoEdit}
-          />
-          <IconButton
-            icon="arrow-redo-outline"
-            label="Redo"
-            disabled={!editor.canRedo}
-            onPress={editor.redoEdit}
+          <UndoRedoButtons
+            canUndo={editor.canUndo}
+            canRedo={editor.canRedo}
+            onUndo={editor.undoEdit}
+            onRedo={editor.redoEdit}
           />
           <IconButton
             icon="ellipsis-horizontal"
