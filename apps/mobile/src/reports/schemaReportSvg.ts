@@ -1,5 +1,3 @@
-import { escape as escapeHtml } from 'html-escaper';
-
 import type { Rectangle } from '../domain/common/fields';
 import { measureText } from '../domain/schema/blockGeometry';
 import { drawBlock } from '../domain/schema/drawing/drawBlock';
@@ -11,6 +9,7 @@ import { createRectanglePath, type DrawingPalette, type Shape } from '../domain/
 import type { Tile } from '../domain/schema/drawing/tiles';
 import type { SchemaImage } from '../domain/schema/types';
 import { DRAWING_AREA, PRINT_COLORS } from './layout/metrics';
+import { renderSvgElement } from './renderSvgElement';
 
 const PALETTE: DrawingPalette = {
   background: '#FFFFFF',
@@ -21,24 +20,13 @@ const PALETTE: DrawingPalette = {
 
 export const TITLE_BLOCK_AREA: Rectangle = { x: 0, y: 0, w: DRAWING_AREA.width, h: 36 };
 
-function renderElement(
-  name: string,
-  attributes: Record<string, string | number | undefined>,
-  text = '',
-): string {
-  const markup = Object.entries(attributes).map(([key, value]) =>
-    value === undefined ? '' : ` ${key}="${escapeHtml(String(value))}"`,
-  );
-  return `<${name}${markup.join('')}>${escapeHtml(text)}</${name}>`;
-}
-
 function renderShape(shape: Shape): string {
   if (shape.kind === 'text') {
     const { text, x, y, fill, fontSize, isBold, transform } = shape;
     const font = { 'font-size': fontSize, 'font-weight': isBold ? 700 : undefined };
-    return renderElement('text', { x: String(x), y, fill, transform, ...font }, text);
+    return renderSvgElement('text', { x: String(x), y, fill, transform, ...font }, text);
   }
-  return renderElement('path', {
+  return renderSvgElement('path', {
     d: shape.d,
     fill: shape.fill ?? 'none',
     'fill-opacity': shape.fillOpacity,
@@ -55,7 +43,13 @@ function renderShapes(shapes: Shape[]): string {
 /** An image without data is printed as a grey area. */
 function renderImage(image: SchemaImage, dataUri?: string): string {
   if (!dataUri) return renderShape({ kind: 'path', d: createRectanglePath(image), fill: PRINT_COLORS.fill });
-  return renderElement('image', { x: image.x, y: image.y, width: image.w, height: image.h, href: dataUri });
+  return renderSvgElement('image', {
+    x: image.x,
+    y: image.y,
+    width: image.w,
+    height: image.h,
+    href: dataUri,
+  });
 }
 
 export function renderScene(

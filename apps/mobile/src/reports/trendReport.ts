@@ -1,5 +1,3 @@
-import { escape as escapeHtml } from 'html-escaper';
-
 import { formatDateTime, formatInteger, joinDetails } from '../domain/common/format';
 import type { TagDescription } from '../domain/tags/records';
 import {
@@ -17,6 +15,7 @@ import {
   formatSampleValue,
 } from '../domain/trends/trendText';
 import { DRAWING_AREA, PRINT_COLORS } from './layout/metrics';
+import { renderSvgElement } from './renderSvgElement';
 import type { ReportBlock, ReportContent } from './types';
 
 /** Drawing units per point, so that the chart's labels match the size of the report's text. */
@@ -41,13 +40,11 @@ interface TrendReportInput extends Pick<ChartInput, 'data' | 'range' | 'cursor'>
 }
 
 function renderChartSvg({ paths, labels }: ChartGeometry): string {
-  const pathElements = paths.map(
-    ({ d, stroke = 'none', strokeWidth = 0, fill = 'none', fillOpacity = 1 }) =>
-      `<path d="${d}" stroke="${stroke}" stroke-width="${strokeWidth}" fill="${fill}" fill-opacity="${fillOpacity}"/>`,
+  const pathElements = paths.map(({ d, stroke = 'none', strokeWidth = 0, fill = 'none', fillOpacity = 1 }) =>
+    renderSvgElement('path', { d, stroke, 'stroke-width': strokeWidth, fill, 'fill-opacity': fillOpacity }),
   );
-  const textElements = labels.map(
-    ({ text, x, y, fill, textAnchor }) =>
-      `<text x="${x}" y="${y}" fill="${fill}" text-anchor="${textAnchor}">${escapeHtml(text)}</text>`,
+  const textElements = labels.map(({ text, x, y, fill, textAnchor }) =>
+    renderSvgElement('text', { x, y, fill, 'text-anchor': textAnchor }, text),
   );
   return `<g font-size="${CHART_FONT_SIZE}" stroke-linecap="round" stroke-linejoin="round">${pathElements.join('')}${textElements.join('')}</g>`;
 }

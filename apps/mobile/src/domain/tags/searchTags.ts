@@ -1,3 +1,5 @@
+import { memoizeByReference } from '../common/memoizeByReference';
+import { splitSearchWords } from '../common/textSearch';
 import type { TagDescription } from './records';
 import { createRootNode, type TagNode } from './tagTree';
 import type { TagInfo } from './types';
@@ -12,15 +14,13 @@ interface SearchEntry {
 }
 
 /** Entries outlive one listing page, so that their nodes keep their identity while further pages arrive. */
-const entriesByTag = new WeakMap<TagInfo, SearchEntry>();
+const getSearchEntry = memoizeByReference((tag: TagInfo): SearchEntry => ({
+  node: createRootNode(tag),
+  lowerCasePath: tag.path.toLowerCase(),
+}));
 
 export function createSearchIndex(tags: readonly TagInfo[]): SearchEntry[] {
-  return tags.map((tag) => {
-    let entry = entriesByTag.get(tag);
-    if (!entry)
-      entriesByTag.set(tag, (entry = { node: createRootNode(tag), lowerCasePath: tag.path.toLowerCase() }));
-    return entry;
-  });
+  return tags.map(getSearchEntry);
 }
 
 export interface TagSearchResult {
@@ -51,7 +51,7 @@ export function searchTags(
 ): TagSearchResult {
   const trimmedQuery = query.trim();
   if (trimmedQuery === '') return { nodes: index.map(({ node }) => node), describedPaths: [] };
-  const words = trimmedQuery.toLowerCase().split(/\s+/);
+  const words = splitSearchWords(query);
   const containsWords = (text: string) => words.every((word) => text.includes(word));
 
   const describedMatches = new Map<string, TagDescription>();
