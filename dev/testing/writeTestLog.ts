@@ -1,6 +1,6 @@
 import type { TrendSession } from '@ferrule/mobile/src/domain/trends/types';
-import type { TrendLogFiles } from '@ferrule/mobile/src/storage/trendLog/TrendLogFiles';
-import { TrendLogWriter } from '@ferrule/mobile/src/storage/trendLog/TrendLogWriter';
+import type { TrendLogFiles } from '@ferrule/mobile/src/storage/trend-log/TrendLogFiles';
+import { TrendLogWriter } from '@ferrule/mobile/src/storage/trend-log/TrendLogWriter';
 
 export const TEST_LOG_START_MS = Date.UTC(2026, 2, 9, 6);
 

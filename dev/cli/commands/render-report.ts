@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Transaction } from '@ferrule/mobile/src/domain/project/transaction';
 import { createImportTransaction } from '@ferrule/mobile/src/import-export/commitImport';
-import { buildFaultListReport } from '@ferrule/mobile/src/reports/faultListReport';
-import { buildIoReport } from '@ferrule/mobile/src/reports/ioReport';
+import { buildFaultListReport } from '@ferrule/mobile/src/reports/faults/faultListReport';
+import { buildIoReport } from '@ferrule/mobile/src/reports/io/ioReport';
 import { renderReport } from '@ferrule/mobile/src/reports/renderReport';
-import { buildSchemaReport } from '@ferrule/mobile/src/reports/schemaReport';
+import { buildSchemaReport } from '@ferrule/mobile/src/reports/schema/schemaReport';
 
 import { previewImportFile } from '../previewImportFile';
 

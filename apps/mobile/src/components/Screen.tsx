@@ -7,7 +7,7 @@ import { useDeferredMount } from '../hooks/useDeferredMount';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { CONTENT_MAX_WIDTH, spacing, useStyles, type Theme } from '../theme';
 import { navigateBack } from './actions/navigation';
-import { FormScrollView } from './FormScrollView';
+import { FormScrollView } from './form/FormScrollView';
 import { IconButton } from './IconButton';
 import { SaveErrorBanner } from './SaveErrorBanner';
 import { Text } from './Text';

@@ -17,7 +17,7 @@ import { LoopCheck } from './io/LoopCheck';
 import { PathVerifier } from './io/PathVerifier';
 import { TagCacheSynchronizer } from './TagCacheSynchronizer';
 import { TagWriter } from './TagWriter';
-import { TrendRecorder } from './TrendRecorder';
+import { TrendRecorder } from './trends/TrendRecorder';
 
 export interface SessionDependencies {
   services: Omit<Services, 'sockets'>;

@@ -6,7 +6,7 @@ import { CHANGE_TARGET_LABELS, type ChangeEntry } from '../../domain/changes/typ
 import { formatDateTime, formatInteger, joinDetails } from '../../domain/common/format';
 import { useProjectState } from '../../hooks/useSession';
 import { RowGroup } from '../Card';
-import { GroupedList } from '../GroupedList';
+import { GroupedList } from '../list/GroupedList';
 import { showToast } from '../overlay/Toast';
 import { Pill } from '../Pill';
 import { Row } from '../Row';

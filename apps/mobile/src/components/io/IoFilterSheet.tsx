@@ -16,12 +16,12 @@ import { useProjectState, useSession } from '../../hooks/useSession';
 import { Button, ButtonRow } from '../Button';
 import { RowGroup, Section } from '../Card';
 import { Chip, ChipGroup } from '../Chip';
-import { ChipFilter, type ChipFilterProps } from '../ChipFilter';
+import { ChipFilter, type ChipFilterProps } from '../form/ChipFilter';
 import { showMenu } from '../overlay/dialogs';
 import { Sheet } from '../overlay/Sheet';
 import { Row } from '../Row';
-import { SwitchRow } from '../SwitchRow';
-import { SearchField } from '../TextField';
+import { SwitchRow } from '../form/SwitchRow';
+import { SearchField } from '../form/TextField';
 
 const MAX_PLANT_CODE_CHIP_COUNT = 12;
 

@@ -11,11 +11,11 @@ import type { ConnectionSettings } from '../../runtime/ProjectSession';
 import { spacing } from '../../theme';
 import { Button, ButtonRow } from '../Button';
 import { RowGroup } from '../Card';
-import { NUMERIC_KEYBOARD } from '../keyboardTypes';
+import { NUMERIC_KEYBOARD } from '../form/keyboardTypes';
 import { Sheet } from '../overlay/Sheet';
-import { requestNetworkAccess } from '../requestNetworkAccess';
-import { SwitchRow } from '../SwitchRow';
-import { TextField } from '../TextField';
+import { requestNetworkAccess } from '../actions/requestNetworkAccess';
+import { SwitchRow } from '../form/SwitchRow';
+import { TextField } from '../form/TextField';
 import { ConnectionProblem } from './ConnectionProblem';
 import { describeConnectionStatus } from './connectionText';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { useProjectState } from '../../hooks/useSession';
 import { Screen, type ScreenProps } from '../Screen';
-import { SegmentedControl } from '../SegmentedControl';
+import { SegmentedControl } from '../form/SegmentedControl';
 import { ConnectionStrip } from './ConnectionStrip';
 
 const LIVE_VIEWS = [

@@ -1,8 +1,8 @@
 import { getIntegerRange } from '../../domain/tags/parseTagInput';
 import type { TagType } from '../../domain/tags/types';
-import { NUMERIC_KEYBOARD } from '../keyboardTypes';
-import { SegmentedControl } from '../SegmentedControl';
-import { TextField } from '../TextField';
+import { NUMERIC_KEYBOARD } from '../form/keyboardTypes';
+import { SegmentedControl } from '../form/SegmentedControl';
+import { TextField } from '../form/TextField';
 
 interface WriteValueInputProps {
   type: TagType;

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useServices } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
-import { ensureThumbnail } from '../../runtime/thumbnails';
+import { ensureThumbnail } from '../../runtime/media/thumbnails';
 import { radius, useStyles, type Theme } from '../../theme';
 import { Icon } from '../Icon';
 

@@ -8,8 +8,8 @@ import { useServices } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { radius, spacing, useStyles, type Theme } from '../../theme';
 import { EmptyState } from '../EmptyState';
-import { usePinchGesture } from '../usePinchGesture';
-import { ZoomButtons } from '../ZoomButtons';
+import { usePinchGesture } from '../zoom/usePinchGesture';
+import { ZoomButtons } from '../zoom/ZoomButtons';
 
 const MAX_SCALE = 10;
 const ZOOM_STEP = 1.8;

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 import { SessionContext } from '../../hooks/useSession';
-import { commitTextDrafts } from '../AutosaveTextField';
+import { commitTextDrafts } from '../form/AutosaveTextField';
 
 /** In stacking order. */
 const overlayStore = createStore<{ overlays: ReadonlyMap<string, ReactNode> }>(() => ({

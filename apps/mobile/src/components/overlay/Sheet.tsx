@@ -9,7 +9,7 @@ import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { radius, spacing, useStyles, type Theme } from '../../theme';
 import { Button, ButtonRow } from '../Button';
-import { FormScrollView } from '../FormScrollView';
+import { FormScrollView } from '../form/FormScrollView';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { Text } from '../Text';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { nameSchema } from '../../domain/project/types';
 import { useForm } from '../../hooks/useForm';
 import { Button } from '../Button';
-import { TextField } from '../TextField';
+import { TextField } from '../form/TextField';
 import { presentOverlay } from './Portal';
 import { Sheet } from './Sheet';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { IconButton } from '../IconButton';
-import { TextField, type TextFieldProps } from '../TextField';
+import { TextField, type TextFieldProps } from '../form/TextField';
 import { TagPicker, type TagPickerProps } from './TagPicker';
 
 interface TagFieldProps extends TextFieldProps, Pick<TagPickerProps, 'acceptedKinds'> {

@@ -7,7 +7,7 @@ import { EmptyState, LoadingState } from '../EmptyState';
 import { ConnectionStrip } from '../live/ConnectionStrip';
 import { Notice } from '../Notice';
 import { Sheet } from '../overlay/Sheet';
-import { SearchField } from '../TextField';
+import { SearchField } from '../form/TextField';
 import { TagTreeList } from './TagTreeList';
 import { UNRESOLVED_TYPE } from './useResolvedTags';
 import { useTagTree } from './useTagTree';

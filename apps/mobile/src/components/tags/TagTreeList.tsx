@@ -5,7 +5,7 @@ import { joinDetails } from '../../domain/common/format';
 import { formatTagType, type Radix } from '../../domain/tags/formatTagValue';
 import { hasOwnValue, isExpandable, type TagNode } from '../../domain/tags/tagTree';
 import { spacing, TOUCH_TARGET, useStyles, type Theme } from '../../theme';
-import { GroupedList } from '../GroupedList';
+import { GroupedList } from '../list/GroupedList';
 import { Icon } from '../Icon';
 import { LiveValue } from '../live/ReadingView';
 import { Text } from '../Text';

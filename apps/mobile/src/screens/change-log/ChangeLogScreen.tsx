@@ -4,14 +4,14 @@ import { useDeferredValue, useState } from 'react';
 import { ChangeList } from '../../components/changes/ChangeList';
 import { EmptyState } from '../../components/EmptyState';
 import { showMenu } from '../../components/overlay/dialogs';
-import { usePrintReport } from '../../components/usePrintReport';
+import { usePrintReport } from '../../components/actions/usePrintReport';
 import { getTargetName } from '../../domain/changes/changeTargets';
 import { filterChanges, type ChangeFilter } from '../../domain/changes/filterChanges';
 import { CHANGE_TARGET_LABELS, changeEntrySchema } from '../../domain/changes/types';
 import { joinDetails } from '../../domain/common/format';
 import { useProjectState } from '../../hooks/useSession';
-import { buildChangeLogReport } from '../../reports/changeLogReport';
-import { LogScreen } from './LogScreen';
+import { buildChangeLogReport } from '../../reports/logs/changeLogReport';
+import { FilteredLogScreen } from '../../components/list/FilteredLogScreen';
 
 const TARGET_TYPES = changeEntrySchema.shape.targetType.options;
 
@@ -46,7 +46,7 @@ export function ChangeLogScreen() {
     ]);
 
   return (
-    <LogScreen
+    <FilteredLogScreen
       title="Change Log"
       entryNoun="change"
       totalCount={allEntries.length}
@@ -66,6 +66,6 @@ export function ChangeLogScreen() {
       }
     >
       <ChangeList entries={entries} />
-    </LogScreen>
+    </FilteredLogScreen>
   );
 }

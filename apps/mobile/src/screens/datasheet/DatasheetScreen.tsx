@@ -6,7 +6,7 @@ import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Screen, ScrollColumn } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { SplitView } from '../../components/SplitView';
 import { formatCount, joinDetails } from '../../domain/common/format';
 import {

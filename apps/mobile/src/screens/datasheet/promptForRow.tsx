@@ -5,7 +5,7 @@ import { Button, ButtonRow } from '../../components/Button';
 import { confirmAction } from '../../components/overlay/dialogs';
 import { presentOverlay } from '../../components/overlay/Portal';
 import { Sheet } from '../../components/overlay/Sheet';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/form/TextField';
 import { datasheetRowFormSchema, type DatasheetEdit } from '../../domain/documents/datasheet';
 import type { DatasheetRow } from '../../domain/documents/types';
 import { useForm } from '../../hooks/useForm';

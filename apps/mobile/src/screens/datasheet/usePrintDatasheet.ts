@@ -1,7 +1,7 @@
-import { usePrintReport } from '../../components/usePrintReport';
+import { usePrintReport } from '../../components/actions/usePrintReport';
 import { useSession } from '../../hooks/useSession';
-import { buildDatasheetReport } from '../../reports/datasheetReport';
-import { readImageDataUris } from '../../runtime/readImageDataUris';
+import { buildDatasheetReport } from '../../reports/documents/datasheetReport';
+import { readImageDataUris } from '../../runtime/media/readImageDataUris';
 
 export function usePrintDatasheet() {
   const { store } = useSession();

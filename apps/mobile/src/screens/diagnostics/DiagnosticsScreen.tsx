@@ -10,7 +10,7 @@ import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { ScrollColumn } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
-import { usePrintReport } from '../../components/usePrintReport';
+import { usePrintReport } from '../../components/actions/usePrintReport';
 import type { PingResult } from '../../domain/diagnostics/ping';
 import { describeDataSource } from '../../domain/project/describeDataSource';
 import { useIsLive } from '../../hooks/useConnection';

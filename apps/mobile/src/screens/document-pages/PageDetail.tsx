@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AutosaveTextField } from '../../components/AutosaveTextField';
+import { AutosaveTextField } from '../../components/form/AutosaveTextField';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { FormScrollView } from '../../components/FormScrollView';
+import { FormScrollView } from '../../components/form/FormScrollView';
 import { IconButton } from '../../components/IconButton';
 import { ImageViewer } from '../../components/media/ImageViewer';
 import { ZoomableImage } from '../../components/media/ZoomableImage';

@@ -2,13 +2,13 @@ import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
-import { GroupedList } from '../../components/GroupedList';
+import { GroupedList } from '../../components/list/GroupedList';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { Row } from '../../components/Row';
 import { ScrollColumn } from '../../components/Screen';
-import { SearchField } from '../../components/TextField';
+import { SearchField } from '../../components/form/TextField';
 import { formatCount, joinDetails } from '../../domain/common/format';
 import { createTextMatcher } from '../../domain/common/textSearch';
 import type { DocumentPage } from '../../domain/documents/types';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { presentOverlay } from '../../components/overlay/Portal';
 import { Sheet } from '../../components/overlay/Sheet';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/form/TextField';
 import { formatCount } from '../../domain/common/format';
 import { createPageRangeField } from '../../domain/documents/pageRange';
 import { useForm } from '../../hooks/useForm';

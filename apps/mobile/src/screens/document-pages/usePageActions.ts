@@ -2,7 +2,7 @@ import { DRAWING_MAX_EDGE, pickPhoto } from '../../components/media/pickPhoto';
 import { confirmAction, runAction, showMenu } from '../../components/overlay/dialogs';
 import { promptForName } from '../../components/overlay/promptForName';
 import { showToast } from '../../components/overlay/Toast';
-import { useQuickLinkMenuItem } from '../../components/useQuickLinkMenuItem';
+import { useQuickLinkMenuItem } from '../../components/actions/useQuickLinkMenuItem';
 import { formatCount } from '../../domain/common/format';
 import {
   createPageTransaction,

@@ -1,8 +1,8 @@
-import { usePrintReport } from '../../components/usePrintReport';
+import { usePrintReport } from '../../components/actions/usePrintReport';
 import { PAGE_COLLECTIONS, type PageKind } from '../../domain/documents/pageEdits';
 import { useSession } from '../../hooks/useSession';
-import { buildDocumentPagesReport } from '../../reports/documentPagesReport';
-import { readImageDataUris } from '../../runtime/readImageDataUris';
+import { buildDocumentPagesReport } from '../../reports/documents/documentPagesReport';
+import { readImageDataUris } from '../../runtime/media/readImageDataUris';
 import { PAGE_KINDS } from './pageKinds';
 import { promptForPageRange } from './promptForPageRange';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
-import { GroupedList } from '../../components/GroupedList';
+import { GroupedList } from '../../components/list/GroupedList';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Row } from '../../components/Row';

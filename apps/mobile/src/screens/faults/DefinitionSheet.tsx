@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { NUMERIC_KEYBOARD } from '../../components/keyboardTypes';
+import { NUMERIC_KEYBOARD } from '../../components/form/keyboardTypes';
 import { Sheet } from '../../components/overlay/Sheet';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { TagField } from '../../components/tags/TagField';
 import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/form/TextField';
 import { createDefinitionForm, definitionFormSchema } from '../../domain/alarms/definitionForm';
 import {
   ALARM_SEVERITIES,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowGroupItem } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { VirtualList } from '../../components/VirtualList';
+import { VirtualList } from '../../components/list/VirtualList';
 import { isEventMonitored, type AlarmCoverage } from '../../domain/alarms/eventLists';
 import { formatDate } from '../../domain/common/format';
 import { useCurrentTime } from '../../hooks/useCurrentTime';

@@ -2,11 +2,11 @@ import { subHours } from 'date-fns/subHours';
 
 import { Button, ButtonRow } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { ChipFilter } from '../../components/ChipFilter';
+import { ChipFilter } from '../../components/form/ChipFilter';
 import { Sheet } from '../../components/overlay/Sheet';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { SwitchRow } from '../../components/SwitchRow';
-import { SearchField } from '../../components/TextField';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
+import { SwitchRow } from '../../components/form/SwitchRow';
+import { SearchField } from '../../components/form/TextField';
 import { EMPTY_HISTORY_FILTER, type HistoryFilter } from '../../domain/alarms/eventLists';
 import { ALARM_SEVERITIES, ALARM_SEVERITY_LABELS } from '../../domain/alarms/types';
 import { formatCount } from '../../domain/common/format';

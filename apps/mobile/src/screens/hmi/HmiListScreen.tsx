@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, ButtonRow } from '../../components/Button';
-import { GroupedList } from '../../components/GroupedList';
+import { GroupedList } from '../../components/list/GroupedList';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';

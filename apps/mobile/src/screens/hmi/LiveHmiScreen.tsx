@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
-import { GroupedList } from '../../components/GroupedList';
+import { GroupedList } from '../../components/list/GroupedList';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { LiveScreen } from '../../components/live/LiveScreen';

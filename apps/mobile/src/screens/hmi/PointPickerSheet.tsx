@@ -2,12 +2,12 @@ import { useDeferredValue, useState } from 'react';
 
 import { Button, ButtonRow } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { GroupedList } from '../../components/GroupedList';
+import { GroupedList } from '../../components/list/GroupedList';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Row } from '../../components/Row';
-import { SearchField } from '../../components/TextField';
+import { SearchField } from '../../components/form/TextField';
 import { Touchable } from '../../components/Touchable';
 import { formatCount, joinDetails } from '../../domain/common/format';
 import { DEFAULT_IO_QUERY, filterPoints } from '../../domain/io/pointQuery';

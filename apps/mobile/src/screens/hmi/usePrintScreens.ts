@@ -1,9 +1,9 @@
-import { usePrintReport } from '../../components/usePrintReport';
+import { usePrintReport } from '../../components/actions/usePrintReport';
 import { resolveTagPaths } from '../../domain/hmi/elements';
 import type { HmiScreen } from '../../domain/hmi/types';
 import { PENDING_READING } from '../../domain/tags/readings';
 import { useSession } from '../../hooks/useSession';
-import { buildHmiReport } from '../../reports/hmiReport';
+import { buildHmiReport } from '../../reports/hmi/hmiReport';
 
 /** Returns a function that offers to print or share screens. Only the `live` mode reads from the controller. */
 export function usePrintScreens() {

@@ -1,7 +1,7 @@
 import { RowGroup, Section } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
-import { useExportList } from '../../components/useExportList';
+import { useExportList } from '../../components/actions/useExportList';
 import { formatCount } from '../../domain/common/format';
 import { useProjectState } from '../../hooks/useSession';
 import type { ExportList } from '../../import-export/export/createListTables';

@@ -5,7 +5,7 @@ import { HeroButton } from '../../components/HeroButton';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { useExportList } from '../../components/useExportList';
+import { useExportList } from '../../components/actions/useExportList';
 import { LIST_TYPES, type ListType } from '../../import-export/listTypes';
 import { ExportSection } from './ExportSection';
 import { LastImportNotice } from './LastImportNotice';

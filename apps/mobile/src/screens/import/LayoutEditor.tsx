@@ -1,7 +1,7 @@
 import { RowGroup, Section } from '../../components/Card';
 import { showMenu } from '../../components/overlay/dialogs';
 import { Row } from '../../components/Row';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchRow } from '../../components/form/SwitchRow';
 import { joinDetails } from '../../domain/common/format';
 import { collapseWhitespace } from '../../import-export/read/cleanCellText';
 import {

@@ -1,4 +1,4 @@
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { LIST_LABELS, LIST_TYPES, type ListType } from '../../import-export/listTypes';
 
 const OPTIONS = LIST_TYPES.map((type) => ({ value: type, label: LIST_LABELS[type] }));

@@ -2,8 +2,8 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Section } from '../../components/Card';
-import { GroupedList } from '../../components/GroupedList';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { GroupedList } from '../../components/list/GroupedList';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { Text } from '../../components/Text';
 import { formatCount, formatInteger } from '../../domain/common/format';
 import type { ImportPreview } from '../../import-export/buildPreview';

@@ -1,6 +1,6 @@
 import { Section } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { formatCount } from '../../domain/common/format';
 import { IO_KIND_OPTIONS } from '../../domain/io/pointFields';
 import type { ImportPreview, ImportSettings } from '../../import-export/buildPreview';

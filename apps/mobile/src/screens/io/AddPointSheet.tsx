@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow } from '../../components/Button';
 import { Sheet } from '../../components/overlay/Sheet';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { TagField } from '../../components/tags/TagField';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/form/TextField';
 import { createAddTransaction } from '../../domain/io/pointEdits';
 import {
   createPointFieldsSchema,

@@ -6,14 +6,14 @@ import { IoStatusIcon } from '../../components/io/IoStatusIcon';
 import { LiveValue } from '../../components/live/ReadingView';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { formatDateTime, formatNameList, joinDetails } from '../../domain/common/format';
 import { describeCheckSource, describePathMismatch } from '../../domain/io/checkRecord';
 import { listPointsSharingAddress } from '../../domain/io/duplicateAddresses';
 import { getLivePath } from '../../domain/io/livePath';
 import { IO_KIND_LABELS, IO_STATUS_LABELS, IO_STATUSES, type IoPoint } from '../../domain/io/types';
 import { useProjectState } from '../../hooks/useSession';
-import { useTrendSetup } from '../trends/useTrendSetup';
+import { useTrendSetup } from '../../components/actions/useTrendSetup';
 import { PointFields } from './PointFields';
 import { usePointActions } from './usePointActions';
 

@@ -12,7 +12,7 @@ import { showMenu } from '../../components/overlay/dialogs';
 import { showToast } from '../../components/overlay/Toast';
 import { Screen, ScrollColumn } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
-import { useExportList } from '../../components/useExportList';
+import { useExportList } from '../../components/actions/useExportList';
 import { formatCount, formatInteger } from '../../domain/common/format';
 import { filterPoints } from '../../domain/io/pointQuery';
 import { sortPoints } from '../../domain/io/sortPoints';

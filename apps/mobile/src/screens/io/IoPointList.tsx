@@ -2,10 +2,10 @@ import { useEffect, useMemo, useRef } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { GroupedList } from '../../components/GroupedList';
+import { GroupedList } from '../../components/list/GroupedList';
 import { WarningLink } from '../../components/io/WarningLink';
 import { ScrollColumn } from '../../components/Screen';
-import type { VirtualListRef } from '../../components/VirtualList';
+import type { VirtualListRef } from '../../components/list/VirtualList';
 import { formatInteger, joinDetails } from '../../domain/common/format';
 import { findDuplicatePointIds } from '../../domain/io/duplicateAddresses';
 import { clearFilters, isPathMissing, type IoQuery } from '../../domain/io/pointQuery';

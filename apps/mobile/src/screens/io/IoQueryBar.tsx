@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
-import { SearchField } from '../../components/TextField';
+import { SearchField } from '../../components/form/TextField';
 import { clearFilters, describeFilters, type IoQuery } from '../../domain/io/pointQuery';
 
 interface IoQueryBarProps {

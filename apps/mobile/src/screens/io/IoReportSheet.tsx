@@ -3,16 +3,16 @@ import { useState } from 'react';
 import { Button, ButtonRow } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { Sheet } from '../../components/overlay/Sheet';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchRow } from '../../components/form/SwitchRow';
 import { Text } from '../../components/Text';
-import { usePrintReport } from '../../components/usePrintReport';
+import { usePrintReport } from '../../components/actions/usePrintReport';
 import { formatCount, formatInteger, joinDetails } from '../../domain/common/format';
 import { describeFilters, type IoQuery } from '../../domain/io/pointQuery';
 import type { IoPoint } from '../../domain/io/types';
 import { useServices } from '../../hooks/useRuntime';
 import { useProjectState, useSession } from '../../hooks/useSession';
-import { buildIoReport } from '../../reports/ioReport';
-import { loadReportPhotos } from '../../runtime/io/loadReportPhotos';
+import { buildIoReport } from '../../reports/io/ioReport';
+import { loadReportPhotos } from '../../runtime/media/loadReportPhotos';
 
 interface IoReportSheetProps {
   query: IoQuery;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AutosaveTextField } from '../../components/AutosaveTextField';
+import { AutosaveTextField } from '../../components/form/AutosaveTextField';
 import { Section } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../components/overlay/Toast';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { TagPicker } from '../../components/tags/TagPicker';
 import { IO_FIELD_LABELS, IO_KIND_OPTIONS, type IoTextField } from '../../domain/io/pointFields';
 import type { IoPoint } from '../../domain/io/types';

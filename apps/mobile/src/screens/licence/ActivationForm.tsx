@@ -7,7 +7,7 @@ import { CameraDeniedNotice } from '../../components/media/CameraDeniedNotice';
 import { Notice } from '../../components/Notice';
 import { runAction } from '../../components/overlay/dialogs';
 import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/form/TextField';
 import { useRuntime } from '../../hooks/useRuntime';
 import { radius, useStyles, type Theme } from '../../theme';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Sheet } from '../../components/overlay/Sheet';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/form/TextField';
 import { suggestProblemNote } from '../../domain/io/loop-check/checkEvidence';
 import type { IoPoint } from '../../domain/io/types';
 import { useSession } from '../../hooks/useSession';

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { GroupedList } from '../../components/GroupedList';
+import { GroupedList } from '../../components/list/GroupedList';
 import { IoStatusIcon } from '../../components/io/IoStatusIcon';
 import { Row } from '../../components/Row';
-import type { VirtualListRef } from '../../components/VirtualList';
+import type { VirtualListRef } from '../../components/list/VirtualList';
 import { joinDetails } from '../../domain/common/format';
 import type { CheckSequence } from '../../domain/io/loop-check/checkSequence';
 import { IO_STATUS_LABELS, type IoPoint } from '../../domain/io/types';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IoStatusBar } from '../../components/IoStatusBar';
+import { IoStatusBar } from '../../components/io/IoStatusBar';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { formatCount, formatInteger, joinDetails } from '../../domain/common/format';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getIoStatusColor } from '../../components/IoStatusBar';
+import { getIoStatusColor } from '../../components/io/IoStatusBar';
 import { Text } from '../../components/Text';
 import { formatInteger } from '../../domain/common/format';
 import { getStatusPercentage } from '../../domain/io/statusCounts';

@@ -1,6 +1,6 @@
 import { confirmAction, showMenu, showMessage } from '../../components/overlay/dialogs';
 import { promptForName } from '../../components/overlay/promptForName';
-import { useQuickLinkMenuItem } from '../../components/useQuickLinkMenuItem';
+import { useQuickLinkMenuItem } from '../../components/actions/useQuickLinkMenuItem';
 import { getTargetName } from '../../domain/changes/changeTargets';
 import { CHANGE_TARGET_LABELS } from '../../domain/changes/types';
 import { joinDetails } from '../../domain/common/format';

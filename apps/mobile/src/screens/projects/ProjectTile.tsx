@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { getIoStatusColor, IoStatusBar } from '../../components/IoStatusBar';
+import { getIoStatusColor, IoStatusBar } from '../../components/io/IoStatusBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatCount } from '../../domain/common/format';

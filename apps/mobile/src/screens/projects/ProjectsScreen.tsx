@@ -10,8 +10,8 @@ import { runAction, showMenu } from '../../components/overlay/dialogs';
 import { Screen } from '../../components/Screen';
 import type { Project } from '../../domain/project/types';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useBackupActions } from '../backup/useBackupActions';
-import { OpenSampleButton } from '../sample/OpenSampleButton';
+import { useBackupActions } from './backup/useBackupActions';
+import { OpenSampleButton } from './OpenSampleButton';
 import { ProjectGrid } from './ProjectGrid';
 import { useProjectActions } from './useProjectActions';
 

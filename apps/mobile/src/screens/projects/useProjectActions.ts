@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { offerActivation } from '../../components/offerActivation';
+import { offerActivation } from '../../components/actions/offerActivation';
 import { confirmAction, runAction, type MenuItem } from '../../components/overlay/dialogs';
 import { promptForName } from '../../components/overlay/promptForName';
 import { hideToast } from '../../components/overlay/Toast';

@@ -9,7 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import JetBrainsMonoBold from '../../../assets/fonts/JetBrainsMonoNL-Bold.ttf';
 import JetBrainsMonoRegular from '../../../assets/fonts/JetBrainsMonoNL-Regular.ttf';
 import JetBrainsMonoSemiBold from '../../../assets/fonts/JetBrainsMonoNL-SemiBold.ttf';
-import { commitTextDrafts } from '../../components/AutosaveTextField';
+import { commitTextDrafts } from '../../components/form/AutosaveTextField';
 import { OverlayHost } from '../../components/overlay/Portal';
 import { ToastHost } from '../../components/overlay/Toast';
 import { useRuntime, useSettings } from '../../hooks/useRuntime';

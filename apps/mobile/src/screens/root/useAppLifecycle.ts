@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState, Keyboard, type AppStateStatus } from 'react-native';
 
-import { commitTextDrafts } from '../../components/AutosaveTextField';
+import { commitTextDrafts } from '../../components/form/AutosaveTextField';
 import type { AppRuntime } from '../../runtime/AppRuntime';
 
 export function useAppLifecycle(runtime: AppRuntime): void {

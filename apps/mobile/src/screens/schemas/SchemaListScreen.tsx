@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { GroupedList } from '../../components/GroupedList';
+import { GroupedList } from '../../components/list/GroupedList';
 import { IconButton } from '../../components/IconButton';
 import { showMenu } from '../../components/overlay/dialogs';
 import { Row } from '../../components/Row';

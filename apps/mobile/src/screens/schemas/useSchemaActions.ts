@@ -4,9 +4,9 @@ import { openImport } from '../../components/actions/navigation';
 import { openChangeLog } from '../../components/changes/ChangeList';
 import { confirmAction, type MenuItem } from '../../components/overlay/dialogs';
 import { promptForName } from '../../components/overlay/promptForName';
-import { useExportList } from '../../components/useExportList';
-import { usePrintReport } from '../../components/usePrintReport';
-import { useQuickLinkMenuItem } from '../../components/useQuickLinkMenuItem';
+import { useExportList } from '../../components/actions/useExportList';
+import { usePrintReport } from '../../components/actions/usePrintReport';
+import { useQuickLinkMenuItem } from '../../components/actions/useQuickLinkMenuItem';
 import { formatCount } from '../../domain/common/format';
 import type { TaskMonitor } from '../../domain/common/task';
 import { generateUniqueName } from '../../domain/schema/edits/placement';
@@ -15,8 +15,8 @@ import { renameSchema } from '../../domain/schema/edits/updateItems';
 import { createDeleteTransaction, createEditTransaction } from '../../domain/schema/schemaTransactions';
 import type { NetworkSchema } from '../../domain/schema/types';
 import { useSession } from '../../hooks/useSession';
-import { buildSchemaReport } from '../../reports/schemaReport';
-import { readImageDataUris } from '../../runtime/readImageDataUris';
+import { buildSchemaReport } from '../../reports/schema/schemaReport';
+import { readImageDataUris } from '../../runtime/media/readImageDataUris';
 import type { ProjectStore } from '../../storage/ProjectStore';
 
 export function openSchema(schemaId: string): void {

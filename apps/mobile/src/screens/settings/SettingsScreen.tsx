@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
-import { AutosaveTextField } from '../../components/AutosaveTextField';
+import { AutosaveTextField } from '../../components/form/AutosaveTextField';
 import { Button } from '../../components/Button';
 import { RowGroup, Section } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
+import { SwitchRow } from '../../components/form/SwitchRow';
 import { formatDate } from '../../domain/common/format';
 import { MAX_NAME_LENGTH } from '../../domain/project/types';
 import { SAFETY_NOTICE } from '../../domain/settings/types';

@@ -14,15 +14,15 @@ import { SplitView } from '../../components/SplitView';
 import { TagTreeList } from '../../components/tags/TagTreeList';
 import { useTagTree } from '../../components/tags/useTagTree';
 import { Text } from '../../components/Text';
-import { SearchField } from '../../components/TextField';
-import { usePrintReport } from '../../components/usePrintReport';
+import { SearchField } from '../../components/form/TextField';
+import { usePrintReport } from '../../components/actions/usePrintReport';
 import { formatCount } from '../../domain/common/format';
 import type { Radix } from '../../domain/tags/formatTagValue';
 import { hasOwnValue, type TagNode } from '../../domain/tags/tagTree';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useProjectState, useSession } from '../../hooks/useSession';
 import { buildTagValuesReport } from '../../reports/tagValuesReport';
-import { useTrendSetup } from '../trends/useTrendSetup';
+import { useTrendSetup } from '../../components/actions/useTrendSetup';
 import { TagBrowserEmptyState } from './TagBrowserEmptyState';
 import { TagDetail } from './TagDetail';
 

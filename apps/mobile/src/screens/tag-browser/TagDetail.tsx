@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { StaleLabel } from '../../components/live/ReadingView';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/overlay/Toast';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { Text } from '../../components/Text';
 import { joinDetails } from '../../domain/common/format';
 import { formatTagValue, type Radix } from '../../domain/tags/formatTagValue';

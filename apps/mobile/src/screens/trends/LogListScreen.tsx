@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { navigateBack } from '../../components/actions/navigation';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { GroupedList } from '../../components/GroupedList';
+import { GroupedList } from '../../components/list/GroupedList';
 import { IconButton } from '../../components/IconButton';
 import { showMenu } from '../../components/overlay/dialogs';
 import { Pill } from '../../components/Pill';

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { RowGroup } from '../../components/Card';
 import { showMenu } from '../../components/overlay/dialogs';
 import { Row } from '../../components/Row';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchRow } from '../../components/form/SwitchRow';
 import { formatCount, joinDetails } from '../../domain/common/format';
 import { formatInterval } from '../../domain/trends/trendText';
 import { TREND_INTERVALS_MS } from '../../domain/trends/types';

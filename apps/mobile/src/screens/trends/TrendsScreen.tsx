@@ -11,7 +11,7 @@ import { confirmAction } from '../../components/overlay/dialogs';
 import { ScrollColumn } from '../../components/Screen';
 import { SplitView } from '../../components/SplitView';
 import { TagPicker } from '../../components/tags/TagPicker';
-import { usePrintReport } from '../../components/usePrintReport';
+import { usePrintReport } from '../../components/actions/usePrintReport';
 import { selectDescriptionIndex } from '../../domain/io/tagDescriptionIndex';
 import { describeDataSource } from '../../domain/project/describeDataSource';
 import { NUMERIC_TAG_KINDS } from '../../domain/tags/types';
@@ -27,7 +27,7 @@ import { ToolbarPill } from './ChartToolbar';
 import { PHONE_CHART_HEIGHT, TrendChart } from './TrendChart';
 import { useChartNavigation } from './useChartNavigation';
 import { useLogStopAlert } from './useLogStopAlert';
-import { useTrendSetup } from './useTrendSetup';
+import { useTrendSetup } from '../../components/actions/useTrendSetup';
 import { useTrendSnapshot } from './useTrendSnapshot';
 
 /** The header, view switcher, chart toolbars, connection strip and tab bar. */

@@ -1,7 +1,7 @@
 import { formatByteSize, formatCount, formatDuration, joinDetails } from '../../domain/common/format';
 import type { LogStopReason, TrendSession } from '../../domain/trends/types';
 import { sumByteSizes } from '../../storage/transfer';
-import type { LogFileInfo } from '../../storage/trendLog/TrendLogFiles';
+import type { LogFileInfo } from '../../storage/trend-log/TrendLogFiles';
 import type { Tone } from '../../theme';
 
 interface LogStatus {

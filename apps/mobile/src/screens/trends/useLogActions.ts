@@ -13,8 +13,8 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { CSV_MIME_TYPE } from '../../domain/common/csv';
 import { getFileName } from '../../storage/paths';
-import { exportLogArchive, exportLogFile } from '../../storage/trendLog/exportTrendLog';
-import type { LogFileInfo } from '../../storage/trendLog/TrendLogFiles';
+import { exportLogArchive, exportLogFile } from '../../storage/trend-log/exportTrendLog';
+import type { LogFileInfo } from '../../storage/trend-log/TrendLogFiles';
 
 export function useLogActions() {
   const runtime = useRuntime();

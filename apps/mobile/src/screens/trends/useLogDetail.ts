@@ -4,7 +4,7 @@ import { runAction } from '../../components/overlay/dialogs';
 import { TaskCancelledError } from '../../domain/common/task';
 import type { SampleBuffer } from '../../domain/trends/SampleBuffer';
 import type { TimeRange } from '../../domain/trends/types';
-import type { LoadedTrendLog, TrendLogDetail } from '../../storage/trendLog/loadTrendLog';
+import type { LoadedTrendLog, TrendLogDetail } from '../../storage/trend-log/loadTrendLog';
 
 /** Lets a gesture end before files are read. */
 const READ_DELAY_MS = 150;

@@ -4,7 +4,7 @@ import { filter, throttleTime } from 'rxjs';
 import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useSession } from '../../hooks/useSession';
-import type { TrendRecorder, TrendSnapshot } from '../../runtime/TrendRecorder';
+import type { TrendRecorder, TrendSnapshot } from '../../runtime/trends/TrendRecorder';
 
 const REDRAW_INTERVAL_MS = 200;
 

@@ -3,15 +3,15 @@ import { useDeferredValue, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { GroupedList } from '../../components/GroupedList';
+import { GroupedList } from '../../components/list/GroupedList';
 import { showMenu } from '../../components/overlay/dialogs';
-import { usePrintReport } from '../../components/usePrintReport';
+import { usePrintReport } from '../../components/actions/usePrintReport';
 import { joinDetails } from '../../domain/common/format';
 import { createTextMatcher } from '../../domain/common/textSearch';
 import { WRITE_OUTCOMES, writeLogEntrySchema, type WriteLogEntry } from '../../domain/tags/records';
 import { useProjectState } from '../../hooks/useSession';
-import { buildWriteLogReport } from '../../reports/writeLogReport';
-import { LogScreen } from '../change-log/LogScreen';
+import { buildWriteLogReport } from '../../reports/logs/writeLogReport';
+import { FilteredLogScreen } from '../../components/list/FilteredLogScreen';
 import { WriteLogRow } from './WriteLogRow';
 
 export function WriteLogScreen() {
@@ -42,7 +42,7 @@ export function WriteLogScreen() {
     ]);
 
   return (
-    <LogScreen
+    <FilteredLogScreen
       title="Write Log"
       entryNoun="write"
       totalCount={allEntries.length}
@@ -68,6 +68,6 @@ export function WriteLogScreen() {
         keyExtractor={(entry) => entry.id}
         renderRow={(entry) => <WriteLogRow entry={entry} />}
       />
-    </LogScreen>
+    </FilteredLogScreen>
   );
 }

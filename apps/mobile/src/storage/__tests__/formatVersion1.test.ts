@@ -14,7 +14,7 @@ import { extractBackup } from '../backup/extractBackup';
 import type { FileStore } from '../FileStore';
 import { getLogDirectory } from '../paths';
 import type { ProjectStore } from '../ProjectStore';
-import { LINE_END, parseLogRow } from '../trendLog/logFormat';
+import { LINE_END, parseLogRow } from '../trend-log/logFormat';
 
 /** These files were written by version 1.0.0. Every later version must open them, so never regenerate them. */
 function readFixture(name: 'device.zip' | 'backup.zip' | 'expected.json'): Buffer {

@@ -1,4 +1,4 @@
 import { withProject } from '../../../components/withProject';
-import { SchemaEditorScreen } from '../../../screens/schema-editor/SchemaEditorScreen';
+import { SchemaEditorScreen } from '../../../screens/schemas/editor/SchemaEditorScreen';
 
 export default withProject('Schema', SchemaEditorScreen);

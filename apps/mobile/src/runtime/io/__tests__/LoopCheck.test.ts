@@ -9,7 +9,7 @@ import { ControllerError, type ControllerClient } from '../../../controller/Cont
 import { BOOL } from '../../../controller/simulator/dataTypes';
 import { createDeleteTransaction, createEditTransaction } from '../../../domain/io/pointEdits';
 import { DEFAULT_IO_QUERY } from '../../../domain/io/pointQuery';
-import { buildIoReport } from '../../../reports/ioReport';
+import { buildIoReport } from '../../../reports/io/ioReport';
 
 const CYCLE_MS = 300;
 const OUTPUT = { path: 'Local:2:O.Data.0', tag: 'Y1', terminal: 'X3:1' };

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { ButtonRow } from '../../../components/Button';
 import { Section } from '../../../components/Card';
-import { NUMERIC_KEYBOARD } from '../../../components/keyboardTypes';
-import { SegmentedControl } from '../../../components/SegmentedControl';
+import { NUMERIC_KEYBOARD } from '../../../components/form/keyboardTypes';
+import { SegmentedControl } from '../../../components/form/SegmentedControl';
 import { TagField } from '../../../components/tags/TagField';
-import { TextField } from '../../../components/TextField';
+import { TextField } from '../../../components/form/TextField';
 import { parseDecimal } from '../../../domain/common/parseDecimal';
 import { findBoundPoint } from '../../../domain/hmi/elements';
 import {
