@@ -1,8 +1,15 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
 const SOURCE = 'apps/mobile/src';
 const FAMILIES = ['logix', 'omron', 'pccc'];
+/** project-home offers the reports and actions of the other features, so it may import them. */
+const INDEPENDENT_FEATURES = readdirSync(join(__dirname, SOURCE, 'screens')).filter(
+  (name) => name !== 'project-home',
+);
 const TESTS = ['**/__tests__/**'];
 
 /** Each layer may import only from the layers after it. Directories in one layer are independent. */
@@ -153,6 +160,23 @@ module.exports = [
     [FRAMEWORK_PATTERN, { regex: '^@ferrule/mobile|/apps/', message: 'A package must not import the app.' }],
   ),
   ...layerConfigs,
+  {
+    files: [`${SOURCE}/screens/**`],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: join(__dirname, SOURCE, 'screens'),
+          zones: INDEPENDENT_FEATURES.map((feature) => ({
+            target: feature,
+            from: '.',
+            except: [feature],
+            message: 'Move what two features share to components/.',
+          })),
+        },
+      ],
+    },
+  },
   {
     files: [...TESTS, 'dev/**', 'e2e/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [RELATIVE_WORKSPACE_PATTERN] }] },
