@@ -5,11 +5,10 @@ const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
 const SOURCE = 'apps/mobile/src';
+const SCREENS_DIRECTORY = join(__dirname, SOURCE, 'screens');
 const FAMILIES = ['logix', 'omron', 'pccc'];
 /** project-home offers the reports and actions of the other features, so it may import them. */
-const INDEPENDENT_FEATURES = readdirSync(join(__dirname, SOURCE, 'screens')).filter(
-  (name) => name !== 'project-home',
-);
+const INDEPENDENT_FEATURES = readdirSync(SCREENS_DIRECTORY).filter((name) => name !== 'project-home');
 const TESTS = ['**/__tests__/**'];
 
 /** Each layer may import only from the layers after it. Directories in one layer are independent. */
@@ -113,6 +112,7 @@ module.exports = [
     ],
   },
   ...expoConfig,
+  { files: ['*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
@@ -166,7 +166,7 @@ module.exports = [
       'import/no-restricted-paths': [
         'error',
         {
-          basePath: join(__dirname, SOURCE, 'screens'),
+          basePath: SCREENS_DIRECTORY,
           zones: INDEPENDENT_FEATURES.map((feature) => ({
             target: feature,
             from: '.',
