@@ -1,10 +1,10 @@
 import { createContext, useImperativeHandle, useRef, type Ref } from 'react';
-import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 /** A field reports its container when it gains the focus, and null when it loses it. */
 export const FieldFocusContext = createContext<((field: View | null) => void) | undefined>(undefined);
 
-interface FormScrollViewProps extends Omit<ScrollViewProps, 'onContentSizeChange' | 'onLayout' | 'onScroll'> {
+interface FormScrollViewProps extends Omit<ScrollViewProps, 'onContentSizeChange' | 'onLayout'> {
   ref?: Ref<ScrollView | null>;
 }
 
@@ -12,7 +12,7 @@ interface FormScrollViewProps extends Omit<ScrollViewProps, 'onContentSizeChange
 export function FormScrollView({ ref, children, ...props }: FormScrollViewProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const focusedFieldRef = useRef<View>(null);
-  const scrollOffsetRef = useRef(0);
+  const contentTopRef = useRef<View>(null);
   const heightRef = useRef(0);
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollViewRef.current, []);
 
@@ -22,12 +22,14 @@ export function FormScrollView({ ref, children, ...props }: FormScrollViewProps)
   const revealFocusedField = (hasShrunk: boolean) => {
     const field = focusedFieldRef.current?.getBoundingClientRect();
     const viewport = scrollViewRef.current?.getNativeScrollRef()?.getBoundingClientRect();
-    if (!field || !viewport) return;
+    // The offset of the last scroll event can be older than these rectangles.
+    const contentTop = contentTopRef.current?.getBoundingClientRect().top;
+    if (!field || !viewport || contentTop === undefined) return;
     const isScrolledAway = field.bottom < viewport.top || (field.top > viewport.bottom && !hasShrunk);
     // The top of a field that is higher than the viewport stays visible.
     const distance = Math.min(Math.max(0, field.bottom - viewport.bottom), field.top - viewport.top);
     if (distance !== 0 && !isScrolledAway)
-      scrollViewRef.current?.scrollTo({ y: scrollOffsetRef.current + distance, animated: false });
+      scrollViewRef.current?.scrollTo({ y: viewport.top - contentTop + distance, animated: false });
   };
   const scheduleReveal = (hasShrunk: boolean) => {
     // A layout event precedes the native resize, and `scrollTo` is clamped to the native size.
@@ -39,10 +41,6 @@ export function FormScrollView({ ref, children, ...props }: FormScrollViewProps)
       ref={scrollViewRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => {
-        scrollOffsetRef.current = nativeEvent.contentOffset.y;
-      }}
       onLayout={({ nativeEvent: { layout } }) => {
         scheduleReveal(layout.height < heightRef.current);
         heightRef.current = layout.height;
@@ -50,7 +48,10 @@ export function FormScrollView({ ref, children, ...props }: FormScrollViewProps)
       onContentSizeChange={() => scheduleReveal(false)}
       {...props}
     >
+      <View ref={contentTopRef} collapsable={false} style={styles.contentTop} />
       <FieldFocusContext value={setFocusedField}>{children}</FieldFocusContext>
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ contentTop: { position: 'absolute', top: 0 } });
