@@ -121,7 +121,7 @@ export function HmiCanvas({
         scrollEventThrottle={16}
         onScroll={({ nativeEvent: { contentOffset } }) => {
           scrollOffsetRef.current = contentOffset.y;
-          setRoundedOffset(Math.round(contentOffset.y / OFFSET_STEP) * OFFSET_STEP);
+          startTransition(() => setRoundedOffset(Math.round(contentOffset.y / OFFSET_STEP) * OFFSET_STEP));
         }}
       >
         {width > 0 && (

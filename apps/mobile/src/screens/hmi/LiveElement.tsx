@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
@@ -34,7 +35,7 @@ function describeElement(element: HmiElement, { status, text, note }: ElementDis
 }
 
 /** Polls its own tag, so that a changed value re-renders this element only. During Simulation it polls nothing. */
-export function LiveElement({ element, scale, actions }: LiveElementProps) {
+export const LiveElement = memo(function LiveElement({ element, scale, actions }: LiveElementProps) {
   const { isSimulating, requestWrite, showDetails } = actions;
   const reading = useTagReading(isSimulating ? undefined : element.tagPath);
   const display = isSimulating ? createSimulatedDisplay(element) : createReadingDisplay(element, reading);
@@ -60,7 +61,7 @@ export function LiveElement({ element, scale, actions }: LiveElementProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { flexDirection: 'row', alignItems: 'center' },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AutosaveTextField } from '../../components/form/AutosaveTextField';
@@ -7,7 +7,12 @@ import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../components/overlay/Toast';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { TagPicker } from '../../components/tags/TagPicker';
-import { IO_FIELD_LABELS, IO_KIND_OPTIONS, type IoTextField } from '../../domain/io/pointFields';
+import {
+  IO_FIELD_LABELS,
+  IO_KIND_OPTIONS,
+  type IoField,
+  type IoTextField,
+} from '../../domain/io/pointFields';
 import type { IoPoint } from '../../domain/io/types';
 import { spacing } from '../../theme';
 import { usePointActions } from './usePointActions';
@@ -16,11 +21,17 @@ import { usePointActions } from './usePointActions';
 const HALF_WIDTH_CAPACITY = 14;
 
 interface PointFieldsProps {
-  point: IoPoint;
+  point: Pick<IoPoint, 'id' | IoField>;
+}
+
+/** A new status or photo does not render the fields again. */
+function areFieldsEqual({ point: previous }: PointFieldsProps, { point: next }: PointFieldsProps): boolean {
+  const fields = Object.keys(IO_FIELD_LABELS) as IoField[];
+  return previous.id === next.id && fields.every((field) => previous[field] === next[field]);
 }
 
 /** The editable fields of a point. Each is saved when its edit is finished. Give it a `key` per point. */
-export function PointFields({ point }: PointFieldsProps) {
+export const PointFields = memo(function PointFields({ point }: PointFieldsProps) {
   const { setField } = usePointActions();
   const [rejection, setRejection] = useState<{ field: IoTextField; message: string }>();
   const [rejectionCounts, setRejectionCounts] = useState<Partial<Record<IoTextField, number>>>({});
@@ -78,7 +89,7 @@ export function PointFields({ point }: PointFieldsProps) {
       )}
     </>
   );
-}
+}, areFieldsEqual);
 
 const styles = StyleSheet.create({
   wiring: { gap: spacing.md },
