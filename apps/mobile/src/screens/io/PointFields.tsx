@@ -59,7 +59,7 @@ export const PointFields = memo(function PointFields({ point }: PointFieldsProps
   return (
     <>
       <AutosaveTextField key={`tag-${rejectionCounts.tag}`} {...bindField('tag')} />
-      <AutosaveTextField autoCapitalize="sentences" {...bindField('description')} />
+      <AutosaveTextField multiline autoCapitalize="sentences" {...bindField('description')} />
       <View style={[styles.wiring, fitsInRow && styles.row]}>
         <AutosaveTextField style={fitsInRow && styles.column} {...bindField('terminal')} />
         <AutosaveTextField style={fitsInRow && styles.column} {...bindField('cable')} />
