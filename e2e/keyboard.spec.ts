@@ -13,6 +13,7 @@ test('the write sheet shows its field, error, warning and button above the keybo
   await app.openProject('/live', { fields: { useSimulator: true } });
   await app.connect();
   await app.pressButtons(/^Fill_Volume/, 'Write…');
+  await expect(app.getField('New value')).toBeFocused();
   await page.setViewportSize(AREA_ABOVE_KEYBOARD);
   await page.keyboard.type('40000');
   for (const locator of [
@@ -22,6 +23,11 @@ test('the write sheet shows its field, error, warning and button above the keybo
     app.getButton('Write'),
   ])
     await expect(locator).toBeInViewport(FULLY_VISIBLE);
+
+  // The field has the focus through `autoFocus` alone, and returns into view at the next layout change.
+  await app.getField('New value').evaluate((input) => input.closest('div[tabindex="0"]')?.scroll(0, 40));
+  await page.setViewportSize({ ...AREA_ABOVE_KEYBOARD, height: AREA_ABOVE_KEYBOARD.height + 8 });
+  await expect(app.getField('New value')).toBeInViewport(FULLY_VISIBLE);
 });
 
 test('a form scrolls its focused field into the area above the keyboard', async ({ app, page }) => {

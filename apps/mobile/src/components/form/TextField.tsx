@@ -1,4 +1,4 @@
-import { use, useRef, useState, type ReactNode, type Ref } from 'react';
+import { use, useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -47,6 +47,12 @@ export function TextField({
   const setFocusedField = use(FieldFocusContext);
   const containerRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
+  // With `autoFocus`, the focus event can precede the assignment of `containerRef`.
+  useLayoutEffect(() => {
+    if (!isFocused) return;
+    setFocusedField?.(containerRef.current);
+    return () => setFocusedField?.(null);
+  }, [isFocused, setFocusedField]);
   // Inside a Portal, `value` arrives one commit after the keystroke. The local copy keeps the caret in position.
   const [text, setText] = useState(value);
   const [previousValue, setPreviousValue] = useState(value);
@@ -81,12 +87,10 @@ export function TextField({
           }}
           onFocus={(event) => {
             setIsFocused(true);
-            setFocusedField?.(containerRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
-            setFocusedField?.(null);
             onBlur?.(event);
           }}
           style={[styles.input, props.multiline && styles.multilineInput]}
