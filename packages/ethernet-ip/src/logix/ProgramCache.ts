@@ -4,8 +4,9 @@ import type { Batcher } from '../transport/Batcher';
 import type { Priority } from '../transport/RequestQueue';
 import { BOOL_ARRAY_WORD, findBuiltInType, getElementaryType, TypeCode, type DataType } from './dataTypes';
 import type { DefinitionCheck } from './definitions/DefinitionCheck';
-import type { SymbolRecord } from './definitions/symbolObject';
-import { SymbolTable } from './definitions/SymbolTable';
+import { ScalarCheckCache } from './definitions/ScalarCheckCache';
+import { SymbolAttribute, type SymbolRecord } from './definitions/symbolObject';
+import { REQUIRED_ATTRIBUTE_IDS, SymbolTable } from './definitions/SymbolTable';
 import { TemplateCache } from './definitions/TemplateCache';
 import { getRootVariable, VariableTable, type Declaration, type Variable } from './reading/VariableTable';
 
@@ -22,6 +23,7 @@ export class ProgramCache {
   readonly symbols: SymbolTable;
   readonly templates: TemplateCache;
   readonly variables = new VariableTable();
+  readonly scalarChecks = new ScalarCheckCache(this);
   /** Incremented whenever something is learned that changes how a path is best read. */
   revision = 0;
   supportsInstanceAddressing: boolean;
@@ -33,7 +35,12 @@ export class ProgramCache {
     readonly fingerprint: string | undefined,
   ) {
     const logixRevision = profile.family === 'logix' ? profile.majorRevision : 0;
-    this.symbols = new SymbolTable(batcher.transport, logixRevision >= FIRST_REVISION_WITH_EXTERNAL_ACCESS);
+    this.symbols = new SymbolTable(
+      batcher.transport,
+      logixRevision >= FIRST_REVISION_WITH_EXTERNAL_ACCESS
+        ? [...REQUIRED_ATTRIBUTE_IDS, SymbolAttribute.externalAccess]
+        : REQUIRED_ATTRIBUTE_IDS,
+    );
     this.templates = new TemplateCache(batcher);
     this.supportsInstanceAddressing =
       this.hasChangeDetection && logixRevision >= FIRST_REVISION_WITH_INSTANCE_ADDRESSING;

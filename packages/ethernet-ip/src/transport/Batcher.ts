@@ -8,7 +8,7 @@ import {
 } from '../cip/multipleService';
 import { GeneralStatus, isOverflowStatus } from '../cip/status';
 import { decodeOptional } from '../errors';
-import { packRequests, type BatchItem } from './packRequests';
+import { appendSequence, packRequests, type BatchItem } from './packRequests';
 import type { Priority } from './RequestQueue';
 import type { Transport } from './Transport';
 
@@ -41,10 +41,18 @@ export class Batcher {
     public supportsBatching: boolean,
   ) {}
 
+  /** Returns the fractional number of packets that items of these sizes in bytes fill. */
+  estimatePacketCount(itemSizes: readonly number[]): number {
+    if (!this.supportsBatching) return itemSizes.length;
+    return itemSizes.reduce((sum, size) => sum + size, 0) / this.transport.maxMessageSize;
+  }
+
   /** `trailer` is appended to each packet in which it fits. */
   createPackets<Item extends BatchItem>(items: readonly Item[], trailer?: BatchItem): Packet<Item>[] {
     if (!this.supportsBatching)
-      return items.map((item) => ({ items: [item], requests: [item.request], message: item.request }));
+      return items
+        .reduce<Item[]>(appendSequence, [])
+        .map((item) => ({ items: [item], requests: [item.request], message: item.request }));
     const { maxMessageSize } = this.transport;
     return packRequests(items, maxMessageSize, trailer).map((packetItems) => {
       const requests = packetItems.map((item) => item.request);

@@ -9,6 +9,8 @@ export interface BatchItem {
   request: Bytes;
   /** The expected size of the whole reply, including its four-byte header. */
   replySize: number;
+  /** An item that is sent directly after this one, in the same packet if both fit into one. */
+  successor?: this;
 }
 
 interface Bin<Item> {
@@ -20,6 +22,20 @@ interface Bin<Item> {
 /** Bounds the cost of assigning one item when there are many packets. */
 const MAX_CANDIDATE_COUNT = 16;
 
+function getRequestSize({ request, successor }: BatchItem): number {
+  return OFFSET_FIELD_SIZE + request.length + (successor ? getRequestSize(successor) : 0);
+}
+
+function getReplySize({ replySize, successor }: BatchItem): number {
+  return OFFSET_FIELD_SIZE + replySize + (successor ? getReplySize(successor) : 0);
+}
+
+/** Appends `item` and its successors to `sequence`, and returns that. */
+export function appendSequence<Item extends BatchItem>(sequence: Item[], item: Item): Item[] {
+  sequence.push(item);
+  return item.successor ? appendSequence(sequence, item.successor) : sequence;
+}
+
 /**
  * Distributes items over few Multiple Service Packets, so that neither a request nor an expected reply exceeds
  * `maxMessageSize`. Each packet keeps space for `trailer`. An oversized item gets a packet of its own.
@@ -30,9 +46,8 @@ export function packRequests<Item extends BatchItem>(
   trailer?: BatchItem,
 ): Item[][] {
   const requestCapacity =
-    maxMessageSize - EMPTY_PACKET_REQUEST_SIZE - (trailer ? OFFSET_FIELD_SIZE + trailer.request.length : 0);
-  const replyCapacity =
-    maxMessageSize - EMPTY_PACKET_REPLY_SIZE - (trailer ? OFFSET_FIELD_SIZE + trailer.replySize : 0);
+    maxMessageSize - EMPTY_PACKET_REQUEST_SIZE - (trailer ? getRequestSize(trailer) : 0);
+  const replyCapacity = maxMessageSize - EMPTY_PACKET_REPLY_SIZE - (trailer ? getReplySize(trailer) : 0);
   const createBin = (): Bin<Item> => ({
     items: [],
     freeRequestSize: requestCapacity,
@@ -45,10 +60,10 @@ export function packRequests<Item extends BatchItem>(
   let totalRequestSize = 0;
   let totalReplySize = 0;
   for (const item of items) {
-    const requestSize = OFFSET_FIELD_SIZE + item.request.length;
-    const replySize = OFFSET_FIELD_SIZE + item.replySize;
+    const requestSize = getRequestSize(item);
+    const replySize = getReplySize(item);
     if (requestSize > requestCapacity || replySize > replyCapacity) {
-      packets.push([item]);
+      for (const part of appendSequence([], item)) packets.push([part]);
       continue;
     }
     (replySize > requestSize * 2 ? largeItems : smallItems).push(item);
@@ -56,14 +71,14 @@ export function packRequests<Item extends BatchItem>(
     totalReplySize += replySize;
   }
   const minBinCount = Math.ceil(Math.max(totalRequestSize / requestCapacity, totalReplySize / replyCapacity));
-  if (minBinCount === 1 && packets.length === 0) return [[...items]];
+  if (minBinCount === 1 && packets.length === 0) return [items.reduce<Item[]>(appendSequence, [])];
 
   // Assigning the items round-robin, large replies first, lets each packet use both of its directions.
   const bins = Array.from({ length: minBinCount }, createBin);
   let binIndex = 0;
   for (const item of largeItems.sort((left, right) => right.replySize - left.replySize).concat(smallItems)) {
-    const requestSize = OFFSET_FIELD_SIZE + item.request.length;
-    const replySize = OFFSET_FIELD_SIZE + item.replySize;
+    const requestSize = getRequestSize(item);
+    const replySize = getReplySize(item);
     const hasSpace = (bin?: Bin<Item>) =>
       bin && bin.freeRequestSize >= requestSize && bin.freeReplySize >= replySize;
     let bin: Bin<Item> | undefined;
@@ -71,7 +86,7 @@ export function packRequests<Item extends BatchItem>(
       bin = bins[binIndex++ % bins.length];
     if (!hasSpace(bin)) bin = bins.at(-1);
     if (!bin || !hasSpace(bin)) bins.push((bin = createBin()));
-    bin.items.push(item);
+    appendSequence(bin.items, item);
     bin.freeRequestSize -= requestSize;
     bin.freeReplySize -= replySize;
   }

@@ -1,7 +1,15 @@
 import { DATA_TYPES } from '@ferrule/dev/SimController/dataTypes';
 import { defineStructure } from '@ferrule/mobile/src/controller/simulator/dataTypes';
 
-import { connectToController, defineTags, listScalarPaths, Service } from '../../__tests__/testHarness';
+import {
+  connectToController,
+  defineTags,
+  listScalarPaths,
+  recordRequests,
+  Service,
+  waitUntil,
+  type TagTypes,
+} from '../../__tests__/testHarness';
 
 const { DINT, DWORD } = DATA_TYPES;
 const PATHS = listScalarPaths(700);
@@ -96,4 +104,60 @@ describe.each([true, false])('a download (change detection: %s)', (supportsChang
       expect(await readValues(paths)).toEqual([new Array(length).fill(0), 500]);
     }
   });
+});
+
+describe.each([{ profile: 'micro800' }, { supportsChangeDetection: false }] as const)(
+  'a large poll without change detection (%j)',
+  (options) => {
+    it('never shows element 0 of an array that replaces a scalar just before it is read', async () => {
+      const { controller, memory, readValues } = await connectToController({ tagCount: 200, ...options });
+      const paths = listScalarPaths(200);
+      await readValues(paths);
+      controller.setOptions({
+        onRequest({ path, data }) {
+          if (path.symbols[0]?.name !== 'Tag_150' || data.readUInt16LE(0) !== 1) return;
+          controller.setOptions({ onRequest: undefined });
+          controller.downloadProgram(() => defineTags(memory, { Tag_150: [DINT, 2] }));
+        },
+      });
+      expect((await readValues(paths)).slice(149, 152)).toEqual([149, [0, 0], 151]);
+    });
+
+    it.each<[string, TagTypes]>([
+      ['replaces it', { Spare: [DINT, 2], Subject: [DINT, 2] }],
+      ['exchanges names with it', { Subject: [DINT, 2], Spare: DINT }],
+      ['takes its name and is listed last', { Spare: [DINT, 2], Renamed: DINT, Subject: [DINT, 2] }],
+    ])('reads each scalar once, and still notices an array that %s', async (_, newTags) => {
+      const { controller, listener, memory, readValues } = await connectToController(
+        { tagCount: 700, ...options },
+        { Spare: [DINT, 2], Subject: DINT },
+      );
+      const paths = ['Subject', ...PATHS];
+      const reads = recordRequests(controller, Service.readTag);
+      await waitUntil(
+        () => reads.length > 0 && reads.length < paths.length * 1.1,
+        () => {
+          reads.length = 0;
+          return readValues(paths);
+        },
+      );
+      expect(listener.onProgramChanged).not.toHaveBeenCalled();
+      // An online edit keeps the instance IDs.
+      for (const name of ['Spare', 'Subject']) memory.deleteTag(name);
+      defineTags(memory, newTags);
+      expect(await readValues(paths)).toEqual([[0, 0], ...VALUES]);
+    });
+  },
+);
+
+test('a large poll without change detection never takes a member from element 0 of a new array', async () => {
+  const pair = defineStructure('Pair', { A: DINT, B: DINT });
+  const { controller, memory, readValues } = await connectToController(
+    { tagCount: 700, supportsChangeDetection: false },
+    { Subject: pair },
+  );
+  const paths = ['Subject.A', ...PATHS];
+  await readValues(paths);
+  controller.downloadProgram(() => defineTags(memory, { Subject: [pair, 2] }));
+  expect((await readValues(paths))[0]).toEqual({ error: 'Subject is an array; add an index' });
 });

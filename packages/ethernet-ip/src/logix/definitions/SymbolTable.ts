@@ -15,13 +15,19 @@ import {
 export const CONTROLLER_SCOPE = '';
 export const PROGRAM_SCOPE_PATTERN = /^Program:/i;
 const HIDDEN_NAME_PATTERN = /^(__|(Map|Cxn|Task|Routine|Program):|$)/;
-const REQUIRED_ATTRIBUTE_IDS = [SymbolAttribute.name, SymbolAttribute.type, SymbolAttribute.dimensions];
+export const REQUIRED_ATTRIBUTE_IDS = [
+  SymbolAttribute.name,
+  SymbolAttribute.type,
+  SymbolAttribute.dimensions,
+];
 /** Exceeds what any controller can hold, and ends a listing that would otherwise be endless. */
 const MAX_RECORD_COUNT = 500_000;
 
 export interface SymbolPage {
   symbols: SymbolRecord[];
   programScopes: string[];
+  /** Includes hidden arrays, except those of the system. */
+  arrayCount: number;
   check: DefinitionCheck;
 }
 
@@ -42,17 +48,13 @@ interface Scope {
 /** The symbols of each scope, loaded page by page as far as a listing or a lookup needs them. */
 export class SymbolTable {
   private readonly scopesByName = new Map<string, Scope>();
-  private attributeIds: readonly number[];
   private recordCount = 0;
 
   constructor(
     private readonly transport: Transport,
-    reportsExternalAccess: boolean,
-  ) {
-    this.attributeIds = reportsExternalAccess
-      ? [...REQUIRED_ATTRIBUTE_IDS, SymbolAttribute.externalAccess]
-      : REQUIRED_ATTRIBUTE_IDS;
-  }
+    /** Replaced by REQUIRED_ATTRIBUTE_IDS if the controller refuses them. */
+    private attributeIds: readonly number[],
+  ) {}
 
   get isEmpty(): boolean {
     return this.scopesByName.size === 0;
@@ -81,6 +83,12 @@ export class SymbolTable {
     while (pageIndex >= scope.pages.length && scope.nextInstanceId !== undefined)
       await this.loadNextPage(scope, 'listing');
     return scope.pages[pageIndex];
+  }
+
+  async loadAllPages(scopeName: string, priority: Priority): Promise<readonly SymbolPage[]> {
+    const scope = this.getScope(scopeName);
+    while (scope.nextInstanceId !== undefined) await this.loadNextPage(scope, priority);
+    return scope.pages;
   }
 
   private getScope(name: string): Scope {
@@ -132,7 +140,8 @@ export class SymbolTable {
           !isSystem && externalAccess !== ExternalAccess.none && !HIDDEN_NAME_PATTERN.test(name),
       ),
       programScopes: records.map(({ name }) => name).filter((name) => PROGRAM_SCOPE_PATTERN.test(name)),
-      check: createReplayCheck({ request, replySize: this.transport.maxMessageSize }, data),
+      arrayCount: records.filter(({ isSystem, dimensionCount }) => !isSystem && dimensionCount > 0).length,
+      check: createReplayCheck({ request, replySize: this.transport.maxMessageSize }, data, isLastPage),
     };
     this.attributeIds = attributeIds;
     this.recordCount += records.length;

@@ -2,6 +2,7 @@ import { ByteReader } from '../../bytes';
 import { encodeAttributeIds, encodeRequest } from '../../cip/message';
 import { encodeSymbolicPath, encodeWideObjectPath } from '../../cip/segments';
 import { createMalformedReplyError } from '../../errors';
+import type { TagPathSegment } from '../../tagPath';
 
 export const SYMBOL_CLASS = 0x6b;
 const GET_INSTANCE_ATTRIBUTE_LIST = 0x55;
@@ -36,26 +37,31 @@ export function decodeTypeWord(word: number): TypeWord {
 }
 
 /** `scope` is a program, such as `Program:Main`, or empty for the controller scope. */
+export function listScopeSegments(scope: string): TagPathSegment[] {
+  return scope === '' ? [] : [{ name: scope, indices: [] }];
+}
+
 export function encodeSymbolPageRequest(
   scope: string,
   startInstanceId: number,
   attributeIds: readonly number[],
 ): number[] {
-  const scopePath = encodeSymbolicPath(scope === '' ? [] : [{ name: scope, indices: [] }]);
+  const scopePath = encodeSymbolicPath(listScopeSegments(scope));
   if (!scopePath) throw createMalformedReplyError(`a program name has ${scope.length} characters`);
   const path = [...scopePath, ...encodeWideObjectPath(SYMBOL_CLASS, startInstanceId)];
   return encodeRequest(GET_INSTANCE_ATTRIBUTE_LIST, path, encodeAttributeIds(attributeIds));
 }
 
-/** `attributeIds` are those of the request: name and type, optionally followed by dimensions and external access. */
+/** `attributeIds` are those of the request, in the order of `SymbolAttribute`. They must include the type. */
 export function decodeSymbolPage(data: Uint8Array, attributeIds: readonly number[]): SymbolRecord[] {
+  const hasName = attributeIds.includes(SymbolAttribute.name);
   const hasDimensions = attributeIds.includes(SymbolAttribute.dimensions);
   const hasExternalAccess = attributeIds.includes(SymbolAttribute.externalAccess);
   const reader = new ByteReader(data);
   const records: SymbolRecord[] = [];
   while (reader.remainingLength > 0) {
     const instanceId = reader.readUint32();
-    const name = reader.readLatin1(reader.readUint16());
+    const name = hasName ? reader.readLatin1(reader.readUint16()) : '';
     const { isStructure, isSystem, dimensionCount, typeId } = decodeTypeWord(reader.readUint16());
     const dimensions = hasDimensions
       ? [reader.readUint32(), reader.readUint32(), reader.readUint32()].slice(0, dimensionCount)

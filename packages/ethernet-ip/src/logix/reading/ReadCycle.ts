@@ -24,7 +24,7 @@ interface CycleOptions {
 export class ReadCycle {
   private readonly program: ProgramCache;
   private readonly results: ReadResult[];
-  private readonly definitionDependentOperations: ReadOperation[] = [];
+  private readonly executedPlans: ReadPlan[] = [];
   private readonly retryIndices: number[] = [];
 
   constructor(
@@ -50,13 +50,22 @@ export class ReadCycle {
       count += 1
     )
       await this.runRound(new ReadPlan(program, paths, retryIndices.splice(0), monitor.changeDetectionQuery));
-    if (!this.isProgramCurrent)
-      for (const operation of this.definitionDependentOperations)
-        this.setResults(operation, PROGRAM_CHANGING_RESULT);
+    if (!this.isProgramCurrent) for (const plan of this.executedPlans) this.discardDependentValues(plan);
     return this.results;
   }
 
+  /** Discards the values that relied on a cached definition, or on a probe of an earlier round. */
+  private discardDependentValues({ operations }: ReadPlan): void {
+    const { results } = this;
+    for (const { variable, probe, selections } of operations) {
+      if (!variable.checks && !variable.parent && (probe || variable.indexCount > 0)) continue;
+      for (const { resultIndex } of selections)
+        if (!results[resultIndex]?.error) results[resultIndex] = PROGRAM_CHANGING_RESULT;
+    }
+  }
+
   private async runRound(plan: ReadPlan): Promise<void> {
+    this.executedPlans.push(plan);
     const outcomes = await executePlan(this.monitor, plan, this.options.priority);
     const interpreter = new ReplyInterpreter(this.program, plan, outcomes, this.results);
     const followUps: [ReadOperation, FollowUp][] = [];
@@ -65,7 +74,6 @@ export class ReadCycle {
       if (operation.selections.length === 0) continue;
       const followUp = interpreter.interpretOperation(operation);
       if (followUp) followUps.push([operation, followUp]);
-      else if (operation.variable.checks) this.definitionDependentOperations.push(operation);
     }
     if (interpreter.hasContradiction) this.monitor.reportChange(this.program);
     await Promise.all(followUps.map(([operation, followUp]) => this.runFollowUp(operation, followUp)));

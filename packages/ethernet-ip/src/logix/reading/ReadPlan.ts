@@ -5,7 +5,7 @@ import { createMissingError, type EthernetIpError } from '../../errors';
 import type { Packet } from '../../transport/Batcher';
 import type { BatchItem } from '../../transport/packRequests';
 import type { DataType } from '../dataTypes';
-import type { DefinitionCheck } from '../definitions/DefinitionCheck';
+import { createLengthCheck, type DefinitionCheck } from '../definitions/DefinitionCheck';
 import { SYMBOL_CLASS } from '../definitions/symbolObject';
 import { CONTROLLER_SCOPE } from '../definitions/SymbolTable';
 import type { ProgramCache } from '../ProgramCache';
@@ -21,10 +21,6 @@ import { getElementPath, type Variable } from './VariableTable';
 
 const INVALID_PATH_ERROR = createMissingError('Not a valid tag path');
 
-/** Without change detection, a large plan confirms this often that its scalars have not become arrays. */
-export const PROBE_INTERVAL_MS = 15_000;
-/** A plan whose reads take less than this fraction of one packet has room to probe in every cycle. */
-const SMALL_PLAN_FRACTION = 0.3;
 const ASSUMED_ELEMENT_SIZE = 4;
 const ASSUMED_VARIABLE_SIZE = 84;
 
@@ -70,10 +66,13 @@ export class ReadPlan {
   readonly enclosureProbes = new Map<Variable, ReadOperation>();
   /** Counts the probes that become unnecessary once they are answered. */
   probeCount = 0;
+  /** The scopes whose scalar checks would probably make the plan cheaper, but are not loaded. */
+  readonly scopesWithoutChecks = new Set<string>();
   private readonly revision: number;
-  private readonly createdAtMs = performance.now();
   private readonly maxRangeSize: number;
-  private readonly probesEveryCycle: boolean;
+  /** The operations that are not the successor of another. */
+  private readonly batchItems: ReadOperation[] = [];
+  private readonly checkedScalars = new Set<Variable>();
 
   /** Plans the reads of `paths[resultIndex]` for each of `resultIndices`. */
   constructor(
@@ -88,27 +87,22 @@ export class ReadPlan {
       mergeMembers(this.selectTargets(paths, resultIndices)),
       ({ variable }) => variable,
     );
-    let readSize = 0;
-    selectionsByVariable.forEach((_, { path }) => (readSize += READ_OVERHEAD + path.length));
     const replyOverhead =
       EMPTY_PACKET_REPLY_SIZE + OFFSET_FIELD_SIZE * 2 + REPLY_HEADER_SIZE + MAX_TYPE_FIELD_SIZE;
     this.revision = program.revision;
     this.maxRangeSize = maxMessageSize - replyOverhead - (trailer?.replySize ?? 0);
-    this.probesEveryCycle =
-      selectionsByVariable.size === 1 ||
-      (batcher.supportsBatching && readSize <= maxMessageSize * SMALL_PLAN_FRACTION);
+    if (!program.hasChangeDetection) this.selectScalarChecks([...selectionsByVariable.keys()]);
     selectionsByVariable.forEach((selections, variable) => {
       variable.checks?.forEach((check) => this.checks.add(check));
       if (variable.parent) this.planEnclosureProbes(variable.parent);
       if (variable.indexCount === 0) this.planWholeVariable(variable, selections);
       else this.planElements(variable, selections);
     });
-    this.packets = batcher.createPackets(this.operations, trailer);
+    this.packets = batcher.createPackets(this.batchItems, trailer);
   }
 
   isCurrent(program: ProgramCache): boolean {
-    if (program !== this.program || program.revision !== this.revision) return false;
-    return program.hasChangeDetection || performance.now() - this.createdAtMs < PROBE_INTERVAL_MS;
+    return program === this.program && program.revision === this.revision;
   }
 
   private selectTargets(paths: readonly string[], resultIndices: Iterable<number>): Selection[] {
@@ -146,29 +140,58 @@ export class ReadPlan {
     if (declaration) this.program.applyDeclaration(variable, declaration);
   }
 
-  private needsProbe({ elementCount, checks, probedAtMs }: Variable): boolean {
-    if (elementCount === undefined) return true;
-    if (checks || this.program.hasChangeDetection) return false;
-    return this.probesEveryCycle || this.createdAtMs - probedAtMs >= PROBE_INTERVAL_MS;
+  /** Replaces the probes of scalars by shared checks wherever those take fewer round trips. */
+  private selectScalarChecks(variables: readonly Variable[]): void {
+    const { batcher, scalarChecks } = this.program;
+    const scalars = variables.filter((variable) => !variable.parent && this.isUncheckedScalar(variable));
+    groupBy(scalars, ({ scope, name }) => scalarChecks.findChecks(scope, name)).forEach(
+      (group, sharedChecks) => {
+        const checks = [sharedChecks ?? []].flat();
+        const checkCost = batcher.estimatePacketCount(
+          checks.map(({ request, replySize }) => Math.max(request.length, replySize)),
+        );
+        const probeCost = batcher.estimatePacketCount(group.map(({ path }) => READ_OVERHEAD + path.length));
+        // Checks wait for all reads, so they cost at least one round trip on every connection.
+        if (probeCost <= Math.max(checkCost, batcher.transport.connectionCount)) return;
+        for (const check of checks) this.checks.add(check);
+        for (const scalar of group) {
+          if (sharedChecks) this.checkedScalars.add(scalar);
+          else this.scopesWithoutChecks.add(scalar.scope);
+        }
+      },
+    );
+  }
+
+  /** True for a scalar that a download could turn into an array unnoticed, which would then return element 0. */
+  private isUncheckedScalar(variable: Variable): boolean {
+    if (this.program.hasChangeDetection || variable.checks) return false;
+    return variable.elementCount === 0 && !this.checkedScalars.has(variable);
   }
 
   private planEnclosureProbes(structure: Variable): void {
     if (structure.parent) this.planEnclosureProbes(structure.parent);
-    if (structure.indexCount === 0 && !this.enclosureProbes.has(structure) && this.needsProbe(structure))
+    if (structure.indexCount > 0 || this.enclosureProbes.has(structure)) return;
+    if (structure.elementCount === undefined)
       this.enclosureProbes.set(structure, this.addOperation(structure, 0, 2, []));
+    else if (this.isUncheckedScalar(structure)) {
+      // The members can be in several packets, and only a check follows them all.
+      this.checks.add(createLengthCheck(structure.path, 1));
+      this.checkedScalars.add(structure);
+    }
   }
 
   private planWholeVariable(variable: Variable, selections: readonly Selection[]): void {
     const { elementCount } = variable;
-    const probe = this.needsProbe(variable) ? this.addOperation(variable, 0, 2, []) : undefined;
     // An array that no request can cover is read at its first element, which shows that it still exists.
-    this.addOperation(
+    const operation = this.addOperation(
       variable,
       0,
       elementCount && elementCount <= MAX_ELEMENT_COUNT ? elementCount : 1,
       selections,
-      probe,
     );
+    // A probe that came first would miss a download between the two requests.
+    if (elementCount === undefined || this.isUncheckedScalar(variable))
+      operation.probe = operation.successor = this.createOperation(variable, 0, 2, []);
   }
 
   /** Merges elements into ranges wherever reading the gap between them costs less than another request. */
@@ -212,7 +235,13 @@ export class ReadPlan {
     return encodeObjectPath(SYMBOL_CLASS, instanceId).concat(path.slice(2 + nameSize + (nameSize % 2)));
   }
 
-  private addOperation(
+  private addOperation(...parameters: Parameters<ReadPlan['createOperation']>): ReadOperation {
+    const operation = this.createOperation(...parameters);
+    this.batchItems.push(operation);
+    return operation;
+  }
+
+  private createOperation(
     variable: Variable,
     startIndex: number,
     elementCount: number,
@@ -238,9 +267,11 @@ export class ReadPlan {
       elementCount,
       selections,
       probe,
+      successor: undefined,
     };
     this.operations.push(operation);
-    if (selections.length === 0 && startIndex === 0) this.probeCount += 1;
+    if (selections.length === 0 && startIndex === 0 && variable.elementCount === undefined)
+      this.probeCount += 1;
     return operation;
   }
 }

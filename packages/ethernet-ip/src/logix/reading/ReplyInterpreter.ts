@@ -6,7 +6,7 @@ import { MAX_ELEMENT_COUNT, type TagData } from '../../cip/tagServices';
 import type { ReadOutcome } from './executePlan';
 import { extractValue } from './extractValue';
 import { getElementIndex } from './mergeMembers';
-import { PROBE_INTERVAL_MS, type ReadOperation, type ReadPlan } from './ReadPlan';
+import type { ReadOperation, ReadPlan } from './ReadPlan';
 import { redirectToWholeTag, resolveVariable } from './resolveVariable';
 import type { Target, Variable } from './VariableTable';
 
@@ -30,7 +30,6 @@ const RETRY: FollowUp = { action: 'retry' };
 export class ReplyInterpreter {
   /** True if a reply contradicts an earlier one, which implies a download. */
   hasContradiction = false;
-  private readonly timeMs = performance.now();
 
   constructor(
     private readonly program: ProgramCache,
@@ -96,8 +95,7 @@ export class ReplyInterpreter {
       this.hasContradiction ||= variable.elementCount === 0;
       return this.createLookup(variable, 0, outcome);
     }
-    if (this.timeMs - variable.probedAtMs >= PROBE_INTERVAL_MS) this.program.revision += 1;
-    variable.probedAtMs = this.timeMs;
+    if (variable.elementCount !== 0) this.program.revision += 1;
     variable.elementCount = 0;
     return undefined;
   }

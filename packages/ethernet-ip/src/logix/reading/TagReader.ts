@@ -1,10 +1,11 @@
 import type { ReadPriority, ReadResult } from '../../drivers/Driver';
 import { EthernetIpError, toRequestError } from '../../errors';
+import type { Priority } from '../../transport/RequestQueue';
 import type { ProgramCache } from '../ProgramCache';
 import type { ProgramMonitor } from '../ProgramMonitor';
 import { ReadCycle } from './ReadCycle';
-import { ReadPlan } from './ReadPlan';
-import { getRootVariable, type Variable } from './VariableTable';
+import { ReadPlan, type ReadOperation } from './ReadPlan';
+import { getRootVariable } from './VariableTable';
 
 /** Reads paths through cached plans. */
 export class TagReader {
@@ -39,49 +40,54 @@ export class TagReader {
     }).runPlan(plan);
     if (plan !== cachedPlan) {
       this.plans.set(paths, plan);
-      prepareLaterCycles(program, plan);
+      void prepareLaterCycles(program, plan);
     }
     return results;
   }
 }
 
 /** For a plan of several packets, opens more connections and loads the definitions that make it smaller. */
-function prepareLaterCycles(program: ProgramCache, { packets, operations, probeCount }: ReadPlan): void {
-  if (packets.length < 2 || !program.batcher.supportsBatching) return;
-  // Later cycles have no probes.
-  program.batcher.transport.expandPool(Math.round(packets.length * (1 - probeCount / operations.length)));
-  if (probeCount > 0 || !program.hasChangeDetection) return;
+async function prepareLaterCycles(program: ProgramCache, plan: ReadPlan): Promise<void> {
+  const { packets, operations, probeCount } = plan;
+  const { transport, supportsBatching } = program.batcher;
+  if (packets.length < 2) return;
+  if (supportsBatching)
+    transport.expandPool(Math.round(packets.length * (1 - probeCount / operations.length)));
+  // If the last round trip of a short cycle leaves a connection idle, a page per cycle costs nothing. Otherwise the
+  // pages delay the cycles in any case, and do so least if they occupy one connection until they are complete.
+  const { connectionCount } = transport;
+  const hasIdleConnection = packets.length % connectionCount !== 0 && packets.length < connectionCount * 2;
+  const priority = connectionCount === 1 || hasIdleConnection ? 'listing' : 'query';
+  try {
+    for (const scope of plan.scopesWithoutChecks) await program.scalarChecks.loadChecks(scope, priority);
+    if (supportsBatching && program.hasChangeDetection && probeCount === 0)
+      await prefetchDeclarations(program, operations, priority);
+  } catch (error) {
+    // Reads by name work without the definitions.
+    if (!(error instanceof EthernetIpError)) throw error;
+    program.revision += 1;
+  }
+}
+
+async function prefetchDeclarations(
+  program: ProgramCache,
+  operations: readonly ReadOperation[],
+  priority: Priority,
+): Promise<void> {
   const variables = operations
     .map(({ variable }) => variable)
     .filter(
       ({ declaration, isPrefetched, parent }) =>
         !declaration && !isPrefetched && (parent || program.supportsInstanceAddressing),
     );
-  if (variables.length > 0) void prefetchDeclarations(program, variables, packets.length);
-}
-
-async function prefetchDeclarations(
-  program: ProgramCache,
-  variables: readonly Variable[],
-  packetCount: number,
-): Promise<void> {
-  // If the last round trip of a short cycle leaves a connection idle, a page per cycle costs nothing. Otherwise the
-  // pages delay the cycles in any case, and do so least if they occupy one connection until they are complete.
-  const { connectionCount } = program.batcher.transport;
-  const hasIdleConnection = packetCount % connectionCount !== 0 && packetCount < connectionCount * 2;
-  const priority = connectionCount === 1 || hasIdleConnection ? 'listing' : 'query';
+  if (variables.length === 0) return;
   for (const variable of variables) variable.isPrefetched = true;
-  try {
-    const templateIds = new Set<number>();
-    for (const { scope, name } of new Set(variables.map(getRootVariable))) {
-      const symbol =
-        program.symbols.findSymbol(scope, name) ?? (await program.symbols.loadSymbol(scope, name, priority));
-      if (symbol?.record.isStructure) templateIds.add(symbol.record.typeId);
-    }
-    await Promise.all(Array.from(templateIds, (id) => program.templates.loadNestedTemplates(id, priority)));
-  } catch (error) {
-    // Reads by name work without the definitions.
-    if (!(error instanceof EthernetIpError)) throw error;
+  const templateIds = new Set<number>();
+  for (const { scope, name } of new Set(variables.map(getRootVariable))) {
+    const symbol =
+      program.symbols.findSymbol(scope, name) ?? (await program.symbols.loadSymbol(scope, name, priority));
+    if (symbol?.record.isStructure) templateIds.add(symbol.record.typeId);
   }
+  await Promise.all(Array.from(templateIds, (id) => program.templates.loadNestedTemplates(id, priority)));
   program.revision += 1;
 }

@@ -3,6 +3,7 @@ import type { PendingLookup } from '../../drivers/runLookup';
 import { parseTagPath, type TagPathSegment } from '../../tagPath';
 import type { DataType, Member } from '../dataTypes';
 import type { DefinitionCheck } from '../definitions/DefinitionCheck';
+import { listScopeSegments } from '../definitions/symbolObject';
 import { CONTROLLER_SCOPE, PROGRAM_SCOPE_PATTERN, type ListedSymbol } from '../definitions/SymbolTable';
 
 /** The table is cleared beyond this many paths, so that browsing for days does not grow it without bound. */
@@ -34,8 +35,6 @@ export interface Variable {
   isTypeConfirmed: boolean;
   /** For a variable without subscript: 0 for a scalar, the length of an array, or undefined while unknown. */
   elementCount: number | undefined;
-  /** When a read last showed that the variable is a scalar. */
-  probedAtMs: number;
   declaration?: Declaration;
   /** Present if `dataType` or `elementCount` is not evident from each reply. */
   checks?: readonly DefinitionCheck[];
@@ -115,9 +114,7 @@ export class VariableTable {
     if (existingVariable) return existingVariable;
 
     const segment = { name, indices: leadingIndices };
-    const ownPath = encodeSymbolicPath(
-      parent || scope === CONTROLLER_SCOPE ? [segment] : [{ name: scope, indices: [] }, segment],
-    );
+    const ownPath = encodeSymbolicPath(parent ? [segment] : [...listScopeSegments(scope), segment]);
     const path = ownPath && parent ? getElementPath(parent, parentIndex).concat(ownPath) : ownPath;
     if (!path || path.length > MAX_ENCODED_PATH_SIZE) return undefined;
     const variable: Variable = {
@@ -131,7 +128,6 @@ export class VariableTable {
       dataType: undefined,
       isTypeConfirmed: false,
       elementCount: undefined,
-      probedAtMs: -Infinity,
     };
     siblings.set(key, variable);
     return variable;

@@ -9,7 +9,7 @@ import {
   TypeCode,
   type DataType,
 } from '../dataTypes';
-import type { DefinitionCheck } from '../definitions/DefinitionCheck';
+import { createLengthCheck } from '../definitions/DefinitionCheck';
 import type { ProgramCache } from '../ProgramCache';
 import {
   decodeTagData,
@@ -22,7 +22,6 @@ import {
 import { getElementPath, type Variable } from './VariableTable';
 
 const LENGTH_MEMBER_SIZE = 4;
-const ERROR_REPLY_SIZE = 6;
 
 async function sendRead(transport: Transport, request: number[]): Promise<TagData | undefined> {
   const reply = await transport.send(request, 'query');
@@ -39,11 +38,6 @@ async function measureLength(transport: Transport, path: readonly number[]): Pro
     else refusedCount = count;
   }
   return acceptedCount === MAX_ELEMENT_COUNT ? refusedCount : acceptedCount;
-}
-
-function createLengthCheck(path: readonly number[], length: number): DefinitionCheck {
-  const request = encodeReadTag(path, length + 1);
-  return { request, replySize: ERROR_REPLY_SIZE, isSatisfied: (reply) => !hasUsableData(reply) };
 }
 
 /** Recognizes a custom string by its members LEN and DATA, and by a size that leaves no room for others. */
