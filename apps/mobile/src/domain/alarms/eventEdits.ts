@@ -79,23 +79,33 @@ export function reconcileEvents(
     });
 }
 
+/** Events of a higher tier are evicted first. */
+function getEvictionTier({ isSimulated, ackAt }: AlarmEvent): number {
+  return (isSimulated ? 2 : 0) + (ackAt ? 1 : 0);
+}
+
 /**
  * Returns the IDs to remove so that the history stays within its limit. `events` is in order of raising.
- * The most frequent definition loses events first, so that a chattering alarm cannot displace a rare one;
- * within a definition, acknowledged events go before unacknowledged ones, and older before newer.
+ * Simulated events go before real ones, and acknowledged before unacknowledged ones. Within a tier, the most
+ * frequent definition loses its oldest events first, so that a chattering alarm cannot displace a rare one.
  */
 export function selectEvictedEventIds(events: readonly AlarmEvent[]): string[] {
   const history = events.filter(({ state }) => state === 'cleared').reverse();
   if (history.length <= MAX_HISTORY_EVENT_COUNT) return [];
   const countsByKey = new Map<string, number>();
-  return [...history.filter(({ ackAt }) => !ackAt), ...history.filter(({ ackAt }) => ackAt)]
-    .map(({ id, defId, isSimulated }, index) => {
-      const key = `${isSimulated}:${defId}`;
+  const rankedEvents = history
+    .map((event, index) => {
+      const tier = getEvictionTier(event);
+      const key = `${tier}:${event.defId}`;
       const rank = countsByKey.get(key) ?? 0;
       countsByKey.set(key, rank + 1);
-      return { id, rank, index };
+      return { id: event.id, tier, rank, index };
     })
-    .sort((left, right) => left.rank - right.rank || left.index - right.index)
+    .sort((left, right) => left.tier - right.tier || left.rank - right.rank || left.index - right.index);
+  // The batch does not extend into a tier that still fits.
+  const lowestEvictedTier = rankedEvents[MAX_HISTORY_EVENT_COUNT]?.tier ?? 0;
+  return rankedEvents
     .slice(MAX_HISTORY_EVENT_COUNT - EVICTION_BATCH_SIZE)
+    .filter(({ tier }) => tier >= lowestEvictedTier)
     .map(({ id }) => id);
 }

@@ -7,7 +7,7 @@ import {
 
 import { SimulatorClient } from '../../controller/simulator/SimulatorClient';
 import { describeDuration } from '../../domain/alarms/describeAlarms';
-import { MAX_HISTORY_EVENT_COUNT } from '../../domain/alarms/eventEdits';
+import { MAX_HISTORY_EVENT_COUNT, selectEvictedEventIds } from '../../domain/alarms/eventEdits';
 import { partitionEvents } from '../../domain/alarms/eventLists';
 import type { AlarmDefinition, AlarmEvent } from '../../domain/alarms/types';
 import type { ScalarValue } from '../../domain/tags/types';
@@ -183,14 +183,14 @@ test('folds the journal into the collection file after 5,000 event writes', asyn
   }
 });
 
-test('a chattering alarm evicts only its own cleared events, acknowledged ones first', async () => {
+test('a chattering alarm evicts acknowledged events first, and then only its own', async () => {
   const storedEvents = [
-    createStoredEvent('rare', { defId: 'other', ackAt: '2027-01-04T07:01:00.000Z' }),
+    createStoredEvent('rare', { defId: 'other' }),
     createStoredEvent('uncleared', { isSimulated: false, state: 'active' }),
     ...Array.from({ length: MAX_HISTORY_EVENT_COUNT - 2 }, (_, index) =>
       createStoredEvent(`old-${index}`, {}),
     ),
-    createStoredEvent('acknowledged', { ackAt: '2027-01-04T07:01:00.000Z' }),
+    createStoredEvent('acknowledged', { defId: 'third', ackAt: '2027-01-04T07:01:00.000Z' }),
   ];
   const { holdValue, getEvents } = await startMonitor([BIT_ALARM], storedEvents);
   for (let index = 0; index < 21; index += 1) {
@@ -206,6 +206,23 @@ test('a chattering alarm evicts only its own cleared events, acknowledged ones f
     'old-500',
   ]);
   expect(getEvents().at(-1)?.state).toBe('active');
+});
+
+test('a full history loses simulated events, then acknowledged ones, while every unacknowledged one fits', () => {
+  const createRealEvents = (length: number) =>
+    Array.from({ length }, (_, index) => createStoredEvent(`unseen-${index}`, { isSimulated: false }));
+  const otherEvents = [
+    createStoredEvent('acknowledged', {
+      defId: 'other',
+      isSimulated: false,
+      ackAt: '2027-01-04T07:01:00.000Z',
+    }),
+    createStoredEvent('simulated', {}),
+  ];
+  const selectIds = (unseenCount: number) =>
+    selectEvictedEventIds([...createRealEvents(unseenCount), ...otherEvents]);
+  expect(selectIds(MAX_HISTORY_EVENT_COUNT - 1)).toEqual(['simulated']);
+  expect(selectIds(MAX_HISTORY_EVENT_COUNT)).toEqual(['acknowledged', 'simulated']);
 });
 
 test('reports the achieved interval of a slow controller', async () => {
