@@ -57,6 +57,11 @@ export class TrendHistory {
     for (const analyzer of this.analyzers) analyzer.markGap();
   }
 
+  /** Like `openGap`, but edges and pulses are still measured, so a dropout that was seen beside it counts. */
+  markStall(): void {
+    this.isGapOpen = true;
+  }
+
   /** Drops the gaps that precede the oldest buffered sample. */
   pruneGaps(): void {
     const startMs = this.samples.getTimeMs(this.samples.startIndex);

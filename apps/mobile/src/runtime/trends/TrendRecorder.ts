@@ -6,8 +6,9 @@ import type { PollCycle, TagPoller } from '../../controller/TagPoller';
 import { formatDuration, getErrorMessage } from '../../domain/common/format';
 import { describeDataSource } from '../../domain/project/describeDataSource';
 import type { TagReading } from '../../domain/tags/types';
-import { IntervalMeter } from '../../domain/trends/IntervalMeter';
+import { IntervalMeter, type SamplingBreak } from '../../domain/trends/IntervalMeter';
 import { TrendHistory, type TrendData } from '../../domain/trends/TrendHistory';
+import { formatInterval } from '../../domain/trends/trendText';
 import {
   DEFAULT_TREND_SETUP,
   type LogStopReason,
@@ -16,7 +17,7 @@ import {
 } from '../../domain/trends/types';
 import type { Services } from '../../services';
 import type { ProjectStore } from '../../storage/ProjectStore';
-import { getSampleValue } from '../../storage/trend-log/logFormat';
+import { getSampleValue, STALL_TEXT_PREFIX } from '../../storage/trend-log/logFormat';
 import { TrendLogFiles } from '../../storage/trend-log/TrendLogFiles';
 import type { BackgroundExecution } from '../BackgroundExecution';
 import { RunningTrendLog } from './RunningTrendLog';
@@ -214,16 +215,8 @@ export class TrendRecorder {
   }
 
   private recordSample(timeMs: number, readings: readonly TagReading[]): void {
-    const breakMs = this.meter.addSample(timeMs);
-    if (breakMs !== undefined) {
-      this.openGap(
-        timeMs,
-        breakMs < 0
-          ? `The clock of this device was set back by about ${formatDuration(-breakMs)}`
-          : `No samples for ${formatDuration(breakMs)} (late reply or paused app or clock change)`,
-      );
-      this.meter.addSample(timeMs);
-    }
+    const samplingBreak = this.meter.addSample(timeMs);
+    if (samplingBreak) this.recordBreak(timeMs, samplingBreak);
     this.gapReason = undefined;
     readings.forEach((reading, index) => {
       if (reading.status === 'live') this.history.setBooleanType(index, reading.type.kind === 'boolean');
@@ -232,6 +225,25 @@ export class TrendRecorder {
     this.history.appendSample(timeMs, values.map(Number));
     this.history.pruneGaps();
     this.log?.appendSample(timeMs, readings, values);
+  }
+
+  private recordBreak(timeMs: number, { kind, elapsedMs }: SamplingBreak): void {
+    if (kind === 'stall') {
+      this.history.markStall();
+      this.log?.appendMarker(
+        timeMs,
+        'GAP',
+        `${STALL_TEXT_PREFIX} nothing was read for ${formatInterval(elapsedMs)}`,
+      );
+      return;
+    }
+    this.openGap(
+      timeMs,
+      elapsedMs < 0
+        ? `The clock of this device was set back by about ${formatDuration(-elapsedMs)}`
+        : `No samples for ${formatDuration(elapsedMs)} (late reply or paused app or clock change)`,
+    );
+    this.meter.addSample(timeMs);
   }
 
   private describeConnectionGap(): string {

@@ -4,6 +4,7 @@ import { SAMPLE_CAPACITY, SampleBuffer } from '../../domain/trends/SampleBuffer'
 import { TrendHistory, type TrendData } from '../../domain/trends/TrendHistory';
 import type { TimeRange, TrendSession } from '../../domain/trends/types';
 import { sumByteSizes } from '../transfer';
+import { STALL_TEXT_PREFIX } from './logFormat';
 import { parseLogChunk, type TrendLogFiles } from './TrendLogFiles';
 
 /** With the margins of `readDetail`, this stays well below SAMPLE_CAPACITY. */
@@ -105,7 +106,8 @@ export async function loadTrendLog(
       const rows = parseLogChunk(chunk, tagPaths.length);
       const entry = { path: chunk.path, offset: chunk.offset, length, timeline: { ...timeline } };
       rows.forEach((row, rowIndex) => {
-        if (row.type === 'GAP') history.openGap();
+        if (row.type === 'GAP' && row.text.startsWith(STALL_TEXT_PREFIX)) history.markStall();
+        else if (row.type === 'GAP') history.openGap();
         if (row.type !== 'sample') return;
         row.timeMs = advanceTimeline(timeline, row.timeMs, intervalMs);
         history.appendSample(row.timeMs, row.values);

@@ -5,6 +5,9 @@ import { CSV_BOM, formatCsvRow } from '../../domain/common/csv';
 export const LINE_END = '\r\n';
 const TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length;
 
+/** Starts the text of a GAP row across which edges and pulses are measured. */
+export const STALL_TEXT_PREFIX = 'Late sample:';
+
 export type LogMarker = 'GAP' | 'NOTE';
 
 export type LogRow =

@@ -22,6 +22,7 @@ const TIME_AXIS_HEIGHT = 26;
 const VALUE_TICK_SPACING = 28;
 const TIME_TICK_SPACING = 58;
 const CURSOR_MARKER_RADIUS = 3.5;
+const GAP_MARKER_WIDTH = 4;
 
 const DIGITAL_SCALE: ValueScale = {
   min: 0,
@@ -161,12 +162,18 @@ function drawTimeAxis(chart: ChartGeometry, bottom: number, { data, range, width
     return `M${x} ${bottom}v6`;
   });
   chart.paths.push({ d: tickMarks.join(''), stroke: palette.label, strokeWidth: 1 });
-  const gapBands = listGapExtents(data.gaps, timeAxis).map(({ left, right }) => {
+  const gapExtents = listGapExtents(data.gaps, timeAxis);
+  const gapBands = gapExtents.map(({ left, right }) => {
     if (right - left > 3 * CHARACTER_WIDTH)
       chart.labels.push({ ...label, text: 'gap', x: (left + right) / 2, y: TITLE_HEIGHT + 13 });
     return `M${left} ${TITLE_HEIGHT}H${right}V${bottom}H${left}Z`;
   });
   chart.paths.push({ d: gapBands.join(''), fill: palette.cursor, fillOpacity: 0.12 });
+  // The band of a short gap is too narrow and faint to be noticed.
+  const gapMarkers = gapExtents.map(
+    ({ left, right }) => `M${left} ${TITLE_HEIGHT - GAP_MARKER_WIDTH}H${right}`,
+  );
+  chart.paths.push({ d: gapMarkers.join(''), stroke: palette.label, strokeWidth: GAP_MARKER_WIDTH });
 }
 
 function drawCursor(chart: ChartGeometry, panels: readonly Panel[], { cursor, range, palette }: ChartInput) {

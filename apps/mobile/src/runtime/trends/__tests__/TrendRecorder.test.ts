@@ -7,7 +7,9 @@ import { FaultyFileStore } from '@ferrule/dev/testing/FaultyFileStore';
 
 import { ControllerError } from '../../../controller/ControllerClient';
 import { SimulatorClient } from '../../../controller/simulator/SimulatorClient';
+import { NULL_TASK_MONITOR } from '../../../domain/common/task';
 import type { TrendSession } from '../../../domain/trends/types';
+import { loadTrendLog } from '../../../storage/trend-log/loadTrendLog';
 
 const START_MS = Date.UTC(2026, 2, 9, 6);
 
@@ -59,6 +61,29 @@ test('the default interval catches a dropout of 300 ms', async () => {
   });
   expect([data.gaps, loggedSampleCount, slowIntervalMs]).toEqual([[], 410, undefined]);
   expect(getLog()).toMatchObject({ isSimulated: true, booleanPaths: ['Air_Pressure_OK'] });
+});
+
+test('a stall of 400 ms is a gap in the chart and the log, and a dropout that began in it still counts', async () => {
+  const { session, trends, getLog, readLines } = await startLogging('Work_Light');
+  await jest.advanceTimersByTimeAsync(1000);
+  const stallStartMs = Date.now();
+  jest.setSystemTime(stallStartMs + 300);
+  for (const value of [true, false]) {
+    session.simulator.memory.setValue('Work_Light', value);
+    await jest.advanceTimersByTimeAsync(200);
+  }
+  expect(removeRepeats(readLines().slice(1))).toEqual([
+    '0',
+    '# GAP: Late sample: nothing was read for 400 ms,',
+    '1',
+    '0',
+  ]);
+  const { overview } = await loadTrendLog(trends.logFiles, getLog(), NULL_TASK_MONITOR);
+  for (const data of [trends.getSnapshot().data, overview])
+    expect(data).toMatchObject({
+      gaps: [{ startMs: stallStartMs, endMs: stallStartMs + 400 }],
+      series: [{ edgeCount: 2, shortestPulse: { durationMs: 200 } }],
+    });
 });
 
 test('an unreadable tag leaves its cell empty and does not affect the others', async () => {
