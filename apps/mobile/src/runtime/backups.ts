@@ -94,7 +94,7 @@ export function mergeBackup(
   choices: MergeChoices,
 ): number {
   const transaction = createMergeTransaction(store.context, store.getState().changeEntries, plan, choices);
-  for (const { photoFile } of transaction.ioPoints.put) {
+  for (const { photoFile } of [...transaction.ioPoints.put, ...transaction.changeEntries.put]) {
     if (!photoFile || files.exists(store.media.getPath(photoFile))) continue;
     const sourcePath = `${getMediaDirectory(backup.directory)}/${photoFile}`;
     if (files.exists(sourcePath)) files.movePath(sourcePath, store.media.getPath(photoFile));

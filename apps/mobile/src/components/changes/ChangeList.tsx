@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { hasTarget } from '../../domain/changes/changeTargets';
 import { filterChanges, type ChangeFilter } from '../../domain/changes/filterChanges';
@@ -6,7 +7,9 @@ import { CHANGE_TARGET_LABELS, type ChangeEntry } from '../../domain/changes/typ
 import { formatDateTime, formatInteger, joinDetails } from '../../domain/common/format';
 import { useProjectState } from '../../hooks/useSession';
 import { RowGroup } from '../Card';
+import { IconButton } from '../IconButton';
 import { GroupedList } from '../list/GroupedList';
+import { ImageViewer } from '../media/ImageViewer';
 import { showToast } from '../overlay/Toast';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
@@ -22,6 +25,18 @@ interface ChangeRowProps {
   onJump?: (entry: ChangeEntry) => void;
 }
 
+function SecondPhotoButton({ photoFile }: { photoFile: string }) {
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="image-outline" label="View second photo" onPress={() => setIsViewerOpen(true)} />
+      {isViewerOpen && (
+        <ImageViewer mediaFile={photoFile} title="Second photo" onClose={() => setIsViewerOpen(false)} />
+      )}
+    </>
+  );
+}
+
 function ChangeRow({ entry, onJump }: ChangeRowProps) {
   const isDeleted = useProjectState((state) => !hasTarget(state, entry));
   const jumpToTarget = () => {
@@ -34,6 +49,7 @@ function ChangeRow({ entry, onJump }: ChangeRowProps) {
       subtitle={joinDetails(formatDateTime(entry.at), CHANGE_TARGET_LABELS[entry.targetType])}
       hasChevron={onJump && !isDeleted}
       trailing={isDeleted && <Pill label="Deleted" />}
+      action={entry.photoFile && <SecondPhotoButton photoFile={entry.photoFile} />}
       onPress={onJump && jumpToTarget}
     />
   );

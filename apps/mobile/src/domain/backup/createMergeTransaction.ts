@@ -1,7 +1,7 @@
-import { replaceResult } from '../changes/ioResults';
+import { areResultsEqual, EMPTY_IO_RESULT, replaceResult } from '../changes/ioResults';
 import { createChangeEntry, type ChangeEntry } from '../changes/types';
 import type { EditContext } from '../common/EditContext';
-import { formatCount, formatInteger } from '../common/format';
+import { formatCount, formatInteger, joinDetails } from '../common/format';
 import { IO_STATUS_LABELS } from '../io/types';
 import type { Transaction } from '../project/transaction';
 import type { MergeConflict, MergePlan, MergeSide } from './planMerge';
@@ -40,31 +40,53 @@ function interleaveEntries(localEntries: readonly ChangeEntry[], incomingEntries
   return { put: put.reverse(), remove };
 }
 
+/** Appends the lines of `otherNote` that `note` lacks. */
+function combineNotes(note: string, otherNote: string): string {
+  const lines = note.split('\n');
+  return [note, ...otherNote.split('\n').filter((line) => !lines.includes(line))].filter(Boolean).join('\n');
+}
+
+/** Takes the status of `side`, and keeps the other side's note and photo unless `side` has already seen them. */
+function resolveConflict({ local, incoming, isReopened }: MergeConflict, side: MergeSide) {
+  const [chosen, rejected] = side === 'local' ? [local, incoming] : [incoming, local];
+  const other = isReopened && side === 'incoming' ? EMPTY_IO_RESULT : rejected.point;
+  const photoFile = chosen.point.photoFile ?? other.photoFile;
+  const result = { ...chosen.point, photoFile, note: combineNotes(chosen.point.note, other.note) };
+  return {
+    changedPoint: areResultsEqual(local.point, result)
+      ? undefined
+      : replaceResult(local.point, result, incoming.changedAt),
+    displacedPhotoFile: other.photoFile === photoFile ? undefined : other.photoFile,
+  };
+}
+
 export function createMergeTransaction(
   context: EditContext,
   localEntries: readonly ChangeEntry[],
-  { updatedPoints, addedPoints, conflicts, incomingEntries }: MergePlan,
+  { updatedPoints, addedPoints, restoredPoints, conflicts, incomingEntries }: MergePlan,
   choices: MergeChoices,
 ) {
-  const replacedPoints = conflicts
-    .filter((conflict) => getChosenSide(conflict, choices) === 'incoming')
-    .map(({ local, incoming }) => replaceResult(local.point, incoming.point, incoming.changedAt))
-    .concat(updatedPoints);
-  const points = [...replacedPoints, ...addedPoints];
   // With empty `resultPointIds`, the next merge does not take this one for a change made on this device.
-  const createEntry = (text: string, targetId?: string) =>
-    createChangeEntry(context, { targetType: 'io', targetId, text, resultPointIds: [] });
-  const mergeEntries = conflicts.map((conflict) =>
-    createEntry(describeResolution(conflict, getChosenSide(conflict, choices)), conflict.local.point.id),
-  );
+  const createEntry = (text: string, fields?: Pick<ChangeEntry, 'targetId' | 'photoFile'>) =>
+    createChangeEntry(context, { ...fields, targetType: 'io', text, resultPointIds: [] });
+  const replacedPoints = [...updatedPoints];
+  const mergeEntries: ChangeEntry[] = [];
+  for (const conflict of conflicts) {
+    const side = getChosenSide(conflict, choices);
+    const { changedPoint, displacedPhotoFile: photoFile } = resolveConflict(conflict, side);
+    if (changedPoint) replacedPoints.push(changedPoint);
+    const text = joinDetails(describeResolution(conflict, side), photoFile && 'Second photo kept');
+    mergeEntries.push(createEntry(text, { targetId: conflict.local.point.id, photoFile }));
+  }
+  const newPoints = [...addedPoints, ...restoredPoints];
   mergeEntries.push(
     createEntry(
-      `Merged a backup: ${formatCount(replacedPoints.length, 'point')} updated, ${formatInteger(addedPoints.length)} added`,
+      `Merged a backup: ${formatCount(replacedPoints.length, 'point')} updated, ${formatInteger(newPoints.length)} added`,
     ),
   );
   const { put, remove } = interleaveEntries(localEntries, incomingEntries);
   return {
-    ioPoints: { put: points },
+    ioPoints: { put: [...replacedPoints, ...newPoints] },
     changeEntries: { remove, put: [...put, ...mergeEntries] },
   } satisfies Transaction;
 }

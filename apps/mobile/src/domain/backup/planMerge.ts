@@ -1,6 +1,7 @@
 import { areResultsEqual, EMPTY_IO_RESULT, replaceResult } from '../changes/ioResults';
 import type { ChangeEntry } from '../changes/types';
 import { indexById, indexUniqueItems } from '../common/lists';
+import { hasCheckRecord } from '../io/pointEdits';
 import type { IoPoint } from '../io/types';
 import type { Collections } from '../project/collections';
 
@@ -17,6 +18,8 @@ export interface PointVersion {
 
 export interface MergeConflict extends Record<MergeSide, PointVersion> {
   defaultSide: MergeSide;
+  /** True if the other device had the local result, and set that very point back to open. */
+  isReopened: boolean;
 }
 
 export interface MergePlan {
@@ -26,8 +29,8 @@ export interface MergePlan {
   addedPoints: IoPoint[];
   /** Points whose result the user must see before the merge. Those whose default erases a status come first. */
   conflicts: MergeConflict[];
-  /** Points with a new result in the backup that were deleted on this device. They stay deleted. */
-  deletedPoints: IoPoint[];
+  /** Points with a new result in the backup that were deleted on this device. The merge adds them again. */
+  restoredPoints: IoPoint[];
   /** The backup's entries about the merged results. Storing them marks those changes as seen. */
   incomingEntries: ChangeEntry[];
 }
@@ -78,18 +81,33 @@ function erasesStatusByDefault({ local, incoming, defaultSide }: MergeConflict):
   return defaultSide === 'local' ? erasesStatus(local, incoming) : erasesStatus(incoming, local);
 }
 
-/**
- * The later change wins. An open point displaces a status only if that very point was edited, and the edit was not
- * merely undone: without a shared result, an empty result is the state that both sides started from.
- */
-function selectDefaultSide(local: PointVersion, incoming: PointVersion, hasSharedResult: boolean): MergeSide {
-  const isDeliberate = ({ point, unsharedChange }: PointVersion) =>
-    unsharedChange?.targetId === point.id && (hasSharedResult || !areResultsEqual(point, EMPTY_IO_RESULT));
-  const isEligible = (version: PointVersion, other: PointVersion) =>
-    !erasesStatus(version, other) || isDeliberate(version);
-  if (!isEligible(incoming, local)) return 'local';
-  if (!isEligible(local, incoming)) return 'incoming';
-  return incoming.changedAt > local.changedAt ? 'incoming' : 'local';
+/** A check on the plant outranks one on the simulator, which outranks N/A, which outranks an open point. */
+function rankStatus({ point: { status, check } }: PointVersion): number {
+  if (!hasCheckRecord(status)) return status === 'open' ? 0 : 1;
+  return check?.source === 'simulator' ? 2 : 3;
+}
+
+/** The higher rank wins, and then the later status. The time of a check excludes later edits of its note. */
+function selectDefaultSide(local: PointVersion, incoming: PointVersion): MergeSide {
+  const rankDifference = rankStatus(incoming) - rankStatus(local);
+  if (rankDifference !== 0) return rankDifference > 0 ? 'incoming' : 'local';
+  const getSortKey = ({ point, changedAt }: PointVersion) => (point.check?.at ?? changedAt) + changedAt;
+  return getSortKey(incoming) > getSortKey(local) ? 'incoming' : 'local';
+}
+
+function createConflict(
+  local: PointVersion,
+  incoming: PointVersion,
+  hasSharedResult: boolean,
+): MergeConflict {
+  const isReopened =
+    hasSharedResult && !local.unsharedChange && incoming.unsharedChange?.targetId === incoming.point.id;
+  return {
+    local,
+    incoming,
+    isReopened,
+    defaultSide: isReopened ? 'incoming' : selectDefaultSide(local, incoming),
+  };
 }
 
 /**
@@ -102,18 +120,21 @@ export function planMerge(localInput: MergeInput, incomingInput: MergeInput): Me
   const unsharedLocalEntries = subtractById(localInput.changeEntries, incomingInput.changeEntries);
   const incomingChanges = indexResultChanges(unsharedIncomingEntries);
   const localChanges = indexResultChanges(unsharedLocalEntries);
-  const sharedChanges = indexResultChanges(subtractById(localInput.changeEntries, unsharedLocalEntries));
+  const sharedChanges = indexResultChanges(
+    subtractById(incomingInput.changeEntries, unsharedIncomingEntries),
+  );
   const updatedPoints: IoPoint[] = [];
   const addedPoints: IoPoint[] = [];
   const conflicts: MergeConflict[] = [];
-  const deletedPoints: IoPoint[] = [];
+  const restoredPoints: IoPoint[] = [];
 
   for (const incomingPoint of incomingInput.ioPoints) {
     const localPoint = localPointsById.get(incomingPoint.id);
     if (!localPoint) {
       const isDeletedLocally = localChanges.has(incomingPoint.id) || sharedChanges.has(incomingPoint.id);
       if (!isDeletedLocally) addedPoints.push(incomingPoint);
-      else if (incomingChanges.has(incomingPoint.id)) deletedPoints.push(incomingPoint);
+      else if (incomingChanges.has(incomingPoint.id) && !areResultsEqual(incomingPoint, EMPTY_IO_RESULT))
+        restoredPoints.push(incomingPoint);
       continue;
     }
     if (areResultsEqual(localPoint, incomingPoint)) continue;
@@ -122,15 +143,10 @@ export function planMerge(localInput: MergeInput, incomingInput: MergeInput): Me
     if (local.unsharedChange && !incoming.unsharedChange) continue;
     if (incoming.unsharedChange && !local.unsharedChange && !erasesStatus(incoming, local))
       updatedPoints.push(replaceResult(localPoint, incomingPoint, incoming.changedAt));
-    else
-      conflicts.push({
-        local,
-        incoming,
-        defaultSide: selectDefaultSide(local, incoming, sharedChanges.has(localPoint.id)),
-      });
+    else conflicts.push(createConflict(local, incoming, sharedChanges.has(incomingPoint.id)));
   }
 
-  const addedIds = new Set(addedPoints.map(({ id }) => id));
+  const addedIds = new Set([...addedPoints, ...restoredPoints].map(({ id }) => id));
   // Entries about a point that either side has deleted describe nothing that the merge applies.
   const mergedIds = new Set(
     incomingInput.ioPoints.map(({ id }) => id).filter((id) => localPointsById.has(id) || addedIds.has(id)),
@@ -138,8 +154,9 @@ export function planMerge(localInput: MergeInput, incomingInput: MergeInput): Me
   const getLocalId = (pointId: string) => localPointsById.get(pointId)?.id ?? pointId;
   const incomingEntries = unsharedIncomingEntries
     .filter(
-      ({ resultPointIds, targetId }) =>
-        resultPointIds?.some((id) => mergedIds.has(id)) || (targetId && addedIds.has(targetId)),
+      ({ resultPointIds, targetId, photoFile }) =>
+        resultPointIds?.some((id) => mergedIds.has(id)) ||
+        (targetId && (photoFile ? mergedIds : addedIds).has(targetId)),
     )
     .map((entry) => ({
       ...entry,
@@ -153,7 +170,7 @@ export function planMerge(localInput: MergeInput, incomingInput: MergeInput): Me
       ...conflicts.filter(erasesStatusByDefault),
       ...conflicts.filter((conflict) => !erasesStatusByDefault(conflict)),
     ],
-    deletedPoints,
+    restoredPoints,
     incomingEntries,
   };
 }

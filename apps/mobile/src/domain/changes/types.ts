@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getTimestamp, type EditContext } from '../common/EditContext';
-import { idSchema, timestampSchema } from '../common/fields';
+import { idSchema, mediaFileSchema, timestampSchema } from '../common/fields';
 
 export const changeEntrySchema = z.object({
   id: idSchema,
@@ -12,6 +12,8 @@ export const changeEntrySchema = z.object({
   itemId: idSchema.optional(),
   /** IDs of the I/O points whose result the edit changed or that it deleted. A merge compares these. */
   resultPointIds: z.array(idSchema).optional(),
+  /** A photo of the target point that a merge displaced, because a point holds only one. */
+  photoFile: mediaFileSchema.optional(),
   text: z.string(),
   at: timestampSchema,
 });

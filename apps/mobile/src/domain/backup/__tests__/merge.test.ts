@@ -4,7 +4,9 @@ import * as fc from 'fast-check';
 
 import { createChangeEntry } from '../../changes/types';
 import { getTimestamp } from '../../common/EditContext';
-import type { IoPoint } from '../../io/types';
+import { createStatusChanges } from '../../io/pointEdits';
+import type { CheckRecord, IoPoint, IoStatus } from '../../io/types';
+import { listMediaFiles } from '../../project/collections';
 import type { Transaction } from '../../project/transaction';
 import { createMergeTransaction, type MergeChoices } from '../createMergeTransaction';
 import { planMerge } from '../planMerge';
@@ -32,6 +34,12 @@ function createDevice(clockOffsetMs = 0) {
     editPoint(index: number, fields: Partial<IoPoint>) {
       const point = createIoPoint(index, { ...getPoint(index), ...fields, updatedAt: getTimestamp(context) });
       commitEdit({ put: [point] }, point.id);
+    },
+    checkPoint(index: number, status: IoStatus, source: CheckRecord['source'] = 'live') {
+      this.editPoint(
+        index,
+        createStatusChanges(context, status, 'Shift A', { source, observedValues: 'off → on' }),
+      );
     },
     importPoint(index: number, fields: Partial<IoPoint> = {}) {
       commitEdit({ put: [createIoPoint(index, { ...fields, updatedAt: getTimestamp(context) })] });
@@ -139,14 +147,49 @@ test('a reopened point is always listed, and wins by default only after an edit 
   expect(local.getState().ioPoints.map(({ status }) => status)).toEqual(['open', 'checked', 'checked']);
 });
 
-test('a status that was set and undone does not displace an earlier check, and a displaced check is listed first', () => {
+test('neither a later note nor a status that was set and undone displaces a check', () => {
   for (const index of [0, 1]) local.editPoint(index, { status: 'checked' });
   remote.editPoint(0, { status: 'na' });
   remote.editPoint(0, { status: 'open' });
-  remote.editPoint(1, { note: 'Sensor replaced, check again' });
-  expect(local.mergeState(remote.getState()).conflictTags).toEqual(['PE_1', 'PE_0']);
-  expect([local.getPoint(0)?.status, local.getPoint(1)?.status]).toEqual(['checked', 'open']);
+  remote.editPoint(1, { note: 'Label is missing', photoFile: 'label.jpg' });
+  const localBackup = local.getState();
+  expect(local.mergeState(remote.getState()).conflictTags).toEqual(['PE_0', 'PE_1']);
+  remote.mergeState(localBackup);
+  for (const device of [local, remote])
+    expect(device.getState().ioPoints.slice(0, 2)).toMatchObject([
+      { status: 'checked' },
+      { status: 'checked', note: 'Label is missing', photoFile: 'label.jpg' },
+    ]);
 });
+
+test('a check outranks a later N/A, a later simulator check and an older check with a later note', () => {
+  remote.checkPoint(2, 'checked');
+  for (const index of [0, 1, 2]) local.checkPoint(index, 'problem');
+  remote.editPoint(0, { status: 'na' });
+  remote.checkPoint(1, 'checked', 'simulator');
+  remote.editPoint(2, { note: 'Label is missing' });
+  remote.mergeState(local.getState());
+  expect(remote.getState().ioPoints).toMatchObject(
+    local.getState().ioPoints.map(({ check }) => ({ status: 'problem', check })),
+  );
+});
+
+test.each(['local', 'incoming'] as const)(
+  'both notes and photos reach both devices if %s is chosen',
+  (side) => {
+    local.editPoint(0, { status: 'checked', note: 'Shared\nOK', photoFile: 'local.jpg' });
+    remote.editPoint(0, { status: 'problem', note: 'Shared\nNot OK', photoFile: 'incoming.jpg' });
+    local.mergeState(remote.getState(), new Map([['point-0', side]]));
+    remote.mergeState(local.getState());
+    for (const device of [local, remote]) {
+      expect(device.getPoint(0)).toMatchObject({
+        note: side === 'local' ? 'Shared\nOK\nNot OK' : 'Shared\nNot OK\nOK',
+        photoFile: `${side}.jpg`,
+      });
+      expect(listMediaFiles(device.getState())).toEqual(new Set(['local.jpg', 'incoming.jpg']));
+    }
+  },
+);
 
 test('a bulk status edit counts as a change of each of its points', () => {
   local.editPoint(0, { status: 'problem' });
@@ -157,8 +200,8 @@ test('a bulk status edit counts as a change of each of its points', () => {
   });
 });
 
-test('new points are added, separately imported ones are matched, and deleted ones stay deleted', () => {
-  local.commitEdit({ remove: ['point-2'] });
+test('new points are added, separately imported ones are matched, and deleted ones return only with a new result', () => {
+  local.commitEdit({ remove: ['point-1', 'point-2'] });
   local.importPoint(3, { id: 'local-id' });
   remote.importPoint(3, { id: 'remote-id' });
   remote.editPoint(3, { status: 'checked' });
@@ -167,18 +210,20 @@ test('new points are added, separately imported ones are matched, and deleted on
   remote.commitEdit({ remove: ['point-0'] }, 'point-0');
   expect(local.mergeState(remote.getState())).toMatchObject({
     conflicts: [],
-    deletedPoints: [{ tag: 'PE_2' }],
-    incomingEntries: [{ targetId: 'local-id' }, { targetId: 'point-4' }],
+    restoredPoints: [{ tag: 'PE_2' }],
+    incomingEntries: [{ targetId: 'local-id' }, { targetId: 'point-2' }, { targetId: 'point-4' }],
   });
   expect(local.getState().ioPoints.map(({ id, status }) => `${id} ${status}`)).toEqual([
     'point-0 open',
-    'point-1 open',
     'local-id checked',
     'point-4 problem',
+    'point-2 checked',
   ]);
+  local.commitEdit({ remove: ['point-2'] });
+  expect(local.mergeState(remote.getState())).toMatchObject({ addedPoints: [], restoredPoints: [] });
 });
 
-test('after any edits and merges, two devices converge on the latest result of each point', () => {
+test('after any edits and merges, two devices converge and no added note line is lost', () => {
   const stepArbitrary = fc.record({
     isFirstDevice: fc.boolean(),
     pointIndex: fc.option(fc.nat(2), { freq: 3 }),
@@ -186,17 +231,21 @@ test('after any edits and merges, two devices converge on the latest result of e
   fc.assert(
     fc.property(fc.array(stepArbitrary, { maxLength: 30, size: 'max' }), (steps) => {
       const [first, second] = [createDevice(), createDevice()];
-      const expectedNotes = ['', '', ''];
+      const expectedLines: string[][] = [[], [], []];
       steps.forEach(({ isFirstDevice, pointIndex }, stepIndex) => {
         const [device, otherDevice] = isFirstDevice ? [first, second] : [second, first];
         if (pointIndex === null) return void device.mergeState(otherDevice.getState());
-        expectedNotes[pointIndex] = `Step ${stepIndex}`;
-        device.editPoint(pointIndex, { status: 'checked', note: `Step ${stepIndex}` });
+        expectedLines[pointIndex]?.push(`Step ${stepIndex}`);
+        const note = `${device.getPoint(pointIndex)?.note}\nStep ${stepIndex}`.trim();
+        device.editPoint(pointIndex, { status: 'checked', note });
       });
       first.mergeState(second.getState());
       expect(second.mergeState(first.getState()).conflictTags).toEqual([]);
-      for (const device of [first, second])
-        expect(device.getState().ioPoints.map(({ note }) => note)).toEqual(expectedNotes);
+      const notes = first.getState().ioPoints.map(({ note }) => note);
+      expect(second.getState().ioPoints.map(({ note }) => note)).toEqual(notes);
+      expect(notes.map((note) => note.split('\n').filter(Boolean).sort())).toEqual(
+        expectedLines.map((lines) => lines.sort()),
+      );
     }),
   );
 });

@@ -34,13 +34,15 @@ interface MergeSheetProps {
 }
 
 function MergeSheet({ plan, onClose }: MergeSheetProps) {
-  const { updatedPoints, addedPoints, conflicts, deletedPoints } = plan;
+  const { updatedPoints, addedPoints, conflicts, restoredPoints } = plan;
   const [choices, setChoices] = useState<MergeChoices>(new Map());
   const summary = (
     <RowGroup>
       <PointCountRow title="New results" points={updatedPoints} />
       {addedPoints.length > 0 && <PointCountRow title="New points" points={addedPoints} />}
-      {deletedPoints.length > 0 && <PointCountRow title="Deleted here, left out" points={deletedPoints} />}
+      {restoredPoints.length > 0 && (
+        <PointCountRow title="Deleted here, back with a new result" points={restoredPoints} />
+      )}
     </RowGroup>
   );
   return (
@@ -68,7 +70,7 @@ function MergeSheet({ plan, onClose }: MergeSheetProps) {
               <Notice
                 tone="warning"
                 title={`${formatCount(conflicts.length, 'point')} to review`}
-                message="Changed on both devices, or about to lose a status. Tap the result to keep."
+                message="Changed on both devices, or about to lose a status. Tap the status to keep. New notes and photos from both are kept."
               />
             </View>
           }

@@ -59,7 +59,7 @@ export function useBackupActions() {
       plan.updatedPoints.length +
         plan.addedPoints.length +
         plan.conflicts.length +
-        plan.deletedPoints.length ===
+        plan.restoredPoints.length ===
       0
     )
       return showMessage(
