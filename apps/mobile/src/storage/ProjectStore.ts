@@ -17,9 +17,13 @@ import { appendJournalEntry, transactionSchema, type JournalEntry } from './jour
 import { MediaStore } from './MediaStore';
 import { getJournalPath, getProjectDirectory } from './paths';
 import { loadProject, writeCollection, writeSummary } from './projectFiles';
+import { archiveJournal, needsRecoveryCopy, writeRecoveryCopy, type RecoveryLimits } from './recoveryCopy';
 
 /** Bounds the time to open a project after the app was killed. */
 const MAX_JOURNAL_BYTE_SIZE = 4_000_000;
+const RECOVERY_LIMITS_AT_OPENING = { maxJournalCount: 50, maxJournalByteSize: 4_000_000 };
+/** Higher, because one loss of power can destroy a checkpoint and a recovery copy that were written together. */
+const RECOVERY_LIMITS_AT_CHECKPOINT = { maxJournalCount: 500, maxJournalByteSize: 20_000_000 };
 
 export interface ProjectState extends Collections {
   readonly project: Project;
@@ -104,16 +108,17 @@ export class ProjectStore {
     return this.runSave(() => this.saveSummary());
   }
 
-  /** Rewrites the edited collection files and deletes the journal. Returns false if that failed. */
+  /** Rewrites the edited collection files and archives the journal. Returns false if that failed. */
   writeCheckpoint(): boolean {
     return this.runSave(() => this.compactJournal());
   }
 
-  /** Completes what an interrupted run left undone: the summary's counts and the deletion of images. */
+  /** Completes what earlier runs left undone: the summary's counts, the deletion of images and the recovery copy. */
   recoverFiles(): void {
     this.runSave(() => {
       if (this.dirtyCollections.has('ioPoints')) this.saveSummary();
       this.deleteUnreferencedMedia(this.media.listStoredFiles());
+      this.renewRecoveryCopy(RECOVERY_LIMITS_AT_OPENING);
     });
   }
 
@@ -140,7 +145,13 @@ export class ProjectStore {
       });
       this.dirtyCollections.delete(name);
     }
-    this.files.deletePath(getJournalPath(this.directory));
+    archiveJournal(this.files, this.directory);
+    this.renewRecoveryCopy(RECOVERY_LIMITS_AT_CHECKPOINT);
+  }
+
+  private renewRecoveryCopy(limits: RecoveryLimits): void {
+    if (needsRecoveryCopy(this.files, this.directory, limits))
+      writeRecoveryCopy(this.files, this.directory, this.getState(), this.sequence);
   }
 
   private saveSummary(): void {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { COLLECTION_NAMES, RECORD_SCHEMAS } from '../domain/project/collections';
+import { COLLECTION_NAMES, RECORD_SCHEMAS, type CollectionName } from '../domain/project/collections';
 import type { Transaction } from '../domain/project/transaction';
 import type { FileStore } from './FileStore';
 import {
@@ -31,6 +31,17 @@ export const transactionSchema: z.ZodType<Transaction> = z.object(
 );
 
 const journalEntrySchema = z.object({ sequence: z.int(), transaction: transactionSchema });
+
+/** Returns the edits of a collection that a snapshot at `snapshotSequence` lacks. */
+export function listCollectionEdits(
+  entries: readonly JournalEntry[],
+  name: CollectionName,
+  snapshotSequence: number,
+) {
+  return entries.flatMap(
+    ({ sequence, transaction }) => (sequence > snapshotSequence && transaction[name]) || [],
+  );
+}
 
 /** The leading line break separates this entry from the remains of an interrupted append. */
 export function appendJournalEntry(files: FileStore, path: string, entry: JournalEntry): void {

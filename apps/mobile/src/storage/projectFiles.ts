@@ -10,7 +10,7 @@ import {
 import { applyCollectionEdits } from '../domain/project/transaction';
 import { projectSummarySchema, type Project, type ProjectSummary } from '../domain/project/types';
 import type { FileStore } from './FileStore';
-import { readJournal } from './journal';
+import { listCollectionEdits, readJournal } from './journal';
 import { getCollectionPath, getJournalPath, getSummaryPath } from './paths';
 import {
   readUnlessDamaged,
@@ -52,7 +52,17 @@ export function writeCollection(
   writeVersionedFile(files, getCollectionPath(directory, name), snapshot);
 }
 
-function readCollection(files: FileStore, directory: string, name: CollectionName) {
+export function writeCollections(
+  files: FileStore,
+  directory: string,
+  collections: Partial<Collections>,
+  sequence: number,
+): void {
+  for (const name of COLLECTION_NAMES)
+    writeCollection(files, directory, name, { sequence, records: collections[name] ?? [] });
+}
+
+export function readCollection(files: FileStore, directory: string, name: CollectionName) {
   const snapshotSchema = z.object({ sequence: z.int(), records: z.array(RECORD_SCHEMAS[name]) });
   return readRequiredFile(files, getCollectionPath(directory, name), snapshotSchema);
 }
@@ -73,9 +83,7 @@ export function loadCollections(
   const journalEntries = readJournal(files, getJournalPath(directory), checkpointSequence, onDamage);
   const dirtyCollections = new Set<CollectionName>();
   const collectionEntries = snapshots.map(({ name, sequence, records }) => {
-    const edits = journalEntries.flatMap(
-      (entry) => (entry.sequence > sequence && entry.transaction[name]) || [],
-    );
+    const edits = listCollectionEdits(journalEntries, name, sequence);
     if (edits.length > 0) dirtyCollections.add(name);
     return [name, applyCollectionEdits(records, edits)];
   });
@@ -97,7 +105,6 @@ export function writeProject(
   project: Project,
   collections: Partial<Collections>,
 ): void {
-  for (const name of COLLECTION_NAMES)
-    writeCollection(files, directory, name, { sequence: 0, records: collections[name] ?? [] });
+  writeCollections(files, directory, collections, 0);
   writeSummary(files, directory, { project, ioCounts: countIoStatuses(collections.ioPoints ?? []) });
 }

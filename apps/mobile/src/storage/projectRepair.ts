@@ -16,7 +16,8 @@ import {
   getProjectDirectory,
   getSummaryPath,
 } from './paths';
-import { loadCollections, readSummary, writeCollection, writeSummary } from './projectFiles';
+import { loadCollections, readSummary, writeCollections, writeSummary } from './projectFiles';
+import { recoverCollection, writeRecoveryCopy } from './recoveryCopy';
 import { readUnlessDamaged } from './versionedFile';
 
 /** The content of one project file. */
@@ -26,6 +27,8 @@ export type ProjectPart = CollectionName | 'summary' | 'journal';
 export interface RepairPlan {
   directory: string;
   damagedParts: ProjectPart[];
+  /** The damaged parts that the recovery copy restores completely. */
+  restoredParts: ProjectPart[];
   project: Project;
   collections: Collections;
   sequence: number;
@@ -55,9 +58,25 @@ export function planRepair(files: FileStore, projectId: string, context: EditCon
       createdAt: timestamp,
       updatedAt: timestamp,
     });
-  const { collections, sequence } = loadCollections(files, directory, onDamage);
+  const loaded = loadCollections(files, directory, onDamage);
   const damagedParts = PROJECT_PARTS.filter((part) => damagedPaths.has(getPartPath(directory, part)));
-  return { directory, damagedParts, project, collections, sequence };
+  const recoveries = COLLECTION_NAMES.filter((name) => damagedParts.includes(name)).map((name) => ({
+    name,
+    ...recoverCollection(files, directory, name),
+  }));
+  return {
+    directory,
+    damagedParts,
+    restoredParts: recoveries
+      .filter(({ isIntact, sequence }) => isIntact && sequence >= loaded.sequence)
+      .map(({ name }) => name),
+    project,
+    collections: {
+      ...loaded.collections,
+      ...Object.fromEntries(recoveries.map(({ name, records }) => [name, records])),
+    },
+    sequence: Math.max(loaded.sequence, ...recoveries.map(({ sequence }) => sequence)),
+  };
 }
 
 /**
@@ -79,7 +98,7 @@ export function applyRepair(
       files.movePath(`${mediaDirectory}/${name}`, `${quarantineDirectory}/${name}`);
 
   writeSummary(files, directory, { project, ioCounts: countIoStatuses(collections.ioPoints) });
-  for (const name of COLLECTION_NAMES)
-    writeCollection(files, directory, name, { sequence, records: collections[name] });
+  writeCollections(files, directory, collections, sequence);
+  writeRecoveryCopy(files, directory, collections, sequence);
   files.deletePath(getJournalPath(directory));
 }

@@ -21,11 +21,24 @@ const PART_LABELS: Record<ProjectPart, string> = {
   writeLogEntries: 'The write log',
 };
 
-export function confirmRepair({ damagedParts }: RepairPlan): Promise<boolean> {
-  const partList = damagedParts.map((part) => `• ${PART_LABELS[part]}`).join('\n');
+function listParts(parts: readonly ProjectPart[]): string {
+  return parts.map((part) => `• ${PART_LABELS[part]}`).join('\n');
+}
+
+export function confirmRepair({ damagedParts, restoredParts }: RepairPlan): Promise<boolean> {
+  const lostParts = damagedParts.filter((part) => !restoredParts.includes(part));
+  const paragraphs: string[] = [];
+  if (restoredParts.length > 0)
+    paragraphs.push('This is damaged, and a repair restores all of it:', listParts(restoredParts));
+  if (lostParts.length > 0)
+    paragraphs.push(
+      'This is damaged and cannot be fully restored:',
+      listParts(lostParts),
+      'A repair opens the project with everything that can still be read. If you have a backup, you can also import that as a copy.',
+    );
   return confirmAction({
     title: 'Repair this project?',
-    message: `This is damaged and cannot be read:\n\n${partList}\n\nA repair opens the project without it and keeps everything else. If you have a backup, you can also import that as a copy.`,
+    message: paragraphs.join('\n\n'),
     confirmLabel: 'Repair',
   });
 }
