@@ -67,11 +67,11 @@ export class TagPoller {
       const subscription = { paths, intervalMs, dueAtMs: 0, subscriber };
       for (const path of paths) this.expireUnwatchedReading(path);
       this.subscriptions.add(subscription);
-      this.countSubscribers(paths, 1);
+      this.countSubscribers(subscription, 1);
       this.scheduleCycle(this.readClock() + FIRST_READ_DELAY_MS);
       return () => {
         this.subscriptions.delete(subscription);
-        this.countSubscribers(paths, -1);
+        this.countSubscribers(subscription, -1);
       };
     });
   }
@@ -130,8 +130,10 @@ export class TagPoller {
       this.readings.set(path, { ...reading, status: 'stale' });
   }
 
-  private countSubscribers(paths: readonly string[], delta: number): void {
-    this.mergedPathsByIntervals.clear();
+  private countSubscribers({ paths, intervalMs }: PollSubscription, delta: number): void {
+    // Rows that scroll into view must not discard the read plan of the alarms, which have another interval.
+    for (const key of this.mergedPathsByIntervals.keys())
+      if (key.split(',').includes(String(intervalMs))) this.mergedPathsByIntervals.delete(key);
     for (const path of paths) {
       const count = (this.subscriberCounts.get(path) ?? 0) + delta;
       if (count > 0) this.subscriberCounts.set(path, count);
@@ -182,9 +184,13 @@ export class TagPoller {
 
   private mergePaths(dueSubscriptions: readonly PollSubscription[]): readonly string[] {
     const collectPaths = () => [...new Set(dueSubscriptions.flatMap(({ paths }) => paths))];
-    // A first read covers only some of the subscriptions of its interval, so it must not use the cache.
-    if (dueSubscriptions.some(({ dueAtMs }) => dueAtMs === 0)) return collectPaths();
-    const key = [...new Set(dueSubscriptions.map(({ intervalMs }) => intervalMs))].join();
+    const intervals = new Set(dueSubscriptions.map(({ intervalMs }) => intervalMs));
+    const subscriptionCount = [...this.subscriptions].filter(({ intervalMs }) =>
+      intervals.has(intervalMs),
+    ).length;
+    // A first read can cover only some of the subscriptions of its interval, and must not use the cache then.
+    if (dueSubscriptions.length < subscriptionCount) return collectPaths();
+    const key = [...intervals].join();
     const paths = this.mergedPathsByIntervals.get(key) ?? collectPaths();
     this.mergedPathsByIntervals.set(key, paths);
     return paths;

@@ -29,12 +29,14 @@ export function encodeRequest(service: number, path: readonly number[], data: By
 }
 
 export function decodeReplyRange(view: DataView, start: number, end: number): CipReply {
-  const extendedWordCount = end - start < REPLY_HEADER_SIZE ? 0 : view.getUint8(start + 3);
+  // The service, a reserved byte, the status and the size of the extended status, in one call.
+  const header = end - start < REPLY_HEADER_SIZE ? 0 : view.getUint32(start, true);
+  const extendedWordCount = header >>> 24;
   const dataOffset = start + REPLY_HEADER_SIZE + extendedWordCount * 2;
   if (dataOffset > end) throw createMalformedReplyError(`a CIP reply of ${end - start} bytes is truncated`);
   return {
-    service: view.getUint8(start),
-    status: view.getUint8(start + 2),
+    service: header & 0xff,
+    status: (header >>> 16) & 0xff,
     extendedStatus:
       extendedWordCount === 0
         ? NO_EXTENDED_STATUS
@@ -46,7 +48,9 @@ export function decodeReplyRange(view: DataView, start: number, end: number): Ci
 }
 
 function readWords(view: DataView, offset: number, length: number): number[] {
-  return Array.from({ length }, (_, index) => view.getUint16(offset + index * 2, true));
+  const words: number[] = [];
+  while (words.length < length) words.push(view.getUint16(offset + words.length * 2, true));
+  return words;
 }
 
 export function decodeReply(message: Uint8Array): CipReply {

@@ -40,13 +40,14 @@ export function encodeReadTagFragmented(
 }
 
 export function decodeTagData({ status, view, dataOffset, dataLength }: CipReply): TagData {
-  const isStructure = dataLength >= 2 && view.getUint16(dataOffset, true) === STRUCTURE_TYPE_CODE;
+  const typeCode = dataLength >= 2 ? view.getUint16(dataOffset, true) : 0;
+  const isStructure = typeCode === STRUCTURE_TYPE_CODE;
   const fieldSize = isStructure ? MAX_TYPE_FIELD_SIZE : 2;
   if (dataLength < fieldSize) throw createMalformedReplyError('the type field is missing');
   // The high byte of an elementary type code may hold the bit position of a BOOL.
   const typeField = isStructure
     ? STRUCTURE_FIELD_BASE + view.getUint16(dataOffset + 2, true)
-    : view.getUint8(dataOffset);
+    : typeCode & 0xff;
   return {
     typeField,
     view,

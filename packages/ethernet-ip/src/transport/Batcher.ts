@@ -77,10 +77,12 @@ export class Batcher {
       return Promise.all(requests.map((request) => this.transport.send(request, priority)));
 
     const reply = await this.transport.send(message, priority);
-    const decodeItems = () =>
-      decodeMultipleServiceReply(reply, requests.length).map((item, index) =>
-        checkReplyService(item, requests[index] as Bytes),
-      );
+    const decodeItems = () => {
+      const items = decodeMultipleServiceReply(reply, requests.length);
+      for (let index = 0; index < items.length; index += 1)
+        checkReplyService(items[index] as CipReply, requests[index] as Bytes);
+      return items;
+    };
     const { status } = reply;
     if (
       status === GeneralStatus.success ||

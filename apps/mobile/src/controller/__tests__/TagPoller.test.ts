@@ -28,6 +28,19 @@ test('overlapping subscriptions read each path once per cycle, at their own inte
   expect([fastListener.mock.calls.length, slowListener.mock.calls.length]).toEqual([5, 2]);
 });
 
+test('a subscription with another interval keeps the array by which the client caches its read plan', async () => {
+  const { poller, readTags } = await createPoller();
+  poller.watchTags(['Tank_Level'], 100).subscribe();
+  await jest.advanceTimersByTimeAsync(50);
+  poller.watchTags(['Batch_Target'], 1000).subscribe();
+  await jest.advanceTimersByTimeAsync(200);
+  expect(readTags.mock.lastCall?.[0]).toBe(readTags.mock.calls[0]?.[0]);
+
+  poller.watchTags(['Fill_Volume'], 100).subscribe();
+  await jest.advanceTimersByTimeAsync(100);
+  expect(readTags.mock.calls.slice(-2)).toEqual([[['Fill_Volume']], [['Tank_Level', 'Fill_Volume']]]);
+});
+
 test('an unsubscribed path is no longer read, and its value turns stale', async () => {
   const { poller, readTags } = await createPoller();
   const subscription = poller.watchTags(['Batch_Target'], 250).subscribe();

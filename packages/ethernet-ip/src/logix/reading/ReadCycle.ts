@@ -70,7 +70,9 @@ export class ReadCycle {
     const interpreter = new ReplyInterpreter(this.program, plan, outcomes, this.results);
     const followUps: [ReadOperation, FollowUp][] = [];
     plan.pathErrors.forEach((error, resultIndex) => (this.results[resultIndex] = { error }));
-    for (const operation of plan.operations) {
+    const { operations } = plan;
+    for (let id = 0; id < operations.length; id += 1) {
+      const operation = operations[id] as ReadOperation;
       if (operation.selections.length === 0) continue;
       const followUp = interpreter.interpretOperation(operation);
       if (followUp) followUps.push([operation, followUp]);

@@ -5,7 +5,7 @@ import type { ProgramCache } from '../ProgramCache';
 import { MAX_ELEMENT_COUNT, type TagData } from '../../cip/tagServices';
 import type { ReadOutcome } from './executePlan';
 import { extractValue } from './extractValue';
-import { getElementIndex } from './mergeMembers';
+import { getElementIndex, type Selection } from './mergeMembers';
 import type { ReadOperation, ReadPlan } from './ReadPlan';
 import { redirectToWholeTag, resolveVariable } from './resolveVariable';
 import type { Target, Variable } from './VariableTable';
@@ -40,20 +40,19 @@ export class ReplyInterpreter {
 
   /** Returns undefined once the operation's values are in `results`. */
   interpretOperation(operation: ReadOperation): FollowUp | undefined {
-    const { variable, plannedType, probe, boundsProbe } = operation;
+    const { variable, probe, boundsProbe } = operation;
     const outcome = this.getOutcome(operation);
     const isIndexed = variable.indexCount > 0;
-    const sampledOperation = outcome instanceof EthernetIpError && isIndexed && probe ? probe : operation;
-    const sample = this.getOutcome(sampledOperation);
-    if (!(sample instanceof EthernetIpError) && !this.confirmType(variable, sample.typeField))
-      return this.createLookup(variable, sampledOperation.startIndex, sample);
-    if (isIndexed && (variable.dataType === BOOL_ARRAY_WORD) !== (plannedType === BOOL_ARRAY_WORD))
-      return RETRY;
-    if (outcome instanceof EthernetIpError) return this.interpretError(operation, outcome);
-    if (boundsProbe && this.getOutcome(boundsProbe) instanceof EthernetIpError)
-      return this.isolateTargets(operation);
+    if (!('view' in outcome))
+      return (
+        this.checkType(isIndexed && probe ? probe : operation) ?? this.interpretError(operation, outcome)
+      );
     return (
-      this.checkEnclosure(variable.parent) ??
+      this.checkType(operation) ??
+      (boundsProbe && this.getOutcome(boundsProbe) instanceof EthernetIpError
+        ? this.isolateTargets(operation)
+        : undefined) ??
+      (variable.parent && this.checkEnclosure(variable.parent)) ??
       (isIndexed ? undefined : this.checkElementCount(operation, outcome)) ??
       this.storeValues(operation, variable.dataType as DataType, outcome)
     );
@@ -71,16 +70,27 @@ export class ReplyInterpreter {
     };
   }
 
-  /** Returns false if the type needs a lookup. */
-  private confirmType(variable: Variable, typeField: number): boolean {
-    if (variable.dataType?.typeField !== typeField) {
-      this.hasContradiction ||= variable.isTypeConfirmed;
-      this.program.revision += 1;
-      const isLogixArray = variable.indexCount > 0 && this.program.profile.family === 'logix';
-      if (typeField === TypeCode.dword) variable.dataType = isLogixArray ? BOOL_ARRAY_WORD : undefined;
-      else variable.dataType = findBuiltInType(typeField);
+  /** Checks that the type in the reply is known, and that the request's index was right for it. */
+  private checkType({ id, variable, plannedType, startIndex }: ReadOperation): FollowUp | undefined {
+    const outcome = this.outcomes[id] as ReadOutcome;
+    if ('view' in outcome) {
+      if (variable.dataType?.typeField !== outcome.typeField) this.replaceType(variable, outcome.typeField);
+      variable.isTypeConfirmed = variable.dataType !== undefined;
+      if (!variable.isTypeConfirmed) return this.createLookup(variable, startIndex, outcome);
     }
-    return (variable.isTypeConfirmed = variable.dataType !== undefined);
+    const hasWrongIndex =
+      variable.indexCount > 0 &&
+      (variable.dataType === BOOL_ARRAY_WORD) !== (plannedType === BOOL_ARRAY_WORD);
+    return hasWrongIndex ? RETRY : undefined;
+  }
+
+  /** Leaves the type undefined if it needs a lookup. */
+  private replaceType(variable: Variable, typeField: number): void {
+    this.hasContradiction ||= variable.isTypeConfirmed;
+    this.program.revision += 1;
+    const isLogixArray = variable.indexCount > 0 && this.program.profile.family === 'logix';
+    if (typeField === TypeCode.dword) variable.dataType = isLogixArray ? BOOL_ARRAY_WORD : undefined;
+    else variable.dataType = findBuiltInType(typeField);
   }
 
   /** Evaluates a read of two elements, which only an array accepts. */
@@ -113,7 +123,7 @@ export class ReplyInterpreter {
   private checkElementCount(operation: ReadOperation, data: TagData): FollowUp | undefined {
     const elementCount = operation.variable.elementCount || 1;
     if (operation.elementCount !== elementCount && elementCount <= MAX_ELEMENT_COUNT) return RETRY;
-    return this.checkScalar(operation.probe, data.length);
+    return operation.probe && this.checkScalar(operation.probe, data.length);
   }
 
   private storeValues(operation: ReadOperation, dataType: DataType, data: TagData): FollowUp | undefined {
@@ -134,8 +144,12 @@ export class ReplyInterpreter {
       return this.isolateTargets(operation) ?? { action: 'fail', error: createMalformedReplyError(detail) };
     }
     try {
-      for (const selection of selections) {
-        const offset = data.offset + (getElementIndex(dataType, selection.index) - startIndex) * byteSize;
+      // Without a JIT compiler, an iterator costs more than decoding one value.
+      for (let index = 0; index < selections.length; index += 1) {
+        const selection = selections[index] as Selection;
+        const elementOffset =
+          elementCount === 1 ? 0 : getElementIndex(dataType, selection.index) - startIndex;
+        const offset = data.offset + elementOffset * byteSize;
         this.results[selection.resultIndex] = extractValue(selection, dataType, data, offset);
         if (!selection.target.exists || selection.target.isIsolated)
           this.recordExistence(selection.target, true);

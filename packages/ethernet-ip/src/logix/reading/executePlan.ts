@@ -40,12 +40,18 @@ export async function executePlan(
       monitor.compareFingerprint(program, trailerReply);
     else hasUncheckedData = true;
     const completions: Promise<void>[] = [];
-    packet.items.forEach((operation, index) => {
+    const { items } = packet;
+    for (let index = 0; index < items.length; index += 1) {
+      const operation = items[index] as ReadOperation;
       const reply = replies[index] as CipReply;
-      if (reply.status === GeneralStatus.success) outcomes[operation.id] = decodeOutcome(reply);
-      else if (isOverflowStatus(reply)) completions.push(completeOperation(operation, reply));
-      else outcomes[operation.id] = createStatusError(reply);
-    });
+      try {
+        if (reply.status === GeneralStatus.success) outcomes[operation.id] = decodeTagData(reply);
+        else if (isOverflowStatus(reply)) completions.push(completeOperation(operation, reply));
+        else outcomes[operation.id] = createStatusError(reply);
+      } catch (error) {
+        outcomes[operation.id] = toRequestError(error);
+      }
+    }
     await Promise.all(completions);
   }
 
@@ -57,12 +63,4 @@ export async function executePlan(
     }),
   );
   return outcomes;
-}
-
-function decodeOutcome(reply: CipReply): ReadOutcome {
-  try {
-    return decodeTagData(reply);
-  } catch (error) {
-    return toRequestError(error);
-  }
 }
