@@ -35,8 +35,21 @@ function accessFile<Result>(file: File, mode: FileMode, operation: (handle: File
 
 export const fileStore: FileStore = {
   exists: (path) => resolveFile(path).exists || resolveDirectory(path).exists,
-  getByteSize: (path) => resolveFile(path).size,
-  readText: (path) => resolveFile(path).textSync(),
+  getByteSize(path) {
+    // Both platforms return null for a missing file, although the library's type is number.
+    const byteSize = resolveFile(path).size as number | null;
+    if (byteSize === null) throw new Error(`The file ${path} does not exist`);
+    return byteSize;
+  },
+  readText(path) {
+    const file = resolveFile(path);
+    try {
+      return file.textSync();
+    } catch {
+      // iOS rejects invalid UTF-8, which the caller must see as damaged content. An I/O error throws again.
+      return new TextDecoder().decode(file.bytesSync());
+    }
+  },
   readBytes(path, range) {
     if (!range) return resolveFile(path).bytesSync();
     return accessFile(resolveFile(path), FileMode.ReadOnly, (handle) => {
@@ -53,8 +66,11 @@ export const fileStore: FileStore = {
   movePath(source, destination) {
     const destinationFile = prepareDestination(destination);
     const sourceFile = resolveFile(source);
-    if (sourceFile.exists) sourceFile.moveSync(destinationFile);
-    else resolveDirectory(source).moveSync(resolveDirectory(destination));
+    if (sourceFile.exists) return sourceFile.moveSync(destinationFile);
+    const destinationDirectory = resolveDirectory(destination);
+    // The library would move the source into an existing directory.
+    if (destinationDirectory.exists) throw new Error(`The destination ${destination} already exists`);
+    resolveDirectory(source).moveSync(destinationDirectory);
   },
   copyFile: (source, destination) => resolveFile(source).copySync(prepareDestination(destination)),
   deletePath: (path) => [resolveFile(path), resolveDirectory(path)].find((entry) => entry.exists)?.delete(),

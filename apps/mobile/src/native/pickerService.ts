@@ -20,7 +20,13 @@ export const pickerService: PickerService = {
     // The system photo picker needs no permission.
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const asset = (await launchPicker({ mediaTypes: 'images', quality: 1 })).assets?.[0];
-    return asset ? adoptPickedFile(asset.uri, getFileName(asset.uri)) : 'cancelled';
+    try {
+      const asset = (await launchPicker({ mediaTypes: 'images', quality: 1 })).assets?.[0];
+      return asset ? adoptPickedFile(asset.uri, getFileName(asset.uri)) : 'cancelled';
+    } catch (error) {
+      // Before Android 10, the camera also asks for storage access, and rejects with this code without it.
+      if ((error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied';
+      throw error;
+    }
   },
 };

@@ -34,8 +34,11 @@ export const systemService: SystemService = {
   addUncaughtErrorListener(listener) {
     const defaultHandler = ErrorUtils.getGlobalHandler();
     const handleError = (error: unknown, isFatal?: boolean) => {
-      listener(error);
-      defaultHandler(error, isFatal);
+      try {
+        listener(error);
+      } finally {
+        defaultHandler(error, isFatal);
+      }
     };
     ErrorUtils.setGlobalHandler(handleError);
     // React Native tracks unhandled rejections in development builds only.

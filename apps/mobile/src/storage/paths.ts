@@ -4,6 +4,7 @@ export const PROJECTS_DIRECTORY = 'projects';
 export const SETTINGS_PATH = 'settings.json';
 /** Picked files, exports and staged projects. Deleted at every start. */
 export const TEMPORARY_DIRECTORY = 'tmp';
+const MAX_FILE_NAME_BYTE_SIZE = 255;
 
 export function getProjectDirectory(projectId: string): string {
   return `${PROJECTS_DIRECTORY}/${projectId}`;
@@ -42,7 +43,12 @@ export function getFileName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
 
-/** Replaces the characters that a file system or a file URI does not accept in a name. */
+/** Replaces the characters that a file system or a file URI does not accept, and shortens a long name in its middle. */
 export function sanitizeFileName(name: string): string {
-  return name.replace(/[^\p{L}\p{N} ._()+=-]+/gu, '_').replace(/^[. ]+/, '_');
+  const characters = [...name.replace(/[^\p{L}\p{N} ._()+=-]+/gu, '_').replace(/^[. ]+|^$/, '_')];
+  characters.splice(MAX_FILE_NAME_BYTE_SIZE >> 1, characters.length - MAX_FILE_NAME_BYTE_SIZE);
+  const encoder = new TextEncoder();
+  while (encoder.encode(characters.join('')).length > MAX_FILE_NAME_BYTE_SIZE)
+    characters.splice(characters.length >> 1, 1);
+  return characters.join('');
 }
