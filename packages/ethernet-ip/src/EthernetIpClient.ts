@@ -1,12 +1,15 @@
 import type { Driver, ReadResult } from './drivers/Driver';
 import { selectDriver } from './drivers/selectDriver';
-import { markUnsent } from './errors';
+import { EthernetIpError, markUnsent, toRequestError } from './errors';
 import { IDENTITY_REQUEST } from './objects/identity';
 import { readNetworkObjects, type NetworkStatus } from './objects/network';
 import type { SocketFactory } from './socket';
 import { createClosedError } from './transport/Session';
 import { Transport, type TransportListener } from './transport/Transport';
 import type { ControllerIdentity, Endpoint, ScalarValue, TagInfo, TagType, TypedValue } from './types';
+
+/** The Ethernet module got no reply from the CPU, which may still have executed the request. */
+const ROUTER_TIMEOUT_STATUS_CODES: readonly (string | undefined)[] = ['0x01/0x0203', '0x01/0x0204'];
 
 interface ClientOptions extends TransportListener {
   /** A download changed the tags; earlier listings are invalid. */
@@ -99,7 +102,13 @@ export class EthernetIpClient {
 
   async writeTag(path: string, type: TagType, value: ScalarValue): Promise<void> {
     if (!this.driver) throw markUnsent(createClosedError());
-    return this.driver.writeTag(path, type, value);
+    try {
+      await this.driver.writeTag(path, type, value);
+    } catch (error) {
+      const { message, details } = toRequestError(error);
+      if (details.isUnsent || !ROUTER_TIMEOUT_STATUS_CODES.includes(details.statusCode)) throw error;
+      throw new EthernetIpError('timeout', message);
+    }
   }
 
   async readClock(): Promise<number | undefined> {

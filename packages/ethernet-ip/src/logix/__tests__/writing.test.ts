@@ -147,6 +147,15 @@ describe('writeTag', () => {
     expect(controller.receivedWrites).toEqual([]);
   });
 
+  it.each([0x0203, 0x0204])('does not report the router timeout %d as a refusal', async (extendedCode) => {
+    const { controller, writeValue } = await connectToController();
+    controller.setOptions({
+      onRequest: ({ service }) =>
+        service === WRITE_TAG ? { status: 0x01, extendedStatus: [extendedCode] } : undefined,
+    });
+    await expect(writeValue('Batch_Target', 7)).rejects.toHaveProperty('details', {});
+  });
+
   it('sends a write once and reports an unknown outcome if the connection drops', async () => {
     const { connect, controller, readValues, writeValue } = await connectToController();
     controller.setOptions({
