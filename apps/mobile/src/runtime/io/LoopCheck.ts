@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { areResultsEqual } from '../../domain/changes/ioResults';
 import { getLivePath } from '../../domain/io/livePath';
 import { collectEvidence, type CheckResult } from '../../domain/io/loop-check/checkEvidence';
 import {
@@ -27,6 +28,8 @@ export class LoopCheck {
   readonly state = createStore<LoopCheckState>(() => ({}));
   readonly watcher: SignalWatcher;
   readonly changedOutputs: ChangedOutputTracker;
+  /** The point that was marked last, as it was after that. */
+  private markedPoint?: IoPoint;
 
   constructor(
     private readonly session: WatchedSession,
@@ -85,7 +88,8 @@ export class LoopCheck {
       ...evidence,
       observedPath: evidence.source === 'manual' ? undefined : getLivePath(point),
     });
-    this.commitResult(point, { ...statusChanges, note: note ?? point.note });
+    this.markedPoint = { ...point, ...statusChanges, note: note ?? point.note };
+    this.commitResult(point, this.markedPoint);
     this.state.setState({ undoPoint: point });
     this.selectNextPoint();
   }
@@ -112,7 +116,15 @@ export class LoopCheck {
 
   private refreshPoints(): void {
     const { sequence } = this.state.getState();
-    if (sequence) this.setSequence(refreshSequence(sequence, this.session.store.getState().ioPoints));
+    const { ioPoints } = this.session.store.getState();
+    if (sequence) this.setSequence(refreshSequence(sequence, ioPoints));
+    // An undo would also erase a note or a status that the point got elsewhere since.
+    const { markedPoint } = this;
+    if (
+      markedPoint &&
+      !ioPoints.some((point) => point.id === markedPoint.id && areResultsEqual(point, markedPoint))
+    )
+      this.state.setState({ undoPoint: undefined });
   }
 
   private setSequence(sequence: CheckSequence | undefined): void {

@@ -91,6 +91,17 @@ describe('sequence', () => {
     expect(getCurrentTag()).toBe('PE_0');
   });
 
+  test('an undo does not erase a note that was added after the mark', async () => {
+    const { store, loopCheck } = await startLoopCheck();
+    loopCheck.markPoint('point-0', 'problem');
+    const markedPoints = store.getState().ioPoints.slice(0, 1);
+    store.commitTransaction(
+      createEditTransaction(store.context, markedPoints, { note: 'Cable is cut' }) ?? {},
+    );
+    loopCheck.undoLastMark();
+    expect(store.getState().ioPoints[0]).toMatchObject({ status: 'problem', note: 'Cable is cut' });
+  });
+
   test('skips finished and deleted points, unless the filter selects the finished ones', async () => {
     const statuses = ['checked', 'open', 'na', 'problem', 'open'] as const;
     const { store, loopCheck, getCurrentTag } = await startLoopCheck(
