@@ -77,6 +77,8 @@ export class ProjectStore {
   commitTransaction(requestedTransaction: Transaction, { retainMedia = false } = {}): void {
     if (this.findSuccessor)
       return this.findSuccessor()?.commitTransaction(requestedTransaction, { retainMedia });
+    // No checkpoint would store the sequence number of an empty transaction, so the next entry would follow a gap.
+    if (listEditedCollections(requestedTransaction).length === 0) return;
     const previousState = this.getState();
     const transaction = annotateResultChanges(previousState.ioPoints, requestedTransaction);
     transactionSchema.parse(transaction);

@@ -132,6 +132,14 @@ test('a lost journal entry is reported as damage', () => {
   expect(reopenStore).toThrow(/journal\.jsonl is damaged/);
 });
 
+test('an empty transaction before a checkpoint leaves no gap in the journal', () => {
+  const { store, reopenStore } = openProject();
+  store.commitTransaction({ ioPoints: undefined });
+  store.writeCheckpoint();
+  checkPoint(store, 0);
+  expect(getContent(reopenStore())).toEqual(getContent(store));
+});
+
 test('a record that could not be loaded again is rejected before it is stored', () => {
   const { store, reopenStore } = openProject();
   const oldContent = getContent(store);
