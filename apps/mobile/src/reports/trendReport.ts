@@ -1,4 +1,4 @@
-import { formatDateTime, formatInteger, joinDetails } from '../domain/common/format';
+import { formatCount, formatDateTime, formatInteger, joinDetails } from '../domain/common/format';
 import type { TagDescription } from '../domain/tags/records';
 import {
   buildChartGeometry,
@@ -22,6 +22,8 @@ import type { ReportBlock, ReportContent } from './types';
 const DRAWING_SCALE = 1.3;
 const MAX_CHART_HEIGHT_FRACTION = 0.7;
 const TABLE_ROW_HEIGHT_FRACTION = 0.034;
+/** Shorter gaps are only counted, because a long log can have thousands. */
+const MIN_LISTED_GAP_MS = 1000;
 
 const PRINT_PALETTE: ChartPalette = {
   series: ['#1763C6', '#B85C08', '#087F57', '#A1339B', '#077A82', '#7A6400', '#C4281C', '#384F6A'],
@@ -97,19 +99,27 @@ function createTagTable({ data, cursor, descriptionsByPath }: TrendReportInput):
 }
 
 function createGapTable({ data, range }: TrendReportInput): ReportBlock {
+  const gaps = data.gaps.filter(({ startMs, endMs }) => endMs > range.startMs && startMs < range.endMs);
+  const rows = gaps
+    .filter(({ startMs, endMs }) => endMs - startMs >= MIN_LISTED_GAP_MS)
+    .map(({ startMs, endMs }) =>
+      endMs === Infinity
+        ? [formatDateTime(startMs), 'none', '']
+        : [formatDateTime(startMs), formatDateTime(endMs), formatInterval(endMs - startMs)],
+    );
+  if (rows.length < gaps.length)
+    rows.push([
+      `${formatCount(gaps.length - rows.length, 'short gap')}, marked in the chart`,
+      '',
+      `under ${formatInterval(MIN_LISTED_GAP_MS)}`,
+    ]);
   return {
     type: 'table',
     columns: ['Last sample before', 'First sample after', 'Duration'].map((header) => ({
       header,
       weight: 1,
     })),
-    rows: data.gaps
-      .filter(({ startMs, endMs }) => endMs > range.startMs && startMs < range.endMs)
-      .map(({ startMs, endMs }) =>
-        endMs === Infinity
-          ? [formatDateTime(startMs), 'none', '']
-          : [formatDateTime(startMs), formatDateTime(endMs), formatInterval(endMs - startMs)],
-      ),
+    rows,
     emptyText: 'None in the printed time span.',
   };
 }
