@@ -12,7 +12,7 @@ body{font:${metrics.FONT_SIZE}pt/${metrics.LINE_HEIGHT}pt ${metrics.PRINT_FONT_F
 header,main,footer{position:absolute;left:${metrics.PAGE_MARGIN}pt;width:${metrics.CONTENT_WIDTH}pt}
 header,footer{display:flex;justify-content:space-between;gap:24pt}
 header{top:22pt;height:32pt;align-items:flex-end;padding-bottom:4pt;border-bottom:1.5pt solid ${colors.accent}}
-h1,header b{flex:1;font-size:11pt;line-height:13pt;overflow-wrap:anywhere}
+h1,header b{flex:auto;font-size:11pt;line-height:13pt;overflow-wrap:anywhere}
 header b{text-align:right;font-weight:400}
 main{top:${metrics.CONTENT_TOP}pt;height:${metrics.CONTENT_HEIGHT}pt}
 footer{top:${metrics.CONTENT_TOP + metrics.CONTENT_HEIGHT + 8}pt;padding-top:4pt;border-top:.75pt solid ${colors.rule};color:${colors.muted}}

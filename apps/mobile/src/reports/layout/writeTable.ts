@@ -1,7 +1,8 @@
 import { escape as escapeHtml } from 'html-escaper';
 
 import type { ReportCell, ReportColumn } from '../types';
-import { CELL_PADDING_X, CELL_PADDING_Y, CONTENT_WIDTH, LINE_HEIGHT } from './metrics';
+import { computeColumnWidths, getCellText } from './computeColumnWidths';
+import { CELL_PADDING_X, CELL_PADDING_Y, LINE_HEIGHT } from './metrics';
 import type { Fragment, PageWriter } from './PageWriter';
 import { wrapText } from './wrapText';
 
@@ -9,10 +10,9 @@ import { wrapText } from './wrapText';
 const MAX_ROW_LINE_COUNT = 38;
 
 function renderRow(cells: readonly ReportCell[], widths: readonly number[], className: string): Fragment[] {
-  const cellLines = widths.map((width, index) => {
-    const cell = cells[index] ?? '';
-    return wrapText(typeof cell === 'string' ? cell : cell.text, width - 2 * CELL_PADDING_X);
-  });
+  const cellLines = widths.map((width, index) =>
+    wrapText(getCellText(cells[index]), width - 2 * CELL_PADDING_X),
+  );
   const lineCount = cellLines.reduce((maximum, lines) => Math.max(maximum, lines.length), 1);
   const fragments: Fragment[] = [];
   for (let start = 0; start < lineCount; start += MAX_ROW_LINE_COUNT) {
@@ -35,8 +35,7 @@ export function* writeTable(
   columns: readonly ReportColumn[],
   rows: readonly ReportCell[][],
 ): Generator<void> {
-  const totalWeight = columns.reduce((sum, column) => sum + column.weight, 0);
-  const widths = columns.map((column) => Math.floor((CONTENT_WIDTH * column.weight) / totalWeight));
+  const widths = computeColumnWidths(columns, rows);
   const [header] = renderRow(
     columns.map((column) => column.header),
     widths,
