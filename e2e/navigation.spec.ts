@@ -29,6 +29,25 @@ test('Back returns to the tab whose link opened the screen, until a tab is selec
   await expect(app.getByRole('heading', 'Change Log')).toBeVisible();
 });
 
+test('Back retraces a jump from the change log into the schema that opened it', async ({ app }) => {
+  await app.pressButtons('Open Bottling line', 'Line network', 'Add PLC', 'Schema tools', 'Change log');
+  for (let jumpIndex = 0; jumpIndex < 2; jumpIndex += 1) {
+    await app.pressButtons(/^Added PLC 1/);
+    await expect(app.getByRole('toolbar', 'Selected: PLC 1')).toBeVisible();
+    await app.pressButtons('Add switch', 'Back');
+    await expect(app.getByRole('heading', 'Change Log')).toBeVisible();
+  }
+  await app.pressButtons('Back');
+  await expect(app.getButton('Undo')).toBeEnabled();
+  await app.pressButtons('Back');
+  await expect(app.getByRole('heading', 'Bottling line')).toBeVisible();
+
+  await app.selectTab('Schemas');
+  await app.selectTab('Schemas');
+  await app.pressButtons('Actions for Line network', 'Change log', /^Added PLC 1/, 'Back', 'Back');
+  await expect(app.getButton('Open Line network')).toBeVisible();
+});
+
 test('a link to a covered first screen of a tab removes the screens above it', async ({ app, page }) => {
   await app.pressButtons('Open Bottling line', 'Line network');
   await expect(app.getButton('Add switch')).toBeVisible();

@@ -135,4 +135,21 @@ if (Platform.OS === 'android') {
     }
     expect(result.getPathname()).not.toBe('/project/io');
   });
+
+  test('the back button returns from a trend to the I/O List, and then stays on the Projects tab', async () => {
+    const { runtime } = await connectSampleProject();
+    const result = await renderApp(runtime, '/project');
+    fireEvent.press(screen.getByLabelText('I/O List'));
+    await advanceTime(500);
+    fireEvent.press(screen.getByText('FS_308'));
+    await advanceTime(500);
+    fireEvent.press(screen.getByLabelText('Show in trend'));
+    await advanceTime(500);
+    expect(result.getPathname()).toBe('/live/trends');
+
+    for (const expectedPathname of ['/project/io', '/project']) {
+      await pressBackButton();
+      expect(result.getPathname()).toBe(expectedPathname);
+    }
+  });
 }

@@ -82,6 +82,8 @@ function OpenSchema({ schema, itemId }: { schema: NetworkSchema; itemId?: string
   useEffect(() => editor.startEditing(), [editor]);
   useEffect(() => {
     if (!itemId) return;
+    // Clearing the parameter lets a second jump to the same item run this effect again.
+    router.setParams({ itemId: undefined });
     if (listItems(editor.getState().schema, [itemId]).length === 0) {
       void showMessage(
         'This item was deleted',
