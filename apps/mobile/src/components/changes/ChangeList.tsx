@@ -65,17 +65,17 @@ export function openChangeLog({ targetType, targetId }: ChangeScope): void {
 interface ChangeListProps {
   /** Oldest first, as stored. */
   entries: readonly ChangeEntry[];
-  /** Replaces the navigation to the entry's target. It is not called for a deleted target. */
-  onJump?: (entry: ChangeEntry) => void;
+  scrollResetKey: string;
 }
 
 /** A virtualized list of change entries with jump links, newest first. It fills its parent. */
-export function ChangeList({ entries, onJump = openTarget }: ChangeListProps) {
+export function ChangeList({ entries, scrollResetKey }: ChangeListProps) {
   return (
     <GroupedList
+      scrollResetKey={scrollResetKey}
       data={[...entries].reverse()}
       keyExtractor={(entry) => entry.id}
-      renderRow={(entry) => <ChangeRow entry={entry} onJump={onJump} />}
+      renderRow={(entry) => <ChangeRow entry={entry} onJump={openTarget} />}
     />
   );
 }

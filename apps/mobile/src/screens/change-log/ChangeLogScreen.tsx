@@ -65,7 +65,7 @@ export function ChangeLogScreen() {
         />
       }
     >
-      <ChangeList entries={entries} />
+      <ChangeList entries={entries} scrollResetKey={filterDescription} />
     </FilteredLogScreen>
   );
 }

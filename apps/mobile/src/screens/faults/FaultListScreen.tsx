@@ -79,6 +79,7 @@ export function FaultListScreen() {
     <>
       <SearchField label="Search text or tag" value={query} onChangeText={setQuery} />
       <GroupedList
+        scrollResetKey={query}
         data={matches}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={

@@ -87,6 +87,7 @@ export function PointPickerSheet({ capacity, onSelect, onClose }: PointPickerShe
         />
       )}
       <GroupedList
+        scrollResetKey={query}
         data={matches}
         keyExtractor={({ id }) => id}
         renderRow={renderRow}

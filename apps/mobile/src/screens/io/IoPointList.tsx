@@ -1,11 +1,10 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/list/GroupedList';
 import { WarningLink } from '../../components/io/WarningLink';
 import { ScrollColumn } from '../../components/Screen';
-import type { VirtualListRef } from '../../components/list/VirtualList';
 import { formatInteger, joinDetails } from '../../domain/common/format';
 import { findDuplicatePointIds } from '../../domain/io/duplicateAddresses';
 import { clearFilters, isPathMissing, type IoQuery } from '../../domain/io/pointQuery';
@@ -35,8 +34,6 @@ export function IoPointList({
   onPressPoint,
   onLongPressPoint,
 }: IoPointListProps) {
-  const listRef = useRef<VirtualListRef<IoPoint>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
   const duplicateIds = useMemo(() => findDuplicatePointIds(allPoints), [allPoints]);
   const missingCount = useMemo(
     () => allPoints.filter((point) => isPathMissing(point, missingPaths)).length,
@@ -56,7 +53,7 @@ export function IoPointList({
       )}
       {filteredPoints.length > 0 ? (
         <GroupedList
-          ref={listRef}
+          scrollResetKey={query}
           data={filteredPoints}
           keyExtractor={({ id }) => id}
           renderRow={(point) => (

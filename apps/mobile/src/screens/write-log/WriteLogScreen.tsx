@@ -64,6 +64,7 @@ export function WriteLogScreen() {
       }
     >
       <GroupedList
+        scrollResetKey={filterDescription}
         data={[...entries].reverse()}
         keyExtractor={(entry) => entry.id}
         renderRow={(entry) => <WriteLogRow entry={entry} />}

@@ -33,6 +33,7 @@ export function ItemList({ editor }: EditorProps) {
         />
       ) : (
         <GroupedList
+          scrollResetKey={query}
           data={items}
           keyExtractor={({ id }) => id}
           renderRow={(item) => (
