@@ -45,6 +45,13 @@ test('tags expand, search, pin, change radix and print, and are stale after a re
 }) => {
   await app.openProject('/live', { fields: { controllerIp: '127.0.0.1', port: controller.port } });
   await app.connect();
+  await app.getButton(/^Batch_Name/).hover();
+  await page.mouse.wheel(0, 900);
+  await expect(app.getButton(/^Work_Light/)).toBeInViewport();
+  await app.getField('Search tags').fill('r');
+  await expect(app.getButton(/^Air_Pressure_OK/)).toBeInViewport();
+  await app.getField('Search tags').fill('setpoint');
+  await expect(app.getButton('Motor[1].SpeedSetpoint REAL 32.5')).toBeVisible();
   await app.getField('Search tags').fill('filler_m');
   await app.pressButtons(/^Filler_Motor/);
   await expect(app.getButton('SpeedSetpoint REAL 42.5')).toBeVisible();

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { getErrorMessage } from '../domain/common/format';
 import { createSortedEntries, mergeSortedEntries, type SortEntry } from '../domain/common/naturalSort';
+import { findTypeInstances } from '../domain/tags/structureTypes';
 import type { TagInfo } from '../domain/tags/types';
 import type { ControllerConnection } from './ControllerConnection';
 
@@ -11,10 +12,13 @@ const MAX_AUTOMATIC_ATTEMPT_COUNT = 2;
 /** Publishing a partial listing costs time for each of its tags, so it must first have grown by this factor. */
 const PARTIAL_LISTING_GROWTH_FACTOR = 1.25;
 
+/** Member requests precede polling in the client's queue, so only this many are pending at a time. */
+const TYPE_BATCH_SIZE = 16;
+
 export interface TagListing {
   /** In natural order of their paths. */
   tags: readonly TagInfo[];
-  /** The members of each structure path that has been expanded. */
+  /** The members of each structure path that has been expanded, or that stands for its type in a search. */
   membersByPath: ReadonlyMap<string, readonly TagInfo[]>;
 }
 
@@ -87,6 +91,24 @@ export class TagCatalog {
       );
     this.memberRequests.set(path, request);
     return request;
+  }
+
+  /** Loads the members of one instance of every structure type, nested types included. */
+  async loadStructureTypes(): Promise<void> {
+    const { generation } = this;
+    const requestedPaths = new Set<string>();
+    while (generation === this.generation) {
+      const { tags, membersByPath } = this.state.getState();
+      const paths = [...findTypeInstances(tags, membersByPath).values()].filter(
+        (path) => !requestedPaths.has(path),
+      );
+      if (paths.length === 0) return;
+      paths.forEach((path) => requestedPaths.add(path));
+      while (paths.length > 0 && generation === this.generation) {
+        // A type that the controller does not describe reports its error when a tag of that type is expanded.
+        await Promise.allSettled(paths.splice(0, TYPE_BATCH_SIZE).map((path) => this.loadMembers(path)));
+      }
+    }
   }
 
   private invalidateListing(): void {

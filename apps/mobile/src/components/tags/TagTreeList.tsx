@@ -82,6 +82,15 @@ const TagRow = memo(function TagRow({
   );
 });
 
+function TruncationNote() {
+  const styles = useStyles(createStyles);
+  return (
+    <Text variant="caption" style={styles.note}>
+      More members match. Add part of the tag’s name, or an index such as [12].
+    </Text>
+  );
+}
+
 interface TagTreeListProps {
   tree: TagTree;
   selectedKey?: string;
@@ -93,8 +102,10 @@ interface TagTreeListProps {
 export function TagTreeList({ tree, selectedKey, radixByPath, onSelect }: TagTreeListProps) {
   return (
     <GroupedList
+      scrollResetKey={tree.query}
       data={tree.rows}
       keyExtractor={({ key }) => key}
+      ListFooterComponent={tree.isTruncated ? TruncationNote : undefined}
       renderRow={(node) => (
         <TagRow
           node={node}
@@ -123,4 +134,5 @@ const createStyles = ({ colors }: Theme) =>
     },
     chevron: { position: 'absolute', top: 0, bottom: 0, left: 0, justifyContent: 'center' },
     text: { flex: 1, minWidth: 0 },
+    note: { padding: spacing.md },
   });

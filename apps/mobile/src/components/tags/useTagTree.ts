@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { getErrorMessage } from '../../domain/common/format';
 import { selectDescriptionIndex } from '../../domain/io/tagDescriptionIndex';
+import { searchMembers } from '../../domain/tags/searchMembers';
 import { createSearchIndex, searchTags } from '../../domain/tags/searchTags';
 import { createRootNode, flattenTagTree, needsMembers, type TagNode } from '../../domain/tags/tagTree';
 import type { TagInfo } from '../../domain/tags/types';
@@ -15,7 +16,7 @@ export function isPinnedRoot({ key, depth }: TagNode): boolean {
   return depth === 0 && key.startsWith(PINNED_KEY_PREFIX);
 }
 
-/** The visible rows of the tag tree: pinned tags, then a typed path, the listed tags and described members. */
+/** The visible rows of the tag tree: pinned tags or a typed path, then the listed tags and matching members. */
 export function useTagTree(query: string, showsPinnedOnly = false) {
   const { catalog } = useSession();
   const { tags, membersByPath, status, error } = useStore(catalog.state);
@@ -32,10 +33,19 @@ export function useTagTree(query: string, showsPinnedOnly = false) {
     }
   }, [catalog, expandedNodes, status]);
 
+  const isSearching = query.trim() !== '';
+  useEffect(() => {
+    if (isSearching && status === 'ready') void catalog.loadStructureTypes();
+  }, [catalog, isSearching, status]);
+
   const index = useMemo(() => createSearchIndex(tags), [tags]);
   const { nodes, typedPath, describedPaths } = useMemo(
     () => searchTags(index, descriptionsByPath, query),
     [index, descriptionsByPath, query],
+  );
+  const { members, isTruncated } = useMemo(
+    () => searchMembers(tags, membersByPath, query),
+    [tags, membersByPath, query],
   );
   const listedPinnedTags = useMemo(() => {
     const pinnedPaths = new Set(pinnedTags.map(({ id }) => id));
@@ -45,7 +55,6 @@ export function useTagTree(query: string, showsPinnedOnly = false) {
       : [tags, ...membersByPath.values()].flatMap((list) => list.filter(isPinned));
   }, [pinnedTags, tags, membersByPath]);
 
-  const isSearching = query.trim() !== '';
   const unlistedTags = useResolvedTags(
     isSearching
       ? [...(typedPath ? [typedPath] : []), ...describedPaths]
@@ -54,15 +63,16 @@ export function useTagTree(query: string, showsPinnedOnly = false) {
 
   let roots: readonly TagNode[];
   if (isSearching) {
-    const unlistedNodes = unlistedTags.map((tag) => createRootNode(tag));
+    const hasMatches = nodes.length + describedPaths.length + members.length > 0;
     // A search word is offered as a path only if the controller has such a tag, or if nothing else matches.
-    const typedNodes = unlistedNodes.filter(
-      ({ path, type }) =>
-        path === typedPath && (type !== UNRESOLVED_TYPE || nodes.length + describedPaths.length === 0),
-    );
-    roots = typedNodes.concat(
+    const typedTag =
+      members.find(({ path }) => path.toLowerCase() === typedPath?.toLowerCase()) ??
+      unlistedTags.find(({ path, type }) => path === typedPath && (type !== UNRESOLVED_TYPE || !hasMatches));
+    const otherTags = new Map([...unlistedTags, ...members].map((tag) => [tag.path.toLowerCase(), tag]));
+    if (typedPath) otherTags.delete(typedPath.toLowerCase());
+    roots = (typedTag ? [createRootNode(typedTag)] : []).concat(
       nodes,
-      unlistedNodes.filter(({ path }) => path !== typedPath),
+      Array.from(otherTags.values(), (tag) => createRootNode(tag)),
     );
   } else {
     const knownTags = [...listedPinnedTags, ...unlistedTags];
@@ -84,7 +94,9 @@ export function useTagTree(query: string, showsPinnedOnly = false) {
 
   return {
     rows: flattenTagTree(roots, expandedKeys, membersByPath),
+    query,
     tagCount: tags.length,
+    isTruncated,
     status,
     error: memberError ?? error,
     expandedKeys,

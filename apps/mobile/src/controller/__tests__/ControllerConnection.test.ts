@@ -92,6 +92,19 @@ test('the catalog lists only while observed, and again after a download', async 
   expect(catalog.state.getState().tags.filter(({ path }) => path === 'Recipe')).toHaveLength(1);
 });
 
+test('the catalog requests each structure type once, also if one is refused', async () => {
+  const { connection, connect, getClient } = createTestConnection();
+  const catalog = new TagCatalog(connection);
+  await connect();
+  catalog.observeTags();
+  await jest.advanceTimersByTimeAsync(0);
+  const listMembers = jest.spyOn(getClient(), 'listMembers').mockRejectedValueOnce(new Error('Refused'));
+  await catalog.loadStructureTypes();
+  const modulePaths = ['Local:1:I', 'Local:2:O', 'Local:3:I', 'Local:4:O'];
+  expect(listMembers.mock.calls.flat()).toEqual(['Fill_Timer', 'Filler_Motor', ...modulePaths]);
+  expect([...catalog.state.getState().membersByPath.keys()]).toEqual(['Filler_Motor', ...modulePaths]);
+});
+
 test('a serial number that changes within a connection pauses live values until it is accepted', async () => {
   const { plant, connect, getClient, getState } = createTestConnection();
   await connect();

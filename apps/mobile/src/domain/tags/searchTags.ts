@@ -8,6 +8,9 @@ import type { TagInfo } from './types';
 const MAX_DESCRIBED_MEMBER_COUNT = 50;
 const TYPED_PATH_PATTERN = /^[\p{L}_][\p{L}\p{N}_:.,/[\]]*[\p{L}\p{N}_\]]$|^\p{L}$/u;
 
+/** The end of a path that is still being typed, as in `Motor.` or `Motor[1`. */
+const INCOMPLETE_SEGMENT_PATTERN = /([^\s.])(\.|\[[\d,]*)$/;
+
 interface SearchEntry {
   node: TagNode;
   lowerCasePath: string;
@@ -49,9 +52,9 @@ export function searchTags(
   descriptionsByPath: ReadonlyMap<string, TagDescription>,
   query: string,
 ): TagSearchResult {
-  const trimmedQuery = query.trim();
+  const trimmedQuery = query.trim().replace(INCOMPLETE_SEGMENT_PATTERN, '$1');
   if (trimmedQuery === '') return { nodes: index.map(({ node }) => node), describedPaths: [] };
-  const words = splitSearchWords(query);
+  const words = splitSearchWords(trimmedQuery);
   const containsWords = (text: string) => words.every((word) => text.includes(word));
 
   const describedMatches = new Map<string, TagDescription>();

@@ -27,7 +27,11 @@ export function needsMembers({ type, dimensions }: TagInfo): boolean {
   return dimensions.length === 0 && type.kind === 'structure';
 }
 
-function formatSubscript(flatIndex: number, { dimensions, startIndices }: TagInfo): string {
+export function getElementCount({ dimensions }: TagInfo): number {
+  return dimensions.reduce((product, length) => product * length, 1);
+}
+
+export function formatSubscript(flatIndex: number, { dimensions, startIndices }: TagInfo): string {
   const indices: number[] = [];
   let remainder = flatIndex;
   for (let axis = dimensions.length - 1; axis >= 0; axis -= 1) {
@@ -41,10 +45,7 @@ function formatSubscript(flatIndex: number, { dimensions, startIndices }: TagInf
 type ChildFields = TagInfo & Pick<TagNode, 'range'>;
 
 function listElements(array: TagNode): ChildFields[] {
-  const { start, end } = array.range ?? {
-    start: 0,
-    end: array.dimensions.reduce((product, length) => product * length),
-  };
+  const { start, end } = array.range ?? { start: 0, end: getElementCount(array) };
   let step = 1;
   while ((end - start) / step > MAX_CHILD_COUNT) step *= MAX_CHILD_COUNT;
   return Array.from({ length: Math.ceil((end - start) / step) }, (_, childIndex) => {

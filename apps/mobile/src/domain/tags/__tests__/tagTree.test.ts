@@ -47,7 +47,8 @@ test.each([
   ['TANK_LEVEL', ['Tank_Level'], undefined, []],
   ['syrup level', ['Tank_Level'], undefined, ['Local:1:I.Data.3']],
   [' Motor[3].Speed ', [], 'Motor[3].Speed', []],
-  ['Motor[', [], undefined, []],
+  ['Motor[', ['Motor'], undefined, []],
+  ['Motor[3].', [], 'Motor[3]', []],
 ])('searchTags(%j)', (query, expectedPaths, typedPath, describedPaths) => {
   const descriptions = ['Tank_Level', 'Local:1:I.Data.3'].map((path) => ({
     id: path.toLowerCase(),

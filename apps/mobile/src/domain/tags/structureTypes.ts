@@ -1,0 +1,22 @@
+import { formatSubscript, type MembersByPath } from './tagTree';
+import type { TagInfo } from './types';
+
+/**
+ * Maps each structure type's name to the path of its first instance, whose members stand for those of all
+ * instances. A nested type is included once `membersByPath` has the members of the instance that contains it.
+ */
+export function findTypeInstances(
+  tags: readonly TagInfo[],
+  membersByPath: MembersByPath,
+): Map<string, string> {
+  const pathsByType = new Map<string, string>();
+  const addInstance = (tag: TagInfo) => {
+    if (tag.type.kind !== 'structure' || pathsByType.has(tag.type.name)) return;
+    const subscript = tag.dimensions.length > 0 ? `[${formatSubscript(0, tag)}]` : '';
+    pathsByType.set(tag.type.name, tag.path + subscript);
+  };
+  tags.forEach(addInstance);
+  // The iterator also visits the entries that the loop adds.
+  for (const path of pathsByType.values()) membersByPath.get(path)?.forEach(addInstance);
+  return pathsByType;
+}
