@@ -74,7 +74,8 @@ test('plan pages come from a PDF range, and are named, annotated, reordered, pri
   expect(pageTexts).toHaveLength(2);
   expect(pageTexts[1]).toMatch(/2\. Cabinet 2 p\. 7\s+-Q72 is set to 4 A <was 6 A>/);
 
-  await page.goto('/project/changes?targetType=plan');
+  await page.reload();
+  await app.pressButtons('Change log');
   await expect(app.getText('5 of 5 · Distribution plan')).toBeVisible();
   await expect(app.getButton(/^Deleted page Cabinet 2 p. 3/)).toContainText(/Deleted$/);
   await app.pressButtons(/Notes: \(empty\) → -Q72/);
@@ -180,7 +181,7 @@ test('datasheet rows and images are edited, logged and printed', async ({ app, p
   );
   expect(pageText).toMatch(/Rated voltage 3 × 400 V\s+Isolator Main distribution.*\s+Supply image 1/);
 
-  await app.pressButtons('Back', 'Change Log', /^Supply · Rated voltage: 230 V → 3 × 400 V/);
+  await app.pressButtons('Change log', /^Supply · Rated voltage: 230 V → 3 × 400 V/);
   await expect(app.getButton('Rated voltage: 3 × 400 V')).toBeInViewport();
   await inspectScreen(page, 'datasheet');
   await app.pressButtons('Open Supply image 1', 'Delete image', 'Delete');
@@ -207,7 +208,7 @@ test('the change log filters, searches, jumps and prints', async ({ app, page })
   await app.pressButtons('Back', /^PE_0 · Status/);
   await expect(app.getByRole('heading', 'PE_0')).toBeVisible();
   await app.pressButtons('Back', /^Added Switch 1/);
-  await expect(page).toHaveURL(/\/schemas\/schema-1\?.*itemId=block-1/);
+  await expect(app.getByRole('toolbar', 'Selected: Switch 1')).toBeVisible();
   await app.pressButtons('Back');
   await expect(app.getByRole('heading', 'Change Log')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { RowGroup } from '../../components/Card';
+import { ChangeLogButton } from '../../components/changes/ChangeLogButton';
 import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
@@ -67,12 +68,15 @@ export function DatasheetScreen() {
       backHref="/project"
       layout="fill"
       actions={
-        <IconButton
-          icon="print-outline"
-          label="Print datasheet"
-          disabled={listFilledSections(sections).length === 0}
-          onPress={printDatasheet}
-        />
+        <>
+          <ChangeLogButton targetType="datasheet" />
+          <IconButton
+            icon="print-outline"
+            label="Print datasheet"
+            disabled={listFilledSections(sections).length === 0}
+            onPress={printDatasheet}
+          />
+        </>
       }
       toolbar={
         !isTablet && (

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { navigateBack } from '../../components/actions/navigation';
 import { Button } from '../../components/Button';
+import { ChangeLogButton } from '../../components/changes/ChangeLogButton';
 import { openTarget } from '../../components/changes/openTarget';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -117,12 +118,15 @@ function DocumentPagesScreen({ kind }: { kind: PageKind }) {
       backHref="/project"
       layout="fill"
       actions={
-        <IconButton
-          icon="print-outline"
-          label={`Print ${reportTitle.toLowerCase()}`}
-          disabled={pages.length === 0}
-          onPress={actions.printPages}
-        />
+        <>
+          <ChangeLogButton targetType={kind} />
+          <IconButton
+            icon="print-outline"
+            label={`Print ${reportTitle.toLowerCase()}`}
+            disabled={pages.length === 0}
+            onPress={actions.printPages}
+          />
+        </>
       }
     >
       {isTablet ? <SplitView sidebar={list}>{detail}</SplitView> : list}
