@@ -113,7 +113,12 @@ test('a photo and a cropped plan clip are inserted, and undo restores a deleted 
 }) => {
   const drawing = await renderDrawing(page, 'plan.jpg');
   await app.openDevice('/schemas/hall', (runtime) => {
-    const planPages = [{ id: 'page', name: 'Feeder', notes: '', imageFile: 'plan.jpg' }];
+    const planPages = Array.from({ length: 30 }, (_, index) => ({
+      id: `page-${index}`,
+      name: index === 29 ? 'Feeder' : `Sheet ${index}`,
+      notes: '',
+      imageFile: 'plan.jpg',
+    }));
     const { store } = openTestProject(
       { collections: { schemas: [createHallNetwork()], planPages } },
       runtime,
@@ -125,7 +130,9 @@ test('a photo and a cropped plan clip are inserted, and undo restores a deleted 
   const measureAspectRatio = () =>
     images.first().evaluate((image: HTMLImageElement) => image.naturalWidth / image.naturalHeight);
 
-  await app.pressButtons('Add image', 'Clip of the distribution plan', 'Feeder');
+  await app.pressButtons('Add image', 'Clip of the distribution plan');
+  await app.getField('Search pages').fill('feed');
+  await app.pressButtons('Feeder');
   await expect(page.getByTestId('crop-frame')).toBeVisible();
   await app.pressButtons('Zoom to the frame');
   await inspectScreen(page, 'schema-crop');

@@ -10,11 +10,10 @@ import { Row } from '../../components/Row';
 import { ScrollColumn } from '../../components/Screen';
 import { SearchField } from '../../components/form/TextField';
 import { formatCount, joinDetails } from '../../domain/common/format';
-import { createTextMatcher } from '../../domain/common/textSearch';
+import { createPageMatcher, MIN_SEARCHABLE_PAGE_COUNT } from '../../domain/documents/pageSearch';
 import type { DocumentPage } from '../../domain/documents/types';
 import { radius, useStyles, type Theme } from '../../theme';
 
-const MIN_SEARCHABLE_PAGE_COUNT = 7;
 const MAX_PREVIEW_LENGTH = 36;
 
 interface PageListProps {
@@ -34,10 +33,10 @@ function createNotesPreview(notes: string): string {
 export function PageList({ pages, selectedPageId, onSelect, onShowMenu }: PageListProps) {
   const styles = useStyles(createStyles);
   const [query, setQuery] = useState('');
-  const matchesQuery = createTextMatcher(useDeferredValue(query));
+  const matchesQuery = createPageMatcher(useDeferredValue(query));
   const rows = pages
     .map((page, index) => ({ page, pageNumber: index + 1 }))
-    .filter(({ page }) => matchesQuery(`${page.name} ${page.notes}`));
+    .filter(({ page }) => matchesQuery(page));
   return (
     <>
       {(pages.length >= MIN_SEARCHABLE_PAGE_COUNT || query !== '') && (
@@ -54,6 +53,7 @@ export function PageList({ pages, selectedPageId, onSelect, onShowMenu }: PageLi
         </ScrollColumn>
       ) : (
         <GroupedList
+          scrollResetKey={query}
           data={rows}
           keyExtractor={({ page }) => page.id}
           renderRow={({ page, pageNumber }) => (

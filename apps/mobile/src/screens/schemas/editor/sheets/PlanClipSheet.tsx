@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { Button, ButtonRow } from '../../../../components/Button';
+import { EmptyState } from '../../../../components/EmptyState';
+import { SearchField } from '../../../../components/form/TextField';
 import { GroupedList } from '../../../../components/list/GroupedList';
 import { PHOTO_MAX_EDGE } from '../../../../components/media/pickPhoto';
 import { Thumbnail } from '../../../../components/media/Thumbnail';
@@ -13,6 +15,7 @@ import { Sheet } from '../../../../components/overlay/Sheet';
 import { Row } from '../../../../components/Row';
 import { Text } from '../../../../components/Text';
 import type { Rectangle } from '../../../../domain/common/fields';
+import { createPageMatcher, MIN_SEARCHABLE_PAGE_COUNT } from '../../../../domain/documents/pageSearch';
 import { useServices } from '../../../../hooks/useRuntime';
 import { useProjectState, useSession } from '../../../../hooks/useSession';
 import { insertImage } from '../editorActions';
@@ -80,12 +83,15 @@ function CropSheet({ editor, page, onClose }: EditorProps & { page: PlanImage; o
 
 export function PlanClipSheet({ editor }: EditorProps) {
   const planPages = useProjectState((state) => state.planPages);
-  const pages = planPages.flatMap(({ id, name, imageFile }) => (imageFile ? { id, name, imageFile } : []));
+  const pages = planPages.flatMap(({ imageFile, ...page }) => (imageFile ? { ...page, imageFile } : []));
   const [selectedPage, setSelectedPage] = useState<PlanImage>();
+  const [query, setQuery] = useState('');
   const closeSheet = () => editor.closeSheet();
 
   if (selectedPage)
     return <CropSheet editor={editor} page={selectedPage} onClose={() => setSelectedPage(undefined)} />;
+  if (pages.length === 1 && pages[0])
+    return <CropSheet editor={editor} page={pages[0]} onClose={closeSheet} />;
   if (pages.length === 0) {
     const openPlan = () => {
       closeSheet();
@@ -105,8 +111,15 @@ export function PlanClipSheet({ editor }: EditorProps) {
   }
   return (
     <Sheet label="Distribution plan" title="Choose a page" layout="fill" onClose={closeSheet}>
+      {pages.length >= MIN_SEARCHABLE_PAGE_COUNT && (
+        <SearchField label="Search pages" value={query} onChangeText={setQuery} />
+      )}
       <GroupedList
-        data={pages}
+        scrollResetKey={query}
+        data={pages.filter(createPageMatcher(query))}
+        ListEmptyComponent={
+          <EmptyState icon="search" title="No pages match" message="The search covers names and notes." />
+        }
         keyExtractor={({ id }) => id}
         renderRow={(page) => (
           <Row
