@@ -38,7 +38,12 @@ test.describe('over EtherNet/IP', () => {
   });
 
   test('only the Write button sends, and it sends once', async ({ app, page, controller }) => {
-    await enterValue(app, /^Batch_Name/, 'Lot 8');
+    await app.pressButtons(/^Batch_Name/, 'Write…');
+    await expect(app.getField('New value')).toHaveValue('Lot 7/B');
+    await expect(app.getSheet()).toContainText('New–');
+    await app.getField('New value').clear();
+    await expect(app.getSheet()).toContainText('New""');
+    await app.getField('New value').fill('Lot 8');
     await app.getField('New value').press('Enter');
     await expect(app.getText('You are writing to a live controller')).toBeVisible();
     await expect(app.getButton('Write')).toBeEnabled();

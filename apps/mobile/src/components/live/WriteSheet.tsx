@@ -52,7 +52,7 @@ export function WriteSheet({ path, fixedText, onClose, onSent }: WriteSheetProps
   const connectionState = useConnectionState();
   const project = useProjectState((state) => state.project);
   const reading = useTagReading(path, POLL_INTERVAL_MS);
-  const [typedText, setTypedText] = useState(fixedText);
+  const [text, setText] = useState(fixedText);
   const [phase, setPhase] = useState<'opening' | 'ready' | 'sending'>('opening');
   const [result, setResult] = useState<WriteResult>();
   useEffect(() => {
@@ -62,7 +62,6 @@ export function WriteSheet({ path, fixedText, onClose, onSent }: WriteSheetProps
 
   const { client, identity, target } = connectionState;
   const current = 'value' in reading ? reading : undefined;
-  const text = typedText ?? (current?.type.kind === 'string' ? '' : undefined);
   const input = current && text !== undefined ? parseTagInput(text, current.type) : undefined;
   const blockReason =
     getWriteBlockReason(project, connectionState) ??
@@ -132,9 +131,9 @@ export function WriteSheet({ path, fixedText, onClose, onSent }: WriteSheetProps
       {current && fixedText === undefined && !isFinished && (
         <WriteValueInput
           type={current.type}
-          text={text}
+          text={text ?? (typeof current.value === 'string' ? current.value : undefined)}
           error={text ? input?.error : undefined}
-          onChangeText={setTypedText}
+          onChangeText={setText}
         />
       )}
       <Card style={styles.comparison}>

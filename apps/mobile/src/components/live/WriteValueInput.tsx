@@ -32,6 +32,7 @@ export function WriteValueInput({ type, text, error, onChangeText }: WriteValueI
   return (
     <TextField
       autoFocus
+      selectTextOnFocus={type.kind === 'string'}
       label="New value"
       value={text ?? ''}
       error={error}
