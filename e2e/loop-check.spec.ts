@@ -7,6 +7,7 @@ import type { Page } from '@playwright/test';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { inspectScreen } from './support/inspectScreen';
+import { renderDrawing } from './support/renderDrawing';
 
 async function openLoopCheck(
   app: AppDriver,
@@ -63,7 +64,12 @@ test('a loop check confirms a good input and finds swapped ones', async ({ app, 
   await app.pressButtons('Save problem');
 
   await expect(app.getButton(/^Operate now.*PE_5/i)).toBeVisible();
-  await app.pressButtons('Skip');
+  await app.chooseFile(
+    () => app.pressButtons(/^Operate now.*PE_5/i, 'Add photo', 'Take a photo'),
+    await renderDrawing(page, 'photo.jpg'),
+  );
+  await expect(app.getButton('View photo')).toBeVisible();
+  await app.pressButtons('Mark as N/A');
   await expect(app.getButton(/^Operate now.*PE_6/i)).toContainText('Offno change yet');
   await controller.setFault('refuse');
   await expect(app.getText('Not watching')).toBeVisible();
@@ -73,10 +79,10 @@ test('a loop check confirms a good input and finds swapped ones', async ({ app, 
   await expect(app.getButton(/^Operate now.*PE_6/i)).toContainText('Onno change yet');
   await inspectScreen(page, 'loop-gap');
   await app.pressButtons('Checked', 'Mark checked');
-  await expect(app.getText('2 checked · 1 open · 1 problem')).toBeVisible();
+  await expect(app.getText('2 checked · 1 N/A · 1 problem')).toBeVisible();
   await inspectScreen(page, 'loop-end');
   await app.pressButtons('Undo last result');
-  await expect(app.getByRole('img', /^1 Checked, 2 Open/)).toBeVisible();
+  await expect(app.getByRole('img', /^1 Checked, 1 Open, 1 N\/A/)).toBeVisible();
 
   await app.pressButtons('Back', /^PE_3/);
   await expect(app.getText('Checked by Checker 1')).toBeVisible();

@@ -2,13 +2,14 @@ import type { IoPoint } from '../../domain/io/types';
 import { RowGroup } from '../Card';
 import { Row } from '../Row';
 import { Text } from '../Text';
+import { AddPhotoButton } from './AddPhotoButton';
 import { IoPointPhoto } from './IoPointPhoto';
 
 interface IoPointSummaryProps {
   point: IoPoint;
 }
 
-/** The read-only documentation of a point, for the body of a Sheet. */
+/** The documentation of a point, for the body of a Sheet. */
 export function IoPointSummary({ point }: IoPointSummaryProps) {
   return (
     <>
@@ -24,7 +25,7 @@ export function IoPointSummary({ point }: IoPointSummaryProps) {
       {point.photoFile ? (
         <IoPointPhoto tag={point.tag} photoFile={point.photoFile} />
       ) : (
-        <Text variant="caption">This point has no photo.</Text>
+        <AddPhotoButton point={point} />
       )}
     </>
   );

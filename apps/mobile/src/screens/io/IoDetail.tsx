@@ -1,6 +1,7 @@
 import { Button, ButtonRow } from '../../components/Button';
 import { RowGroup, Section } from '../../components/Card';
 import { RecentChanges } from '../../components/changes/ChangeList';
+import { AddPhotoButton } from '../../components/io/AddPhotoButton';
 import { IoPointPhoto } from '../../components/io/IoPointPhoto';
 import { IoStatusIcon } from '../../components/io/IoStatusIcon';
 import { LiveValue } from '../../components/live/ReadingView';
@@ -75,15 +76,14 @@ function PointOverview({ point }: PointProps) {
 }
 
 function PhotoSection({ point }: PointProps) {
-  const { addPhoto, removePhoto } = usePointActions();
-  if (!point.photoFile)
-    return <Button icon="camera-outline" label="Add photo" onPress={() => addPhoto(point.id)} />;
+  const { removePhoto } = usePointActions();
+  if (!point.photoFile) return <AddPhotoButton point={point} />;
   return (
     <>
       <IoPointPhoto tag={point.tag} photoFile={point.photoFile} />
       <ButtonRow>
         <Button isStretched label="Remove photo" onPress={() => removePhoto(point.id)} />
-        <Button isStretched label="Replace photo" onPress={() => addPhoto(point.id)} />
+        <AddPhotoButton point={point} />
       </ButtonRow>
     </>
   );

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 
 import { requestCheckerName } from '../../components/io/requestCheckerName';
-import { pickPhoto } from '../../components/media/pickPhoto';
-import { confirmAction, runAction } from '../../components/overlay/dialogs';
+import { confirmAction } from '../../components/overlay/dialogs';
 import { showToast } from '../../components/overlay/Toast';
 import { formatCount } from '../../domain/common/format';
 import {
@@ -25,7 +24,7 @@ function describePoints(points: readonly IoPoint[]): string {
 
 /** Each action reads its points from the store when it commits, because they may have changed since the render. */
 export function usePointActions() {
-  const { services, settings } = useRuntime();
+  const { settings } = useRuntime();
   const { store, loopCheck } = useSession();
   const { context } = store;
 
@@ -72,18 +71,6 @@ export function usePointActions() {
     return isConfirmed;
   };
 
-  const addPhoto = async (pointId: string) => {
-    const image = await pickPhoto(services);
-    if (!image) return;
-    await runAction('The photo could not be added', () =>
-      commitEdit(
-        createEditTransaction(context, findPoints([pointId]), {
-          photoFile: store.media.addImage(image.path),
-        }),
-      ),
-    );
-  };
-
   const removePhoto = async (pointId: string) => {
     const isConfirmed = await confirmAction({
       title: 'Remove the photo?',
@@ -100,5 +87,5 @@ export function usePointActions() {
     router.navigate('/project/loop-check');
   };
 
-  return { setField, setStatus, deletePoints, addPhoto, removePhoto, openLoopCheck };
+  return { setField, setStatus, deletePoints, removePhoto, openLoopCheck };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IoPointSummary } from '../../components/io/IoPointSummary';
@@ -15,6 +16,7 @@ import { describeObservation } from '../../domain/io/loop-check/checkEvidence';
 import { IO_KIND_LABELS, type IoKind, type IoPoint } from '../../domain/io/types';
 import { formatTagValue } from '../../domain/tags/formatTagValue';
 import { useIsLive } from '../../hooks/useConnection';
+import { useSession } from '../../hooks/useSession';
 import { radius, spacing, useStyles, type Theme } from '../../theme';
 import { useWatcherState } from './useWatcherState';
 
@@ -58,6 +60,7 @@ function ExpectedValue({ point }: ExpectedPointProps) {
 /** The point under test, with its live value and everything seen of it. It opens the point's documentation. */
 export function ExpectedPointCard({ point }: ExpectedPointProps) {
   const styles = useStyles(createStyles);
+  const { loopCheck } = useSession();
   const observation = useWatcherState((state) => state.watch.observation);
   const readingStatus = useWatcherState((state) => state.expectedReading.status);
   const isWatched = useIsLive() && getLivePath(point) !== undefined && readingStatus !== 'unreadable';
@@ -109,7 +112,12 @@ export function ExpectedPointCard({ point }: ExpectedPointProps) {
         </Card>
       </Touchable>
       {isSummaryOpen && (
-        <Sheet label={IO_KIND_LABELS[point.kind]} title={point.tag} onClose={() => setIsSummaryOpen(false)}>
+        <Sheet
+          label={IO_KIND_LABELS[point.kind]}
+          title={point.tag}
+          onClose={() => setIsSummaryOpen(false)}
+          footer={<Button label="Mark as N/A" onPress={() => loopCheck.markPoint(point.id, 'na')} />}
+        >
           <IoPointSummary point={point} />
         </Sheet>
       )}

@@ -5,7 +5,7 @@ import type { IoPoint } from '../types';
 import { formatLevel, formatTrace } from './signalTrace';
 import { listUnexpectedActivities, type Observation, type WatchState } from './watchState';
 
-export type CheckResult = 'checked' | 'problem';
+export type CheckResult = Exclude<IoPoint['status'], 'open'>;
 
 const MAX_NAMED_INPUT_COUNT = 3;
 
