@@ -75,10 +75,15 @@ test('long-press drag reorders tiles, and the order survives a restart', async (
 
 test('swipe offers delete, which needs a confirmation', async ({ app, page }) => {
   await openThreeProjects(app);
-  const start = await getCentre(app.getButton('Open CIP skid'));
-  await page.mouse.down();
-  await page.mouse.move(start.x - 110, start.y, { steps: 5 });
-  await page.mouse.up();
+  const firstTile = app.getButton('Open Line 3');
+  const closedX = (await getCentre(firstTile)).x;
+  for (const tile of [firstTile, app.getButton('Open CIP skid')]) {
+    const start = await getCentre(tile);
+    await page.mouse.down();
+    await page.mouse.move(start.x - 90, start.y, { steps: 5 });
+    await page.mouse.up();
+  }
+  await expect.poll(async () => (await getCentre(firstTile)).x).toBeCloseTo(closedX, 0);
   await app.pressButtons('Delete CIP skid');
   await expect(app.getSheet()).toContainText('Delete “CIP skid”?');
   await inspectScreen(page, 'project-delete');

@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { createContext, startTransition, use, useState, type ReactNode } from 'react';
+import { createContext, startTransition, use, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, type NativeScrollEvent } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { spacing } from '../../theme';
-import { ProjectTile, TilePlaceholder, type ProjectTileProps } from './ProjectTile';
+import { ProjectTile, setSwipedTile, TilePlaceholder, type ProjectTileProps } from './ProjectTile';
 import { listRowHeights, MIN_CONTENT_HEIGHT } from './useRowHeight';
 
 const TILE_TARGET_WIDTH = 230;
@@ -52,6 +52,7 @@ export function ProjectGrid({
   onDelete,
 }: ProjectGridProps) {
   const isFocused = useIsFocused();
+  useEffect(() => setSwipedTile(undefined), [isFocused]);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const { width, height } = useWindowDimensions();
   const [scrolledRowIndex, setScrolledRowIndex] = useState(0);
@@ -88,7 +89,10 @@ export function ProjectGrid({
           itemEntering={null}
           itemExiting={null}
           data={projectIds}
-          onDragStart={({ key }) => setDraggedId(key)}
+          onDragStart={({ key }) => {
+            setSwipedTile(undefined);
+            setDraggedId(key);
+          }}
           onDragEnd={({ indexToKey }) => onReorder(indexToKey)}
           renderItem={({ item, index }) => (
             <GridCell

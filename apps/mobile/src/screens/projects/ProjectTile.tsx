@@ -1,6 +1,6 @@
-import { useRef } from 'react';
+import { useRef, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useStore } from 'zustand';
 
 import { Icon } from '../../components/Icon';
@@ -22,6 +22,14 @@ export interface ProjectTileProps {
   onOpen: (projectId: string) => void;
   onShowMenu: (project: Project) => void;
   onDelete: (project: Project) => void;
+}
+
+let swipedTileRef: RefObject<SwipeableMethods | null> | undefined;
+
+/** Records the one tile that may show its Delete action, and closes the previous one. */
+export function setSwipedTile(tileRef: typeof swipedTileRef): void {
+  if (swipedTileRef !== tileRef) swipedTileRef?.current?.close();
+  swipedTileRef = tileRef;
 }
 
 function StatusLegend({ counts }: { counts: IoStatusCounts }) {
@@ -51,6 +59,7 @@ export function ProjectTile({ projectId, columnCount, onOpen, onShowMenu, onDele
   const styles = useStyles(createStyles);
   // A pointer that ends a swipe over the tile also produces a press.
   const isSwipedRef = useRef(false);
+  const swipeableRef = useRef<SwipeableMethods>(null);
   const { minHeight, measureContent } = useRowHeight(projectId, columnCount);
   const { projects } = useRuntime();
   const summary = useStore(projects.state, (state) =>
@@ -65,8 +74,12 @@ export function ProjectTile({ projectId, columnCount, onOpen, onShowMenu, onDele
   const totalCount = getTotalCount(ioCounts);
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableOpenStartDrag={() => {
+        isSwipedRef.current = true;
+        setSwipedTile(swipeableRef);
+      }}
       onSwipeableClose={() => (isSwipedRef.current = false)}
       containerStyle={styles.container}
       renderRightActions={(_progress, _translation, swipeable) => (
