@@ -47,6 +47,7 @@ describe('wrong files', () => {
     ['another XML format', '<svg/>', 'XML file (svg)'],
     ['truncated XML', '<AlarmCollection>\n<Alarm Name="A">', 'damaged in line 2'],
     ['another ZIP archive', zipSync({ 'word/document.xml': new Uint8Array(9) }), 'not a workbook'],
+    ['a project backup', zipSync({ 'ferrule-backup.json': new Uint8Array(9) }), 'Projects screen'],
     ['a truncated workbook', createWorkbook({ List: [['Tag'], ['A']] }).subarray(0, 3000), 'damaged'],
     ['an unclosed quotation mark', 'Tag,Note\nA,"open\nB,x\n', 'Row 2 opens a quotation mark'],
   ])('names the cause for %s', async (_, content, message) => {
@@ -69,6 +70,11 @@ describe('wrong files', () => {
       { numRuns: 300 },
     );
   });
+});
+
+it('reads no block from the Markdown fence around a list', async () => {
+  const { plan } = await previewFile('schema', '```csv\nName,Type\nS1,switch\n```');
+  expect(plan.blocks.map(({ fields }) => fields.name)).toEqual(['S1']);
 });
 
 describe('chunked reading', () => {

@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 import type { TaskMonitor } from '../../domain/common/task';
+import { MANIFEST_NAME } from '../../storage/backup/archiveFormat';
 import { assertByteSize } from '../limits';
 import { readFactoryTalkAlarms, readLogixAlarms } from '../logix/readAlarmXml';
 import { readL5x } from '../logix/readL5x';
@@ -54,12 +55,16 @@ export async function readImportFile(file: ImportFile, monitor: TaskMonitor): Pr
 
   const prefixBytes = file.readBytes(PREFIX_BYTE_COUNT);
   const hasSignature = (signature: number[]) => signature.every((byte, index) => prefixBytes[index] === byte);
+  const prefix = legacyHookDecode(prefixBytes);
+  if (hasSignature(ZIP_SIGNATURE) && prefix.includes(MANIFEST_NAME))
+    throw new Error(
+      'This is a backup of a whole project. Open it with the import button on the Projects screen.',
+    );
   if (hasSignature(ZIP_SIGNATURE) || hasSignature(COMPOUND_FILE_SIGNATURE)) {
     assertByteSize('workbook', file.byteSize);
     return { sheets: await readWorkbook(file.readBytes(), hasSignature(ZIP_SIGNATURE)) };
   }
 
-  const prefix = legacyHookDecode(prefixBytes);
   if (BINARY_PATTERN.test(prefix) || JSON_PATTERN.test(prefix))
     throw new Error(`${file.name} is not a list that Ferrule reads. ${SUPPORTED_FORMATS}`);
   const rootName = /^\s*<([\w:.-]+)/.exec(prefix.replace(XML_PROLOG_PATTERN, ''))?.[1];

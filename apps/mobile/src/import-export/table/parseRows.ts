@@ -20,7 +20,7 @@ export class SkippedRow {
 
 const MAX_EXCERPT_LENGTH = 90;
 const TOTAL_PATTERN = /^((grand |sub)?totals?|sum|(zwischen|gesamt)?summe|gesamt)(:.*)?$/i;
-const RULE_PATTERN = /^[-=_*\x1a]+$/;
+const RULE_PATTERN = /^[-=_*`\x1a]+$/;
 
 export function createExcerpt(cells: readonly string[]): string {
   const text = cells.filter(Boolean).join(' · ');

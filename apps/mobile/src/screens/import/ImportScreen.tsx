@@ -30,7 +30,8 @@ const HINTS: Record<ListType, { formats: string; template: string }> = {
 
 export function ImportScreen() {
   const parameters = useLocalSearchParams<{ type?: string }>();
-  const type = LIST_TYPES.find((candidate) => candidate === parameters.type) ?? 'io';
+  const selectedType = LIST_TYPES.find((candidate) => candidate === parameters.type);
+  const type = selectedType ?? 'io';
   const { showTemplateMenu } = useExportList();
   const {
     draft,
@@ -71,7 +72,7 @@ export function ImportScreen() {
           title="Choose file"
           subtitle={HINTS[type].formats}
           isPrimary={!isLastImportNew}
-          onPress={() => chooseFile(type)}
+          onPress={() => chooseFile(selectedType)}
         />
         <RowGroup>
           <Row

@@ -15,6 +15,7 @@ import {
   type ImportTargets,
 } from '../../import-export/buildPreview';
 import { commitImport } from '../../import-export/commitImport';
+import { detectListType } from '../../import-export/detectListType';
 import { loadImportRecords, loadLastImport, type LastImport } from '../../import-export/lastImport';
 import type { ListType } from '../../import-export/listTypes';
 import { readImportFile } from '../../import-export/read/readImportFile';
@@ -68,14 +69,15 @@ export function useImport() {
   const [storedImport] = useState(() => loadLastImport(store, files));
   const [lastImport, setLastImport] = useState(storedImport);
 
-  const chooseFile = async (type: ListType) => {
+  /** Without `type`, the file's columns decide. */
+  const chooseFile = async (type: ListType | undefined) => {
     const file = await runAction('The file could not be opened', () => pickers.pickDocument());
     if (!file) return;
     await runTask(READ_TASK, async (monitor) => {
       const content = await readPickedFile(files, file, scaleProgress(monitor, 0, READING_SHARE));
       setDraft(
         await createDraft(
-          detectSettings(file.name, content, type),
+          detectSettings(file.name, content, type ?? detectListType(content)),
           store.getState(),
           scaleProgress(monitor, READING_SHARE, 1),
         ),

@@ -1,5 +1,6 @@
 const MESSAGES = {
-  notBackup: 'This file is not a Ferrule backup. Pick the zip file that “Back up” made.',
+  notBackup:
+    'This file is not a Ferrule backup. Pick the zip file that “Back up” made. To import a list or a PDF, open a project first.',
   truncated: 'The backup is incomplete: its end is missing. Send or download the file again.',
   damaged: 'The backup is damaged. Send or download the file again, or make a new backup.',
   oversized: 'The backup is too large.',
