@@ -44,7 +44,7 @@ function createCell(value: CellValue): CellObject {
   return { t: 's', v: value.replace(OOXML_ESCAPE_PATTERN, '_x005F_'), z: TEXT_NUMBER_FORMAT };
 }
 
-async function writeWorkbook(tables: readonly ExportTable[]): Promise<Uint8Array> {
+async function writeWorkbook(tables: readonly ExportTable[], monitor: TaskMonitor): Promise<Uint8Array> {
   const { utils, write } = await import('xlsx');
   const workbook = utils.book_new();
   for (const { name, headers, rows } of tables) {
@@ -64,7 +64,9 @@ async function writeWorkbook(tables: readonly ExportTable[]): Promise<Uint8Array
     };
     utils.book_append_sheet(workbook, sheet, name);
   }
+  await monitor.reportProgress(0.1);
   const archive = new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }));
+  await monitor.reportProgress(0.8);
   // The writer's own compression gives files of over twice the size, which a long list could not import again.
   return zipSync(unzipSync(archive), { level: 1 });
 }
@@ -74,5 +76,5 @@ export function writeTables(
   format: ExportFormat,
   monitor = NULL_TASK_MONITOR,
 ): Promise<Uint8Array> {
-  return format === 'csv' ? writeCsv(tables, monitor) : writeWorkbook(tables);
+  return format === 'csv' ? writeCsv(tables, monitor) : writeWorkbook(tables, monitor);
 }
