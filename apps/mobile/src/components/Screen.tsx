@@ -3,10 +3,10 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useDeferredMount } from '../hooks/useDeferredMount';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { CONTENT_MAX_WIDTH, spacing, useStyles, type Theme } from '../theme';
 import { navigateBack } from './actions/navigation';
+import { DeferredContent } from './DeferredContent';
 import { FormScrollView } from './form/FormScrollView';
 import { IconButton } from './IconButton';
 import { SaveErrorBanner } from './SaveErrorBanner';
@@ -63,7 +63,6 @@ export function Screen({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isBodyMounted = useDeferredMount();
   const barStyle = [styles.bar, layout === 'scroll' && !hasWideBars && styles.column];
   return (
     <View
@@ -91,7 +90,9 @@ export function Screen({
         {toolbar ? <View style={[barStyle, styles.toolbar]}>{toolbar}</View> : null}
       </View>
       <View style={[styles.flex, layout !== 'canvas' && [styles.padded, styles.bar]]}>
-        {isBodyMounted && (layout === 'scroll' ? <ScrollColumn>{children}</ScrollColumn> : children)}
+        <DeferredContent>
+          {layout === 'scroll' ? <ScrollColumn>{children}</ScrollColumn> : children}
+        </DeferredContent>
       </View>
       {footer ? (
         <View style={[styles.padded, isKeyboardVisible && styles.hidden]}>

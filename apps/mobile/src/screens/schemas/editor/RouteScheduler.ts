@@ -55,8 +55,9 @@ export class RouteScheduler {
   setTopology(topology: Topology): void {
     this.previewTopology(topology);
     if (this.isCanonical || this.timer !== undefined) return;
-    if (this.router) this.timer = setTimeout(() => this.runJob(new Router(topology)), 0);
-    else this.runJob((this.router = new Router(topology)));
+    // The first job's router also provides the provisional routes.
+    const firstRouter = this.router ? undefined : (this.router = new Router(topology));
+    this.timer = setTimeout(() => this.runJob(firstRouter ?? new Router(topology)), 0);
   }
 
   cancelJob(): void {

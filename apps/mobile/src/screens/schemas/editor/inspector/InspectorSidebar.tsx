@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { DeferredContent } from '../../../../components/DeferredContent';
 import { IconButton } from '../../../../components/IconButton';
 import { ScrollColumn } from '../../../../components/Screen';
 import { Text } from '../../../../components/Text';
@@ -13,7 +14,12 @@ import { Inspector } from './Inspector';
 export function InspectorSidebar({ editor }: EditorProps) {
   const { items, label, title } = useSelection(editor);
   const isConnecting = useStore(editor.state, (state) => state.mode === 'connect');
-  if (items.length === 0 || isConnecting) return <ItemList editor={editor} />;
+  if (items.length === 0 || isConnecting)
+    return (
+      <DeferredContent>
+        <ItemList editor={editor} />
+      </DeferredContent>
+    );
   return (
     <>
       <View style={styles.header}>
