@@ -66,6 +66,9 @@ export async function renderApp(runtime: AppRuntime, initialUrl: string) {
     <RuntimeContext value={runtime}>{children}</RuntimeContext>
   );
   const result = renderRouter(ROUTE_DIRECTORY, { initialUrl, wrapper });
+  // `renderRouter` reinstalls the fake timers, which discards those of the connection and the poller.
+  const { session } = runtime.projects.state.getState();
+  if (session?.connection.state.getState().client) await act(async () => void session.connect());
   await advanceTime(100);
   await dispatchLayoutEvents();
   await advanceTime(1000);
