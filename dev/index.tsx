@@ -3,6 +3,7 @@ import { App } from '@ferrule/mobile/src/App';
 import { AppRuntime } from '@ferrule/mobile/src/runtime/AppRuntime';
 import { registerRootComponent } from 'expo';
 
+import './coveredScreens.css';
 import { createBrowserServices } from './services/createBrowserServices';
 
 void createBrowserServices().then((services) => {

@@ -1,11 +1,11 @@
 import { router, useIsFocused } from 'expo-router';
 import { useState, type ComponentType, type ReactNode } from 'react';
 
-import { ScreenVisibilityContext } from '../hooks/useIsScreenVisible';
 import { SessionContext, useOptionalSession } from '../hooks/useSession';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
+import { ScreenVisibilityProvider } from './ScreenVisibilityProvider';
 
 function SessionProvider({ title, children }: { title: string; children: ReactNode }) {
   const openSession = useOptionalSession();
@@ -30,7 +30,7 @@ function SessionProvider({ title, children }: { title: string; children: ReactNo
   }
   return (
     <SessionContext key={session.store.directory} value={session}>
-      <ScreenVisibilityContext value={isFocused}>{children}</ScreenVisibilityContext>
+      <ScreenVisibilityProvider>{children}</ScreenVisibilityProvider>
     </SessionContext>
   );
 }

@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { useIsScreenVisible } from './useIsScreenVisible';
+import { useIsScreenFocused } from './useScreenVisibility';
 
 /**
- * Calls `onPress` instead of navigating when Android's back button is pressed on a visible screen. Of several
+ * Calls `onPress` instead of navigating when Android's back button is pressed on a focused screen. Of several
  * handlers, the one that was enabled last is called.
  */
 export function useBackButton(onPress: () => void, isEnabled = true): void {
-  const isActive = useIsScreenVisible() && isEnabled && Platform.OS === 'android';
+  const isActive = useIsScreenFocused() && isEnabled && Platform.OS === 'android';
   const handlePress = useEffectEvent(onPress);
   useEffect(() => {
     if (!isActive) return;

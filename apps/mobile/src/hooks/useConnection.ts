@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { ConnectionState } from '../controller/ControllerConnection';
-import { useIsScreenVisible } from './useIsScreenVisible';
+import { useIsScreenVisible } from './useScreenVisibility';
 import { useSession } from './useSession';
 
 const LATENCY_REFRESH_INTERVAL_MS = 1000;

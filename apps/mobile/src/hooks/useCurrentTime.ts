@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useIsScreenVisible } from './useIsScreenVisible';
+import { useIsScreenVisible } from './useScreenVisibility';
 
 /** Milliseconds since the Unix epoch, updated every `intervalMs` while the screen is visible. */
 export function useCurrentTime(intervalMs = 1000): number {

@@ -1,10 +1,10 @@
-import { createContext, use, useState } from 'react';
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
 import type { ProjectSession } from '../runtime/ProjectSession';
 import type { ProjectState } from '../storage/ProjectStore';
-import { useIsScreenVisible } from './useIsScreenVisible';
 import { useRuntime } from './useRuntime';
+import { useVisibleStore } from './useScreenVisibility';
 
 export const SessionContext = createContext<ProjectSession | undefined>(undefined);
 
@@ -21,14 +21,5 @@ export function useOptionalSession(): ProjectSession | undefined {
 
 /** `selector` must return a stable reference: select a collection or record, and derive from it afterwards. */
 export function useProjectState<T>(selector: (state: ProjectState) => T): T {
-  return useStore(useSession().store.state, selector);
-}
-
-/** Like `useProjectState`, but keeps the last visible value, or `initialValue`, while the screen is hidden. */
-export function useVisibleProjectState<T>(selector: (state: ProjectState) => T, initialValue: T): T {
-  const isVisible = useIsScreenVisible();
-  const [lastValue, setLastValue] = useState(initialValue);
-  const value = useProjectState((state) => (isVisible ? selector(state) : lastValue));
-  if (value !== lastValue) setLastValue(value);
-  return value;
+  return useVisibleStore(useSession().store.state, selector);
 }

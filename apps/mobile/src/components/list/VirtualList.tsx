@@ -3,7 +3,6 @@ import { useLayoutEffect, useRef, type Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '../../theme';
-import { ListSuspender } from './ListSuspender';
 
 const DRAW_DISTANCE = 120;
 
@@ -28,18 +27,16 @@ function ListCell({ onLayout, ...props }: ViewProps) {
 /** Rows are recycled, so a row component must not keep state that belongs to its item. */
 export function VirtualList<Item>(props: VirtualListProps<Item>) {
   return (
-    <ListSuspender>
-      <FlashList
-        tabIndex={0}
-        drawDistance={DRAW_DISTANCE}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        CellRendererComponent={ListCell}
-        {...props}
-      />
-    </ListSuspender>
+    <FlashList
+      tabIndex={0}
+      drawDistance={DRAW_DISTANCE}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      CellRendererComponent={ListCell}
+      {...props}
+    />
   );
 }
 

@@ -1,14 +1,14 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { css, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
-import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useIsScreenFocused } from '../../hooks/useScreenVisibility';
 import { radius, spacing, useStyles, type Theme } from '../../theme';
 import { Button, ButtonRow } from '../Button';
+import { DeferredContent } from '../DeferredContent';
 import { FormScrollView } from '../form/FormScrollView';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
@@ -17,6 +17,14 @@ import { Portal } from './Portal';
 
 /** In a lower window, as above the keyboard, a sheet uses the whole height and less spacing. */
 const REGULAR_MIN_WINDOW_HEIGHT = 480;
+const SLIDE_ANIMATION = {
+  animationName: css.keyframes({
+    from: { transform: [{ translateY: spacing.xxl }] },
+    to: { transform: [{ translateY: 0 }] },
+  }),
+  animationDuration: 140,
+  animationTimingFunction: 'ease-out',
+} satisfies CSSAnimationProperties;
 
 interface SheetProps {
   /** The uppercase line above the title. */
@@ -33,13 +41,6 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-/** The sheet's height does not depend on this body, so the sheet can appear before it. */
-function FillingBody({ children }: Pick<SheetProps, 'children'>) {
-  const styles = useStyles(createStyles);
-  const isMounted = useDeferredMount();
-  return <View style={[styles.fill, styles.body]}>{isMounted && children}</View>;
-}
-
 function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', footer, children }: SheetProps) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -47,9 +48,6 @@ function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', foote
   const isCompact = useWindowDimensions().height < REGULAR_MIN_WINDOW_HEIGHT || isKeyboardVisible;
   const margin = isCompact ? spacing.xs : spacing.md;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const offsetY = useSharedValue<number>(spacing.xxl);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
-  useEffect(() => offsetY.set(withTiming(0, { duration: 140 })), [offsetY]);
 
   const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose?.());
   useBackButton(requestClose);
@@ -77,7 +75,7 @@ function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', foote
           layout !== 'scroll' && styles.fill,
           layout === 'fullscreen' && styles.fullscreen,
           isCompact && styles.compact,
-          slideStyle,
+          SLIDE_ANIMATION,
         ]}
       >
         {!isCompact && <View style={styles.handle} />}
@@ -90,7 +88,11 @@ function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', foote
           </View>
           {onClose && <IconButton icon="close" color="muted" label="Close" onPress={requestClose} />}
         </View>
-        {layout !== 'scroll' ? <FillingBody>{children}</FillingBody> : null}
+        {layout !== 'scroll' ? (
+          <View style={[styles.fill, styles.body]}>
+            <DeferredContent>{children}</DeferredContent>
+          </View>
+        ) : null}
         {layout === 'scroll' && children ? (
           <FormScrollView style={styles.scrollView} contentContainerStyle={styles.body}>
             {children}
@@ -111,9 +113,9 @@ function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', foote
   );
 }
 
-/** A floating bottom sheet. It is open while it is mounted and its screen is visible. */
+/** A floating bottom sheet. It is open while it is mounted and its screen is focused. */
 export function Sheet(props: SheetProps) {
-  if (!useIsScreenVisible()) return null;
+  if (!useIsScreenFocused()) return null;
   return (
     <Portal>
       <SheetContent {...props} />

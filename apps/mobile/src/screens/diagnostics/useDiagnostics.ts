@@ -16,7 +16,7 @@ import { describeDataSource } from '../../domain/project/describeDataSource';
 import { hasOwnValue } from '../../domain/tags/tagTree';
 import { useConnectionState } from '../../hooks/useConnection';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useIsScreenVisible } from '../../hooks/useScreenVisibility';
 import { useProjectState, useSession } from '../../hooks/useSession';
 import { useTagReading } from '../../hooks/useTagReading';
 

@@ -2,11 +2,10 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { listOutstandingEvents, partitionEvents, type AlarmCoverage } from '../../domain/alarms/eventLists';
-import { useProjectState, useSession, useVisibleProjectState } from '../../hooks/useSession';
+import { useProjectState, useSession } from '../../hooks/useSession';
 
 export function useAlarmView() {
-  // A chattering alarm must not slow the other tabs.
-  const events = useVisibleProjectState((state) => state.alarmEvents, []);
+  const events = useProjectState((state) => state.alarmEvents);
   const isSimulated = useProjectState((state) => state.project.useSimulator);
   const definitionCount = useProjectState((state) => state.alarmDefinitions.length);
   const unmonitoredReasons = useStore(useSession().alarms.state, (state) => state.unmonitoredReasons);

@@ -109,10 +109,9 @@ export function HmiCanvas({
   }));
 
   return (
-    // A hidden tab reports a width of 0, which must not reset the scroll position.
     <View
       style={styles.container}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && startTransition(() => setSize(layout))}
+      onLayout={({ nativeEvent: { layout } }) => startTransition(() => setSize(layout))}
     >
       <ScrollView
         ref={scrollViewRef}

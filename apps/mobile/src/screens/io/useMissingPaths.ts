@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useIsScreenVisible } from '../../hooks/useScreenVisibility';
 import { useSession } from '../../hooks/useSession';
 
 /** The I/O paths that the connected controller lacks. Empty while not connected. */

@@ -15,7 +15,7 @@ import type { CheckSequence } from '../../domain/io/loop-check/checkSequence';
 import { DEFAULT_IO_QUERY } from '../../domain/io/pointQuery';
 import { IO_STATUS_LABELS } from '../../domain/io/types';
 import { useDeferredMount } from '../../hooks/useDeferredMount';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useIsScreenFocused } from '../../hooks/useScreenVisibility';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useSession } from '../../hooks/useSession';
 import { SIDEBAR_WIDTH, spacing } from '../../theme';
@@ -31,26 +31,26 @@ import { WatchGapNotice } from './WatchGapNotice';
 const SCREEN_PROPS = { title: 'Loop check', backHref: '/project/io', layout: 'fill' } as const;
 
 /**
- * Watches while the screen is visible. Every way of leaving (back button, Android back, swipe, another tab) ends
- * the visibility, so the outputs left changed are listed then.
+ * Watches while the screen is focused. Every way of leaving (back button, Android back, swipe, another tab) ends
+ * the focus, so the outputs left changed are listed then.
  */
 function useCheckSequence(): CheckSequence | undefined {
   const session = useSession();
   const isMounted = useDeferredMount();
-  const isVisible = useIsScreenVisible() && isMounted;
+  const isFocused = useIsScreenFocused() && isMounted;
   const sequence = useStore(session.loopCheck.state, (state) => state.sequence);
-  const needsSequence = isVisible && !sequence;
+  const needsSequence = isFocused && !sequence;
   useEffect(() => {
     if (needsSequence) session.loopCheck.startSequence(DEFAULT_IO_QUERY);
   }, [session, needsSequence]);
   useEffect(() => {
-    if (!isVisible) return;
+    if (!isFocused) return;
     const stopWatching = session.loopCheck.startWatching();
     return () => {
       stopWatching();
       showChangedOutputs(session);
     };
-  }, [session, isVisible]);
+  }, [session, isFocused]);
   useEffect(() => () => session.loopCheck.endSequence(), [session]);
   return isMounted ? sequence : undefined;
 }

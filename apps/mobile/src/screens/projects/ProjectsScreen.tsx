@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { runAction, showMenu } from '../../components/overlay/dialogs';
 import { Screen } from '../../components/Screen';
+import { ScreenVisibilityProvider } from '../../components/ScreenVisibilityProvider';
 import type { Project } from '../../domain/project/types';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useBackupActions } from './backup/useBackupActions';
@@ -71,24 +72,26 @@ export function ProjectsScreen() {
           <HeroButton icon="download-outline" title="Import a backup" onPress={backupActions.importBackup} />
         </EmptyState>
       ) : (
-        <ProjectGrid
-          projectIds={projectIds}
-          header={unreadableProjects.map(({ id, reason }) => (
-            <Notice key={id} tone="error" title="A project cannot be read" message={reason}>
-              <Button label="Repair…" onPress={() => actions.openProject(id)} />
-              <Button
-                label="Delete its files"
-                onPress={() => actions.deleteProject({ id, name: 'Unreadable project' })}
-              />
-            </Notice>
-          ))}
-          onReorder={(reorderedIds) =>
-            runAction('The order could not be saved', () => projects.reorderProjects(reorderedIds))
-          }
-          onOpen={actions.openProject}
-          onShowMenu={showProjectMenu}
-          onDelete={actions.deleteProject}
-        />
+        <ScreenVisibilityProvider>
+          <ProjectGrid
+            projectIds={projectIds}
+            header={unreadableProjects.map(({ id, reason }) => (
+              <Notice key={id} tone="error" title="A project cannot be read" message={reason}>
+                <Button label="Repair…" onPress={() => actions.openProject(id)} />
+                <Button
+                  label="Delete its files"
+                  onPress={() => actions.deleteProject({ id, name: 'Unreadable project' })}
+                />
+              </Notice>
+            ))}
+            onReorder={(reorderedIds) =>
+              runAction('The order could not be saved', () => projects.reorderProjects(reorderedIds))
+            }
+            onOpen={actions.openProject}
+            onShowMenu={showProjectMenu}
+            onDelete={actions.deleteProject}
+          />
+        </ScreenVisibilityProvider>
       )}
     </Screen>
   );

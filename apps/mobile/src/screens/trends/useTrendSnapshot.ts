@@ -2,7 +2,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { filter, throttleTime } from 'rxjs';
 
 import { useDeferredMount } from '../../hooks/useDeferredMount';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useIsScreenVisible } from '../../hooks/useScreenVisibility';
 import { useSession } from '../../hooks/useSession';
 import type { TrendRecorder, TrendSnapshot } from '../../runtime/trends/TrendRecorder';
 
