@@ -1,3 +1,6 @@
+import { createServer, type Socket } from 'node:net';
+
+import { listenOnLoopback } from '@ferrule/dev/bridge/listenOnLoopback';
 import { nodeSocketFactory } from '@ferrule/dev/services/nodeSocketFactory';
 import {
   SIMULATOR_IDENTITY,
@@ -82,6 +85,22 @@ describe('connection lifetime', () => {
     });
     await controller.setFault('refuse');
     await expect(createTestClient(controller).connect()).rejects.toMatchObject({ kind: 'refused' });
+  });
+
+  it.each<[string, (socket: Socket) => unknown]>([
+    [
+      'replies and closes',
+      (socket) => socket.once('data', () => socket.end('HTTP/1.1 400 Bad Request\r\n\r\n')),
+    ],
+    ['sends a short greeting', (socket) => socket.resume().write('SSH-2.0\r\n')],
+  ])('reports a server of another protocol that %s as a protocol error', async (_, handleSocket) => {
+    const server = createServer((socket) => handleSocket(socket.on('error', () => undefined))).unref();
+    const port = await listenOnLoopback(server);
+    await expect(createTestClient({ port }).connect()).rejects.toMatchObject({
+      kind: 'protocol',
+      message: `127.0.0.1:${port} does not speak EtherNet/IP`,
+    });
+    server.close();
   });
 
   it('is not connected until a connected request succeeds', async () => {

@@ -3,6 +3,7 @@ import { concatenateBytes, createDataView, type Bytes } from '../bytes';
 const HEADER_SIZE = 24;
 
 export const Command = {
+  nop: 0x00,
   listIdentity: 0x63,
   registerSession: 0x65,
   unregisterSession: 0x66,
@@ -36,6 +37,10 @@ export function encodeFrame(
   view.setUint32(12, senderContext, true);
   frame.set(payload, HEADER_SIZE);
   return frame;
+}
+
+export function startsWithCommand(bytes: Uint8Array): boolean {
+  return Object.values(Command).some((command) => command === bytes[0]);
 }
 
 /** Splits a TCP stream into frames. It buffers less than one frame, which the length field limits to 64 KiB. */

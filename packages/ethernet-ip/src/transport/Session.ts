@@ -14,6 +14,7 @@ import {
   EncapsulationStatus,
   encodeFrame,
   FrameAssembler,
+  startsWithCommand,
   type Frame,
 } from '../encapsulation/frame';
 import { TransportError } from '../errors';
@@ -67,6 +68,7 @@ export class Session {
     const { host, port, timeoutMs } = this.endpoint;
     const assembler = new FrameAssembler();
     let isConnected = false;
+    let isEthernetIp = false;
     return this.runOperation(`No answer from ${host}:${port}`, timeoutMs, (operation, resolve) => {
       operation.handleConnect = resolve;
       this.socket = this.sockets.openSocket(
@@ -77,6 +79,14 @@ export class Session {
             this.pendingOperation?.handleConnect?.();
           },
           onData: (chunk) => {
+            isEthernetIp ||= startsWithCommand(chunk);
+            if (!isEthernetIp) {
+              this.closeError ??= new TransportError(
+                'protocol',
+                `${host}:${port} does not speak EtherNet/IP`,
+              );
+              return this.close();
+            }
             for (const frame of assembler.appendChunk(chunk)) this.pendingOperation?.handleFrame?.(frame);
           },
           onClose: (cause) => {
