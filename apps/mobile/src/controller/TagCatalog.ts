@@ -40,6 +40,7 @@ export class TagCatalog {
   /** Incremented to discard the results of requests that are still pending. */
   private generation = 0;
   private readonly memberRequests = new Map<string, Promise<void>>();
+  private readonly unpublishedMembers = new Map<string, readonly TagInfo[]>();
 
   constructor(private readonly connection: ControllerConnection) {
     connection.programChanges.subscribe(() => this.reloadTags());
@@ -70,27 +71,9 @@ export class TagCatalog {
   }
 
   /** Loads the members of `path` into `membersByPath`, once per listing. Does nothing while offline. */
-  loadMembers(path: string): Promise<void> {
-    const { client } = this.connection.state.getState();
-    if (!client) return Promise.resolve();
-    const { generation } = this;
-    const request =
-      this.memberRequests.get(path) ??
-      client.listMembers(path).then(
-        (members) => {
-          if (generation !== this.generation) return;
-          this.state.setState(({ membersByPath }) => ({
-            membersByPath: new Map(membersByPath).set(path, members),
-          }));
-        },
-        (error: unknown) => {
-          if (generation !== this.generation) return;
-          this.memberRequests.delete(path);
-          throw error;
-        },
-      );
-    this.memberRequests.set(path, request);
-    return request;
+  async loadMembers(path: string): Promise<void> {
+    await this.requestMembers(path);
+    this.publishMembers();
   }
 
   /** Loads the members of one instance of every structure type, nested types included. */
@@ -106,14 +89,44 @@ export class TagCatalog {
       paths.forEach((path) => requestedPaths.add(path));
       while (paths.length > 0 && generation === this.generation) {
         // A type that the controller does not describe reports its error when a tag of that type is expanded.
-        await Promise.allSettled(paths.splice(0, TYPE_BATCH_SIZE).map((path) => this.loadMembers(path)));
+        await Promise.allSettled(paths.splice(0, TYPE_BATCH_SIZE).map((path) => this.requestMembers(path)));
       }
+      // Once per nesting level, because each state change runs the search again.
+      this.publishMembers();
     }
+  }
+
+  private requestMembers(path: string): Promise<void> {
+    const { client } = this.connection.state.getState();
+    if (!client) return Promise.resolve();
+    const { generation } = this;
+    const request =
+      this.memberRequests.get(path) ??
+      client.listMembers(path).then(
+        (members) => {
+          if (generation === this.generation) this.unpublishedMembers.set(path, members);
+        },
+        (error: unknown) => {
+          if (generation !== this.generation) return;
+          this.memberRequests.delete(path);
+          throw error;
+        },
+      );
+    this.memberRequests.set(path, request);
+    return request;
+  }
+
+  private publishMembers(): void {
+    if (this.unpublishedMembers.size === 0) return;
+    const membersByPath = new Map([...this.state.getState().membersByPath, ...this.unpublishedMembers]);
+    this.unpublishedMembers.clear();
+    this.state.setState({ membersByPath });
   }
 
   private invalidateListing(): void {
     this.generation += 1;
     this.memberRequests.clear();
+    this.unpublishedMembers.clear();
     this.state.setState({ status: 'cached', error: undefined });
     void this.loadTags();
   }

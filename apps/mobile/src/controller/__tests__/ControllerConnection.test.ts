@@ -99,7 +99,10 @@ test('the catalog requests each structure type once, also if one is refused', as
   catalog.observeTags();
   await jest.advanceTimersByTimeAsync(0);
   const listMembers = jest.spyOn(getClient(), 'listMembers').mockRejectedValueOnce(new Error('Refused'));
+  const stateListener = jest.fn();
+  catalog.state.subscribe(stateListener);
   await catalog.loadStructureTypes();
+  expect(stateListener).toHaveBeenCalledTimes(1);
   const modulePaths = ['Local:1:I', 'Local:2:O', 'Local:3:I', 'Local:4:O'];
   expect(listMembers.mock.calls.flat()).toEqual(['Fill_Timer', 'Filler_Motor', ...modulePaths]);
   expect([...catalog.state.getState().membersByPath.keys()]).toEqual(['Filler_Motor', ...modulePaths]);
