@@ -115,6 +115,7 @@ test('the sheet, header row, columns and kind of a workbook can be corrected', a
     ...template,
     buffer: Buffer.concat([template.buffer, Buffer.from('Tank_Level,Tank level,warning,,,,,80,,2')]),
   });
+  await expect(app.getText(/^Warning · Tank_Level\sH\s≥\s80 · deadband 2$/)).toBeVisible();
   await app.pressButtons('Import 1 fault', 'Open fault list');
   await expect(app.getText('Tank level')).toBeVisible();
 });

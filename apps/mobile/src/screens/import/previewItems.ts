@@ -52,8 +52,8 @@ export function listPlanItems(plan: ImportPlan): PreviewItem[] {
       title: definition.text,
       detail: joinDetails(
         ALARM_SEVERITY_LABELS[definition.severity],
-        definition.tagPath,
         describeConditions(definition),
+        definition.deadband > 0 && `deadband ${definition.deadband}`,
       ),
     }));
   const names = new Map(plan.blocks.map(({ fields }) => [fields.id, fields.name]));
