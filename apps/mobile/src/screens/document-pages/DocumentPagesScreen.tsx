@@ -29,7 +29,9 @@ function DocumentPagesScreen({ kind }: { kind: PageKind }) {
   const selectedIndex = pageId ? pages.findIndex(({ id }) => id === pageId) : 0;
   const selectedPage = pages[selectedIndex];
   const selectPage = (page: DocumentPage) => router.setParams({ pageId: page.id });
-  const actions = usePageActions(kind, (deletedPageId) => {
+  const openPage = (page: DocumentPage) =>
+    isTablet ? selectPage(page) : openTarget({ targetType: kind, targetId: page.id });
+  const actions = usePageActions(kind, openPage, (deletedPageId) => {
     if (deletedPageId !== pageId) return;
     const adjacentPage = pages[selectedIndex + 1] ?? pages[selectedIndex - 1];
     if (isTablet && adjacentPage) selectPage(adjacentPage);
@@ -99,7 +101,7 @@ function DocumentPagesScreen({ kind }: { kind: PageKind }) {
       <PageList
         pages={pages}
         selectedPageId={isTablet ? selectedPage?.id : undefined}
-        onSelect={isTablet ? selectPage : (page) => openTarget({ targetType: kind, targetId: page.id })}
+        onSelect={openPage}
         onShowMenu={actions.showPageMenu}
       />
       <Button

@@ -24,7 +24,11 @@ const MAX_IMPORTED_PAGE_COUNT = 300;
 export type PageActions = ReturnType<typeof usePageActions>;
 
 /** The user flows that add and edit the pages of one kind. */
-export function usePageActions(kind: PageKind, onDeleted: (pageId: string) => void) {
+export function usePageActions(
+  kind: PageKind,
+  openPage: (page: DocumentPage) => void,
+  onDeleted: (pageId: string) => void,
+) {
   const services = useServices();
   const { store } = useSession();
   const createQuickLinkItem = useQuickLinkMenuItem();
@@ -65,7 +69,10 @@ export function usePageActions(kind: PageKind, onDeleted: (pageId: string) => vo
 
   const addNotesPage = async () => {
     const name = await promptForName({ title: 'New page', confirmLabel: 'Add' });
-    if (name) commitEdit({ type: 'add', pages: [createPage(name)] });
+    if (!name) return;
+    const page = createPage(name);
+    commitEdit({ type: 'add', pages: [page] });
+    openPage(page);
   };
 
   const showAddMenu = () =>
