@@ -17,7 +17,7 @@ import { appendJournalEntry, transactionSchema, type JournalEntry } from './jour
 import { MediaStore } from './MediaStore';
 import { getJournalPath, getProjectDirectory } from './paths';
 import { loadProject, writeCollection, writeSummary } from './projectFiles';
-import { archiveJournal, needsRecoveryCopy, writeRecoveryCopy, type RecoveryLimits } from './recoveryCopy';
+import { archiveJournal, deleteRecoveryCopy, renewRecoveryCopy, type RecoveryLimits } from './recoveryCopy';
 
 /** Bounds the time to open a project after the app was killed. */
 const MAX_JOURNAL_BYTE_SIZE = 4_000_000;
@@ -152,8 +152,8 @@ export class ProjectStore {
   }
 
   private renewRecoveryCopy(limits: RecoveryLimits): void {
-    if (needsRecoveryCopy(this.files, this.directory, limits))
-      writeRecoveryCopy(this.files, this.directory, this.getState(), this.sequence);
+    const snapshot = { collections: this.getState(), sequence: this.sequence };
+    renewRecoveryCopy(this.files, this.directory, snapshot, limits);
   }
 
   private saveSummary(): void {
@@ -167,7 +167,7 @@ export class ProjectStore {
   }
 
   /** Appends the unsaved journal entries, then runs `operation`, and records the result in `saveError`. */
-  private runSave(operation: () => void): boolean {
+  private runSave(operation: () => void, isRetry = false): boolean {
     if (this.findSuccessor) return true;
     try {
       while (this.unsavedEntries[0]) {
@@ -181,6 +181,8 @@ export class ProjectStore {
       }
       return true;
     } catch (error) {
+      // On a full disk, edits take precedence over the recovery copy.
+      if (!isRetry && deleteRecoveryCopy(this.files, this.directory)) return this.runSave(operation, true);
       this.state.setState({ saveError: getErrorMessage(error) });
       return false;
     }

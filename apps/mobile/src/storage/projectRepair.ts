@@ -17,7 +17,7 @@ import {
   getSummaryPath,
 } from './paths';
 import { loadCollections, readSummary, writeCollections, writeSummary } from './projectFiles';
-import { recoverCollection, writeRecoveryCopy } from './recoveryCopy';
+import { recoverCollection, renewRecoveryCopy } from './recoveryCopy';
 import { readUnlessDamaged } from './versionedFile';
 
 /** The content of one project file. */
@@ -64,9 +64,11 @@ export function planRepair(files: FileStore, projectId: string, context: EditCon
     name,
     ...recoverCollection(files, directory, name),
   }));
+  // If only a damaged file held the last checkpoint's sequence number, the journal seems to start after a gap.
+  const isJournalIntact = recoveries.some(({ isIntact }) => isIntact);
   return {
     directory,
-    damagedParts,
+    damagedParts: damagedParts.filter((part) => part !== 'journal' || !isJournalIntact),
     restoredParts: recoveries
       .filter(({ isIntact, sequence }) => isIntact && sequence >= loaded.sequence)
       .map(({ name }) => name),
@@ -99,6 +101,6 @@ export function applyRepair(
 
   writeSummary(files, directory, { project, ioCounts: countIoStatuses(collections.ioPoints) });
   writeCollections(files, directory, collections, sequence);
-  writeRecoveryCopy(files, directory, collections, sequence);
+  renewRecoveryCopy(files, directory, { collections, sequence });
   files.deletePath(getJournalPath(directory));
 }

@@ -1,14 +1,16 @@
 import type { Identified } from '../domain/common/lists';
-import type { CollectionName, Collections } from '../domain/project/collections';
+import { COLLECTION_NAMES, type CollectionName, type Collections } from '../domain/project/collections';
 import { applyCollectionEdits } from '../domain/project/transaction';
 import type { FileStore } from './FileStore';
 import { listCollectionEdits, readJournal } from './journal';
-import { getCollectionPath, getJournalPath } from './paths';
+import { getCollectionPath, getJournalPath, TEMPORARY_DIRECTORY } from './paths';
 import { readCollection, writeCollections } from './projectFiles';
 import { readUnlessDamaged } from './versionedFile';
 
 // A project's recovery copy is an older snapshot of its collections, plus every journal since. A checkpoint only
 // renames its journal into it, so a loss of power that destroys the newly written files leaves it intact.
+
+const STAGING_DIRECTORY = `${TEMPORARY_DIRECTORY}/recovery`;
 
 export interface RecoveryLimits {
   maxJournalCount: number;
@@ -36,16 +38,40 @@ function listJournalIndices(files: FileStore, projectDirectory: string): number[
     .sort((left, right) => left - right);
 }
 
-/** Moves the journal, whose entries the collection files now contain, into the recovery copy. */
+/** Returns true if there was a recovery copy and its space is now free. Never throws. */
+export function deleteRecoveryCopy(files: FileStore, projectDirectory: string): boolean {
+  const directory = getRecoveryDirectory(projectDirectory);
+  try {
+    if (!files.exists(directory)) return false;
+    files.deletePath(directory);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** The copy is optional, so a failed update deletes it instead of throwing. The next checkpoint or opening retries. */
+function updateRecoveryCopy(files: FileStore, projectDirectory: string, applyUpdate: () => void): void {
+  try {
+    applyUpdate();
+  } catch {
+    deleteRecoveryCopy(files, projectDirectory);
+  }
+}
+
+/** Removes the journal, whose entries the collection files now contain, and adds it to the recovery copy. */
 export function archiveJournal(files: FileStore, projectDirectory: string): void {
   const journalPath = getJournalPath(projectDirectory);
   if (!files.exists(journalPath)) return;
-  const index = (listJournalIndices(files, projectDirectory).at(-1) ?? 0) + 1;
-  files.movePath(journalPath, getArchivedJournalPath(projectDirectory, index));
+  updateRecoveryCopy(files, projectDirectory, () => {
+    const index = (listJournalIndices(files, projectDirectory).at(-1) ?? 0) + 1;
+    files.movePath(journalPath, getArchivedJournalPath(projectDirectory, index));
+  });
+  files.deletePath(journalPath);
 }
 
-/** True if the recovery copy has no snapshot, or if its journals exceed a limit. */
-export function needsRecoveryCopy(
+/** True if the recovery copy has no complete snapshot, or if its journals exceed a limit. */
+function needsRenewal(
   files: FileStore,
   projectDirectory: string,
   { maxJournalCount, maxJournalByteSize }: RecoveryLimits,
@@ -55,27 +81,33 @@ export function needsRecoveryCopy(
     (sum, index) => sum + files.getByteSize(getArchivedJournalPath(projectDirectory, index)),
     0,
   );
-  const hasSnapshot = files.exists(getCollectionPath(getRecoveryDirectory(projectDirectory), 'ioPoints'));
+  const hasSnapshot = COLLECTION_NAMES.every((name) =>
+    files.exists(getCollectionPath(getRecoveryDirectory(projectDirectory), name)),
+  );
   return !hasSnapshot || indices.length > maxJournalCount || byteSize > maxJournalByteSize;
 }
 
-/** Replaces the recovery copy by a snapshot without journals. It appears through one directory rename. */
-export function writeRecoveryCopy(
+/**
+ * Replaces the recovery copy by a snapshot without journals, unless it is complete and within `limits`. The snapshot
+ * appears through one directory rename. Never throws.
+ */
+export function renewRecoveryCopy(
   files: FileStore,
   projectDirectory: string,
-  collections: Collections,
-  sequence: number,
+  { collections, sequence }: { collections: Collections; sequence: number },
+  limits?: RecoveryLimits,
 ): void {
   const directory = getRecoveryDirectory(projectDirectory);
-  const stagingDirectory = `${directory}.tmp`;
-  files.deletePath(stagingDirectory);
-  try {
-    writeCollections(files, `${stagingDirectory}/new`, collections, sequence);
-    if (files.exists(directory)) files.movePath(directory, `${stagingDirectory}/old`);
-    files.movePath(`${stagingDirectory}/new`, directory);
-  } finally {
-    files.deletePath(stagingDirectory);
-  }
+  updateRecoveryCopy(files, projectDirectory, () => {
+    if (limits && !needsRenewal(files, projectDirectory, limits)) return;
+    try {
+      writeCollections(files, STAGING_DIRECTORY, collections, sequence);
+      files.deletePath(directory);
+      files.movePath(STAGING_DIRECTORY, directory);
+    } finally {
+      files.deletePath(STAGING_DIRECTORY);
+    }
+  });
 }
 
 /**

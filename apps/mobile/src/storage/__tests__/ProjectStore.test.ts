@@ -199,3 +199,46 @@ test('edits during a save failure are combined, and a retry saves their result',
     { numRuns: 40 },
   );
 });
+
+describe('the recovery copy', () => {
+  test.each(FAULTS)('does not fail an opening at a %s fault, and the next one completes it', (fault) => {
+    for (let stepCount = 0; ; stepCount += 1) {
+      const { files, store, reopenStore } = openProject();
+      const expectedPaths = files.listFilePaths(store.directory).sort();
+      files.deletePath(getCollectionPath(`${store.directory}/recovery`, 'ioPoints'));
+      files.scheduleFault(fault, stepCount);
+      store.recoverFiles();
+      files.clearFault();
+      if (!files.hasFailed) return expect(stepCount).toBeGreaterThan(0);
+
+      expect(store.getState().saveError).toBeUndefined();
+      reopenStore().recoverFiles();
+      expect(files.listFilePaths(store.directory).sort()).toEqual(expectedPaths);
+    }
+  });
+
+  test('does not fail a checkpoint if it cannot take the journal', () => {
+    const { files, store, reopenStore } = openProject();
+    const movePath = files.movePath.bind(files);
+    jest.spyOn(files, 'movePath').mockImplementation((source, destination) => {
+      if (destination.includes('/recovery')) throw new Error('No space left on device');
+      movePath(source, destination);
+    });
+    checkPoint(store, 0);
+    expect(store.writeCheckpoint()).toBe(true);
+    expect(files.exists(getJournalPath(store.directory))).toBe(false);
+    expect(getContent(reopenStore())).toEqual(getContent(store));
+  });
+
+  test('is deleted if an edit needs its space', () => {
+    const { files, store, reopenStore } = openProject();
+    const appendFile = files.appendFile.bind(files);
+    jest.spyOn(files, 'appendFile').mockImplementation((path, content) => {
+      if (files.exists(`${store.directory}/recovery`)) throw new Error('No space left on device');
+      appendFile(path, content);
+    });
+    checkPoint(store, 0);
+    expect(store.getState().saveError).toBeUndefined();
+    expect(getContent(reopenStore())).toEqual(getContent(store));
+  });
+});

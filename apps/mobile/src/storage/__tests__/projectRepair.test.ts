@@ -141,6 +141,14 @@ describe('a destroyed ioPoints.json', () => {
     );
   });
 
+  test('does not make an intact journal count as damaged', () => {
+    const { store, planRepairAfterLoss } = openProject();
+    store.commitTransaction({ ioPoints: { put: [createIoPoint(1)] } });
+    store.writeCheckpoint();
+    store.commitTransaction({ ioPoints: { put: [createIoPoint(2)] } });
+    expect(planRepairAfterLoss()).toMatchObject({ damagedParts: ['ioPoints'], restoredParts: ['ioPoints'] });
+  });
+
   test('is restored from a recovery copy of bounded size', () => {
     const { files, store, planRepairAfterLoss } = openProject();
     for (let index = 0; index < 25; index += 1) {
