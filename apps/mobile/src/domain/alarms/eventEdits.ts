@@ -6,6 +6,8 @@ import type { AlarmEvent } from './types';
 export const MAX_HISTORY_EVENT_COUNT = 3000;
 /** Events are evicted in batches, so that a full history is not sorted in every cycle. */
 const EVICTION_BATCH_SIZE = 100;
+/** This many of each definition's newest unacknowledged events outlast all acknowledged events. */
+const RESERVED_EVENT_COUNT = 100;
 
 interface CycleSource {
   isSimulated: boolean;
@@ -79,27 +81,26 @@ export function reconcileEvents(
     });
 }
 
-/** Events of a higher tier are evicted first. */
-function getEvictionTier({ isSimulated, ackAt }: AlarmEvent): number {
-  return (isSimulated ? 2 : 0) + (ackAt ? 1 : 0);
+/** Events of a higher tier are evicted first. `rank` counts the events of the same definition that outlast this one. */
+function getEvictionTier({ isSimulated, ackAt }: AlarmEvent, rank: number): number {
+  return (isSimulated ? 2 : 0) + (ackAt || rank >= RESERVED_EVENT_COUNT ? 1 : 0);
 }
 
 /**
  * Returns the IDs to remove so that the history stays within its limit. `events` is in order of raising.
- * Simulated events go before real ones, and acknowledged before unacknowledged ones. Within a tier, the most
- * frequent definition loses its oldest events first, so that a chattering alarm cannot displace a rare one.
+ * Within a tier, the most frequent definition loses events first, so that a chattering alarm cannot displace a rare
+ * one. Within a definition, acknowledged events go before unacknowledged ones, and older before newer.
  */
 export function selectEvictedEventIds(events: readonly AlarmEvent[]): string[] {
   const history = events.filter(({ state }) => state === 'cleared').reverse();
   if (history.length <= MAX_HISTORY_EVENT_COUNT) return [];
   const countsByKey = new Map<string, number>();
-  const rankedEvents = history
+  const rankedEvents = [...history.filter(({ ackAt }) => !ackAt), ...history.filter(({ ackAt }) => ackAt)]
     .map((event, index) => {
-      const tier = getEvictionTier(event);
-      const key = `${tier}:${event.defId}`;
+      const key = `${event.isSimulated}:${event.defId}`;
       const rank = countsByKey.get(key) ?? 0;
       countsByKey.set(key, rank + 1);
-      return { id: event.id, tier, rank, index };
+      return { id: event.id, tier: getEvictionTier(event, rank), rank, index };
     })
     .sort((left, right) => left.tier - right.tier || left.rank - right.rank || left.index - right.index);
   // The batch does not extend into a tier that still fits.

@@ -183,14 +183,14 @@ test('folds the journal into the collection file after 5,000 event writes', asyn
   }
 });
 
-test('a chattering alarm evicts acknowledged events first, and then only its own', async () => {
+test('a chattering alarm evicts only its own cleared events, acknowledged ones first', async () => {
   const storedEvents = [
-    createStoredEvent('rare', { defId: 'other' }),
+    createStoredEvent('rare', { defId: 'other', ackAt: '2027-01-04T07:01:00.000Z' }),
     createStoredEvent('uncleared', { isSimulated: false, state: 'active' }),
     ...Array.from({ length: MAX_HISTORY_EVENT_COUNT - 2 }, (_, index) =>
       createStoredEvent(`old-${index}`, {}),
     ),
-    createStoredEvent('acknowledged', { defId: 'third', ackAt: '2027-01-04T07:01:00.000Z' }),
+    createStoredEvent('acknowledged', { ackAt: '2027-01-04T07:01:00.000Z' }),
   ];
   const { holdValue, getEvents } = await startMonitor([BIT_ALARM], storedEvents);
   for (let index = 0; index < 21; index += 1) {
@@ -208,19 +208,17 @@ test('a chattering alarm evicts acknowledged events first, and then only its own
   expect(getEvents().at(-1)?.state).toBe('active');
 });
 
-test('a full history loses simulated events, then acknowledged ones, while every unacknowledged one fits', () => {
+test('a full history loses simulated events, then acknowledged ones, before the newest unacknowledged ones', () => {
   const createRealEvents = (length: number) =>
-    Array.from({ length }, (_, index) => createStoredEvent(`unseen-${index}`, { isSimulated: false }));
+    Array.from({ length }, (_, index) =>
+      createStoredEvent(`event-${index}`, { defId: `alarm-${index % 30}`, isSimulated: false }),
+    );
   const otherEvents = [
-    createStoredEvent('acknowledged', {
-      defId: 'other',
-      isSimulated: false,
-      ackAt: '2027-01-04T07:01:00.000Z',
-    }),
+    createStoredEvent('acknowledged', { isSimulated: false, ackAt: '2027-01-04T07:01:00.000Z' }),
     createStoredEvent('simulated', {}),
   ];
-  const selectIds = (unseenCount: number) =>
-    selectEvictedEventIds([...createRealEvents(unseenCount), ...otherEvents]);
+  const selectIds = (unacknowledgedCount: number) =>
+    selectEvictedEventIds([...createRealEvents(unacknowledgedCount), ...otherEvents]);
   expect(selectIds(MAX_HISTORY_EVENT_COUNT - 1)).toEqual(['simulated']);
   expect(selectIds(MAX_HISTORY_EVENT_COUNT)).toEqual(['acknowledged', 'simulated']);
 });
