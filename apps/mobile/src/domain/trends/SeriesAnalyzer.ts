@@ -29,8 +29,11 @@ export class SeriesAnalyzer {
 
   constructor(readonly path: string) {}
 
-  /** The latest of equal extremes and pulses wins, as it stays in the SampleBuffer longest. */
-  addValue(timeMs: number, value: number): void {
+  /**
+   * A pulse that begins with this sample is measured from `pulseStartMs`. The latest of equal extremes and pulses
+   * wins, as it stays in the SampleBuffer longest.
+   */
+  addValue(timeMs: number, value: number, pulseStartMs: number): void {
     if (!Number.isFinite(value)) {
       this.missingCount += 1;
       return this.markGap();
@@ -47,7 +50,7 @@ export class SeriesAnalyzer {
     this.previousValue = value;
     if (!this.hasBooleanType || previousValue === undefined || value === previousValue) return;
     this.edgeCount += 1;
-    this.previousEdgeMs = timeMs;
+    this.previousEdgeMs = pulseStartMs;
     if (previousEdgeMs === undefined) return;
     const durationMs = timeMs - previousEdgeMs;
     if (durationMs <= (this.shortestPulse?.durationMs ?? Infinity))

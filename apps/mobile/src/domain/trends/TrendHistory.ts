@@ -40,15 +40,20 @@ export class TrendHistory {
   /** If `timeMs` precedes the previous sample, the clock was set back and the history moves with it. */
   appendSample(timeMs: number, values: readonly number[]): void {
     const { samples, analyzers } = this;
+    let pulseStartMs = timeMs;
     if (this.lastTimeMs !== undefined) {
       if (timeMs < this.lastTimeMs) this.shiftTimes(timeMs - 1 - this.lastTimeMs);
-      if (this.isGapOpen) this.gaps.push({ startMs: samples.getTimeMs(samples.endIndex - 1), endMs: timeMs });
+      if (this.isGapOpen) {
+        // Measured from the end of a stall, a long pulse that began in it would be reported as a short one.
+        pulseStartMs = samples.getTimeMs(samples.endIndex - 1);
+        this.gaps.push({ startMs: pulseStartMs, endMs: timeMs });
+      }
     }
     this.isGapOpen = false;
     this.lastTimeMs = timeMs;
     samples.appendSample(timeMs, values);
     for (let index = 0; index < analyzers.length; index += 1)
-      (analyzers[index] as SeriesAnalyzer).addValue(timeMs, values[index] as number);
+      (analyzers[index] as SeriesAnalyzer).addValue(timeMs, values[index] as number, pulseStartMs);
   }
 
   /** The gap lasts until the next sample. */

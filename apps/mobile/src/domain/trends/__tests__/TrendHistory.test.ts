@@ -31,13 +31,15 @@ describe('SampleBuffer', () => {
 });
 
 describe('TrendHistory', () => {
-  /** One character per 100 ms: a digit is a sample, `?` an unreadable sample and `_` a gap. */
+  /** One character per 100 ms: a digit is a sample, `?` an unreadable sample, `_` a gap and `~` a stall. */
   function recordPattern(pattern: string): TrendHistory {
     const history = new TrendHistory(['Sensor']);
     history.setBooleanType(0, true);
-    [...pattern].forEach((character, index) =>
-      character === '_' ? history.openGap() : history.appendSample(10_000 + index * 100, [Number(character)]),
-    );
+    [...pattern].forEach((character, index) => {
+      if (character === '_') history.openGap();
+      else if (character === '~') history.markStall();
+      else history.appendSample(10_000 + index * 100, [Number(character)]);
+    });
     return history;
   }
 
@@ -48,6 +50,8 @@ describe('TrendHistory', () => {
     ['0010000', '2 edges · shortest pulse 100 ms On'],
     ['10_01', '2 edges'],
     ['11_00', '0 edges'],
+    ['10001111~~~~~~~01', '4 edges · shortest pulse 300 ms Off'],
+    ['11~~101', '2 edges · shortest pulse 100 ms Off'],
     ['10?01', '2 edges · 1 without a value'],
     ['0170', 'min 0 · max 7'],
     ['??', '2 without a value'],

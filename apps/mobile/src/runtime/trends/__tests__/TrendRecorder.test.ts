@@ -82,7 +82,7 @@ test('a stall of 400 ms is a gap in the chart and the log, and a dropout that be
   for (const data of [trends.getSnapshot().data, overview])
     expect(data).toMatchObject({
       gaps: [{ startMs: stallStartMs, endMs: stallStartMs + 400 }],
-      series: [{ edgeCount: 2, shortestPulse: { durationMs: 200 } }],
+      series: [{ edgeCount: 2, shortestPulse: { startMs: stallStartMs, durationMs: 600 } }],
     });
 });
 
