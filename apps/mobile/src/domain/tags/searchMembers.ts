@@ -1,6 +1,6 @@
 import { splitSearchWords } from '../common/textSearch';
 import { findTypeInstances } from './structureTypes';
-import { formatSubscript, getElementCount, type MembersByPath } from './tagTree';
+import { formatSubscript, getElementCount, getElementPath, type MembersByPath } from './tagTree';
 import type { TagInfo } from './types';
 
 const MAX_RESULT_COUNT = 500;
@@ -52,9 +52,10 @@ export function searchMembers(
     const key = `${structure.type.name} ${subscripts.length} ${words.join(' ')}`;
     if (unmatchedKeys.has(key)) return false;
     const previousCount = results.length;
-    for (const declaration of membersByPath.get(pathsByType.get(structure.type.name) ?? '') ?? []) {
+    const instancePath = pathsByType.get(structure.type.name) ?? '';
+    for (const declaration of membersByPath.get(instancePath) ?? []) {
       if (isFull()) break;
-      const path = `${structure.path}.${declaration.name}`;
+      const path = structure.path + declaration.path.slice(instancePath.length);
       const member = { ...declaration, path, name: path, isReadOnly: structure.isReadOnly };
       const remainingWords = removeMatchedWords(words, declaration.name);
       if (remainingWords.length > 0) visitTag(member, remainingWords, subscripts);
@@ -67,7 +68,7 @@ export function searchMembers(
   const visitTag = (tag: TagInfo, words: readonly string[], subscripts: readonly string[]) => {
     if (tag.type.kind !== 'structure') return;
     const visitElement = (subscript: string) =>
-      visitStructure({ ...tag, path: `${tag.path}[${subscript}]` }, words, subscripts.slice(1));
+      visitStructure({ ...tag, path: getElementPath(tag, subscript) }, words, subscripts.slice(1));
     const [requestedSubscript] = subscripts;
     if (tag.dimensions.length === 0) visitStructure(tag, words, subscripts);
     else if (requestedSubscript === undefined) {

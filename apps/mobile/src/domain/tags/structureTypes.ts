@@ -1,4 +1,4 @@
-import { formatSubscript, type MembersByPath } from './tagTree';
+import { formatSubscript, getElementPath, type MembersByPath } from './tagTree';
 import type { TagInfo } from './types';
 
 /**
@@ -12,8 +12,8 @@ export function findTypeInstances(
   const pathsByType = new Map<string, string>();
   const addInstance = (tag: TagInfo) => {
     if (tag.type.kind !== 'structure' || pathsByType.has(tag.type.name)) return;
-    const subscript = tag.dimensions.length > 0 ? `[${formatSubscript(0, tag)}]` : '';
-    pathsByType.set(tag.type.name, tag.path + subscript);
+    const path = tag.dimensions.length > 0 ? getElementPath(tag, formatSubscript(0, tag)) : tag.path;
+    pathsByType.set(tag.type.name, path);
   };
   tags.forEach(addInstance);
   // The iterator also visits the entries that the loop adds.

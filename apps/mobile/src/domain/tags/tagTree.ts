@@ -42,6 +42,10 @@ export function formatSubscript(flatIndex: number, { dimensions, startIndices }:
   return indices.join(',');
 }
 
+export function getElementPath({ path, notation }: TagInfo, subscript: string): string {
+  return notation === 'dataFile' ? `${path}:${subscript}` : `${path}[${subscript}]`;
+}
+
 type ChildFields = TagInfo & Pick<TagNode, 'range'>;
 
 function listElements(array: TagNode): ChildFields[] {
@@ -54,7 +58,7 @@ function listElements(array: TagNode): ChildFields[] {
     if (step > 1)
       return { ...array, range, name: `[${subscript}] … [${formatSubscript(range.end - 1, array)}]` };
     const isDataFile = array.notation === 'dataFile';
-    const path = isDataFile ? `${array.path}:${subscript}` : `${array.path}[${subscript}]`;
+    const path = getElementPath(array, subscript);
     return { ...array, range: undefined, path, name: isDataFile ? path : `[${subscript}]`, dimensions: [] };
   });
 }

@@ -57,3 +57,17 @@ test('a subscript reaches an element beyond the result limit', () => {
     isTruncated: false,
   });
 });
+
+test('members of a data file have its address notation', () => {
+  const tags = ['T4', 'T12'].map((path) =>
+    createTag(path, 'TIMER', { dimensions: [2], notation: 'dataFile' }),
+  );
+  const membersByPath = new Map([
+    ['T4:0', [createTag('T4:0/DN', 'BOOL', { name: 'DN' }), createTag('T4:0.ACC', 'INT')]],
+  ]);
+  const searchPaths = (query: string) =>
+    searchMembers(tags, membersByPath, query).members.map(({ path }) => path);
+  expect([...findTypeInstances(tags, new Map()).values()]).toEqual(['T4:0']);
+  expect(searchPaths('t12 dn')).toEqual(['T12:0/DN', 'T12:1/DN']);
+  expect(searchPaths('acc [1]')).toEqual(['T4:1.ACC', 'T12:1.ACC']);
+});
