@@ -106,6 +106,8 @@ export function isOverflowStatus({ status }: ReplyStatus): boolean {
 }
 
 const NO_BUFFER_MEMORY = 0x0301;
+/** The `statusCode` of each reply for which `isResourceShortage` is true. */
+export const RESOURCE_SHORTAGE_CODES = ['0x01/0x0301', '0x02'];
 
 export function isResourceShortage({ status, extendedStatus }: ReplyStatus): boolean {
   if (status === GeneralStatus.connectionFailure) return extendedStatus[0] === NO_BUFFER_MEMORY;

@@ -1,5 +1,6 @@
 import { requireReplyData } from '../cip/message';
 import { encodeSymbolicPath } from '../cip/segments';
+import { RESOURCE_SHORTAGE_CODES } from '../cip/status';
 import { createMalformedReplyError, createMissingError, requireStatusCode } from '../errors';
 import type { TagPathSegment } from '../tagPath';
 import type { Batcher } from '../transport/Batcher';
@@ -17,6 +18,7 @@ import {
 
 export const INVALID_PATH_ERROR = createMissingError('Not a valid variable path');
 export const DOWNLOAD_STATUS_CODE = '0x0C/0x8010';
+const TRANSIENT_STATUS_CODES = [DOWNLOAD_STATUS_CODE, ...RESOURCE_SHORTAGE_CODES];
 const MAX_MEMBER_COUNT = 2048;
 
 export function requireSymbolicPath(segments: readonly TagPathSegment[]): number[] {
@@ -27,7 +29,11 @@ export function requireSymbolicPath(segments: readonly TagPathSegment[]): number
 
 /** The declarations of one downloaded program, loaded on demand. A failed lookup is not cached. */
 export class DeclarationCache {
+  /** Incremented when the declarations expire. */
+  revision = 0;
   private readonly variablesByName = new Map<string, Declaration>();
+  /** The keys of `variablesByName` that have not expired. The other entries serve only to detect a mismatch. */
+  private readonly currentNames = new Set<string>();
   private readonly pendingVariables = new Map<string, Promise<Declaration>>();
   private readonly typeInstancesById = new Map<number, Promise<TypeInstance>>();
 
@@ -36,6 +42,13 @@ export class DeclarationCache {
     private readonly batcher: Batcher,
     private readonly onMismatch: () => void,
   ) {}
+
+  /** Makes the next lookup of each variable and type ask the controller again. */
+  expireDeclarations(): void {
+    this.revision += 1;
+    this.currentNames.clear();
+    this.typeInstancesById.clear();
+  }
 
   /** Reads a variable's declaration from the controller, even if it is cached. */
   reloadVariable(name: string, priority: Priority): Promise<Declaration> {
@@ -54,7 +67,7 @@ export class DeclarationCache {
     reloadsVariable: boolean,
   ): Promise<Declaration | undefined> {
     return this.resolvePath(segments, reloadsVariable).catch((error: unknown) => {
-      if (requireStatusCode(error) === DOWNLOAD_STATUS_CODE) throw error;
+      if (TRANSIENT_STATUS_CODES.includes(requireStatusCode(error))) throw error;
       return undefined;
     });
   }
@@ -68,7 +81,7 @@ export class DeclarationCache {
       const key = name.toLowerCase();
       if (!declaration) {
         declaration =
-          (reloadsVariable ? undefined : this.variablesByName.get(key)) ??
+          (reloadsVariable || !this.currentNames.has(key) ? undefined : this.variablesByName.get(key)) ??
           (await this.reloadVariable(name, 'query'));
       } else {
         const members: TypeInstance[] =
@@ -117,8 +130,10 @@ export class DeclarationCache {
   private async requestVariable(name: string, priority: Priority): Promise<Declaration> {
     const query = createVariableQuery(requireSymbolicPath([{ name, indices: [] }]));
     const declaration = decodeVariable(requireReplyData(await this.batcher.sendQuery(query, priority)));
-    const previous = this.variablesByName.get(name.toLowerCase());
-    this.variablesByName.set(name.toLowerCase(), declaration);
+    const key = name.toLowerCase();
+    const previous = this.variablesByName.get(key);
+    this.variablesByName.set(key, declaration);
+    this.currentNames.add(key);
     if (previous && JSON.stringify(previous) !== JSON.stringify(declaration)) {
       this.typeInstancesById.clear();
       this.onMismatch();

@@ -27,6 +27,7 @@ export class VariableReadPlan {
   pendingLookup?: PendingLookup;
   private readonly plannedPaths: (PlannedPath | undefined)[];
   private packets?: Packet<ReadItem>[];
+  private declarationRevision = 0;
 
   constructor(
     private readonly batcher: Batcher,
@@ -64,6 +65,10 @@ export class VariableReadPlan {
   }
 
   private async updateReaders(priority: ReadPriority, timeoutMs: number): Promise<void> {
+    if (this.declarationRevision !== this.declarations.revision) {
+      this.declarationRevision = this.declarations.revision;
+      for (const path of this.plannedPaths) if (path) path.nextLookup ??= 'cached';
+    }
     const paths = this.plannedPaths.filter((path): path is PlannedPath => path?.nextLookup !== undefined);
     if (paths.length === 0) return;
     await runLookup(this, timeoutMs, () =>

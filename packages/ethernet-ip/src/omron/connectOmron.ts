@@ -15,6 +15,8 @@ import { VariableReadPlan } from './VariableReadPlan';
 import { writeVariable } from './writeVariable';
 
 const CONNECTION_SIZES = [1996, 1900, 504, 500];
+/** A longer pause between reads could hide a download, whose status no reply would then have carried. */
+const MAX_READ_PAUSE_MS = 1000;
 /** Port 2 with an extended link address. */
 const ETHERNET_PORT_SEGMENT = 0x12;
 const CONTROLLER_CLASS = 0xc4;
@@ -78,6 +80,7 @@ export async function connectOmron({
   const plansByPaths = new WeakMap<readonly string[], VariableReadPlan>();
   let declarations = createDeclarationCache();
   let wasDownloading = false;
+  let lastReadAtMs = Date.now();
 
   function createDeclarationCache(): DeclarationCache {
     const cache: DeclarationCache = new DeclarationCache(
@@ -101,10 +104,12 @@ export async function connectOmron({
     },
     listMembers: (path) => listMembers(declarations, path),
     async readTags(paths, priority) {
+      if (Math.abs(Date.now() - lastReadAtMs) > MAX_READ_PAUSE_MS) declarations.expireDeclarations();
       let plan = plansByPaths.get(paths);
       if (plan?.declarations !== declarations) plan = new VariableReadPlan(batcher, declarations, paths);
       plansByPaths.set(paths, plan);
       const results = await plan.runCycle(priority, priority === 'poll' ? typeLookupTimeoutMs : Infinity);
+      lastReadAtMs = Date.now();
       if (results.some(({ error }) => error?.details.statusCode === DOWNLOAD_STATUS_CODE))
         wasDownloading = true;
       else if (wasDownloading && results.some(({ error }) => !error)) handleProgramChange();

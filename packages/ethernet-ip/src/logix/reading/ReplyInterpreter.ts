@@ -1,3 +1,4 @@
+import { RESOURCE_SHORTAGE_CODES } from '../../cip/status';
 import type { ReadResult } from '../../drivers/Driver';
 import { createMalformedReplyError, EthernetIpError, toRequestError } from '../../errors';
 import { BOOL_ARRAY_WORD, findBuiltInType, TypeCode, type DataType } from '../dataTypes';
@@ -16,7 +17,7 @@ const ACCESS_DENIED = '0x0F';
 /** The status of a device that cannot resolve a path, whether its tag is missing or its form is unsupported. */
 const UNRESOLVED_PATH = '0x03';
 /** A malformed reply or a shortage of resources says nothing about the variable. */
-const INCONCLUSIVE_STATUS_CODES = [undefined, '0x02', '0x01/0x0301'];
+const INCONCLUSIVE_STATUS_CODES = [undefined, ...RESOURCE_SHORTAGE_CODES];
 
 /** What remains to be done for an operation that yielded no values. */
 export type FollowUp =

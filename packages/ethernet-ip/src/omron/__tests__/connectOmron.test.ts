@@ -1,5 +1,11 @@
 import { startOmronServer, type OmronOptions } from '@ferrule/dev/SimController/omron/OmronDevice';
-import { createTagDefinition, DINT, REAL } from '@ferrule/mobile/src/controller/simulator/dataTypes';
+import {
+  BOOL,
+  createTagDefinition,
+  defineStructure,
+  DINT,
+  REAL,
+} from '@ferrule/mobile/src/controller/simulator/dataTypes';
 import fc from 'fast-check';
 
 import { createTestClient } from '../../__tests__/testHarness';
@@ -59,6 +65,7 @@ async function connectClient(options?: Partial<OmronOptions>): Promise<void> {
 }
 
 afterEach(async () => {
+  jest.restoreAllMocks();
   await client.disconnect();
   await server.close();
 });
@@ -223,6 +230,33 @@ describe('downloads', () => {
     device.memory.setValue('Count', 0.5);
     for (let cycleIndex = 0; cycleIndex < 4; cycleIndex += 1) expect(await readValues(paths)).toEqual([0.5]);
     expect(listener.onProgramChanged).toHaveBeenCalledTimes(1);
+  });
+
+  it.each(['Flag', 'Unit.Flag'])('notices that %s became an array while nothing was read', async (path) => {
+    await connectClient();
+    const defineFlags = (dimensions: number[]) => {
+      const unitType = defineStructure('UnitData', { Flag: dimensions[0] ? [BOOL, dimensions[0]] : BOOL });
+      device.memory.defineTag(createTagDefinition('Flag', BOOL, { dimensions }));
+      device.memory.defineTag(createTagDefinition('Unit', unitType));
+    };
+    const paths = [path];
+    defineFlags([]);
+    expect(await readValues(paths)).toEqual([false]);
+    defineFlags([2]);
+    device.memory.setValue(`${path}[1]`, true);
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1500);
+    await readValues(['Count']);
+    expect(await readValues(paths)).toEqual([[false, true]]);
+  });
+
+  it('does not take an array for a single value if the controller is too busy to describe it', async () => {
+    await connectClient();
+    device.memory.defineTag(createTagDefinition('Flags', BOOL, { dimensions: [2] }));
+    const paths = ['Flags'];
+    server.setOptions({ onRequest: ({ service }) => (service === 0x01 ? { status: 0x02 } : undefined) });
+    expect(await readValues(paths)).toEqual([{ error: '0x02' }]);
+    server.setOptions({ onRequest: undefined });
+    expect(await readValues(paths)).toEqual([[false, false]]);
   });
 
   it('reloads declarations after the download status', async () => {
