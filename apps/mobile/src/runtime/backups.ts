@@ -4,6 +4,8 @@ import type { MergePlan } from '../domain/backup/planMerge';
 import { getTimestamp } from '../domain/common/EditContext';
 import { formatDateTime } from '../domain/common/format';
 import type { TaskMonitor } from '../domain/common/task';
+import { listMediaFiles } from '../domain/project/collections';
+import { applyTransaction } from '../domain/project/transaction';
 import type { Project } from '../domain/project/types';
 import type { ExtractedBackup } from '../storage/backup/extractBackup';
 import {
@@ -93,9 +95,10 @@ export function mergeBackup(
   plan: MergePlan,
   choices: MergeChoices,
 ): number {
-  const transaction = createMergeTransaction(store.context, store.getState().changeEntries, plan, choices);
-  for (const { photoFile } of [...transaction.ioPoints.put, ...transaction.changeEntries.put]) {
-    if (!photoFile || files.exists(store.media.getPath(photoFile))) continue;
+  const state = store.getState();
+  const transaction = createMergeTransaction(store.context, state.changeEntries, plan, choices);
+  for (const photoFile of listMediaFiles({ ...state, ...applyTransaction(state, transaction) })) {
+    if (files.exists(store.media.getPath(photoFile))) continue;
     const sourcePath = `${getMediaDirectory(backup.directory)}/${photoFile}`;
     if (files.exists(sourcePath)) files.movePath(sourcePath, store.media.getPath(photoFile));
   }

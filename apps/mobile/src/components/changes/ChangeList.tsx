@@ -49,7 +49,7 @@ function ChangeRow({ entry, onJump }: ChangeRowProps) {
       subtitle={joinDetails(formatDateTime(entry.at), CHANGE_TARGET_LABELS[entry.targetType])}
       hasChevron={onJump && !isDeleted}
       trailing={isDeleted && <Pill label="Deleted" />}
-      action={entry.photoFile && <SecondPhotoButton photoFile={entry.photoFile} />}
+      action={!isDeleted && entry.photoFile && <SecondPhotoButton photoFile={entry.photoFile} />}
       onPress={onJump && jumpToTarget}
     />
   );

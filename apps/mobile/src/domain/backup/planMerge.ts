@@ -23,7 +23,7 @@ export interface MergeConflict extends Record<MergeSide, PointVersion> {
 }
 
 export interface MergePlan {
-  /** Local points with the result that only the backup changed. */
+  /** Local points with the result that only the backup changed, or for which it has a new second photo. */
   updatedPoints: IoPoint[];
   /** Points that were created on the other device. */
   addedPoints: IoPoint[];
@@ -123,6 +123,9 @@ export function planMerge(localInput: MergeInput, incomingInput: MergeInput): Me
   const sharedChanges = indexResultChanges(
     subtractById(incomingInput.changeEntries, unsharedIncomingEntries),
   );
+  const secondPhotoPointIds = new Set(
+    unsharedIncomingEntries.filter(({ photoFile }) => photoFile).map(({ targetId }) => targetId),
+  );
   const updatedPoints: IoPoint[] = [];
   const addedPoints: IoPoint[] = [];
   const conflicts: MergeConflict[] = [];
@@ -137,10 +140,12 @@ export function planMerge(localInput: MergeInput, incomingInput: MergeInput): Me
         restoredPoints.push(incomingPoint);
       continue;
     }
-    if (areResultsEqual(localPoint, incomingPoint)) continue;
     const local = describeVersion(localPoint, localChanges);
     const incoming = describeVersion(incomingPoint, incomingChanges);
-    if (local.unsharedChange && !incoming.unsharedChange) continue;
+    if (areResultsEqual(localPoint, incomingPoint) || (local.unsharedChange && !incoming.unsharedChange)) {
+      if (secondPhotoPointIds.has(incomingPoint.id)) updatedPoints.push(localPoint);
+      continue;
+    }
     if (incoming.unsharedChange && !local.unsharedChange && !erasesStatus(incoming, local))
       updatedPoints.push(replaceResult(localPoint, incomingPoint, incoming.changedAt));
     else conflicts.push(createConflict(local, incoming, sharedChanges.has(incomingPoint.id)));

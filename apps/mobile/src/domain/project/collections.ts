@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { alarmDefinitionSchema, alarmEventSchema } from '../alarms/types';
+import { hasTarget } from '../changes/changeTargets';
 import { changeEntrySchema } from '../changes/types';
 import { datasheetSectionSchema, documentPageSchema, quickLinkSchema } from '../documents/types';
 import { hmiScreenSchema } from '../hmi/types';
@@ -39,7 +40,8 @@ export function listMediaFiles(collections: Collections): Set<string> {
   const mediaFiles = new Set<string>();
   const addFile = (file: string | undefined) => file && mediaFiles.add(file);
   for (const point of collections.ioPoints) addFile(point.photoFile);
-  for (const entry of collections.changeEntries) addFile(entry.photoFile);
+  for (const entry of collections.changeEntries)
+    if (entry.photoFile && hasTarget(collections, entry)) addFile(entry.photoFile);
   for (const page of [...collections.logicPages, ...collections.planPages]) addFile(page.imageFile);
   for (const section of collections.datasheetSections) section.imageFiles.forEach(addFile);
   for (const schema of collections.schemas) schema.images.forEach((image) => addFile(image.file));

@@ -191,6 +191,17 @@ test.each(['local', 'incoming'] as const)(
   },
 );
 
+test('a second photo is merged although the results are equal, and is deleted with its point', () => {
+  local.editPoint(0, { photoFile: 'local.jpg' });
+  remote.editPoint(0, { status: 'checked', photoFile: 'incoming.jpg' });
+  local.mergeState(remote.getState());
+  expect(remote.mergeState(local.getState()).updatedPoints).toHaveLength(1);
+  expect(remote.mergeState(local.getState()).updatedPoints).toEqual([]);
+  expect(listMediaFiles(remote.getState())).toContain('local.jpg');
+  remote.commitEdit({ remove: ['point-0'] });
+  expect(listMediaFiles(remote.getState())).toEqual(new Set());
+});
+
 test('a bulk status edit counts as a change of each of its points', () => {
   local.editPoint(0, { status: 'problem' });
   remote.commitEdit({ put: [0, 1].map((index) => createIoPoint(index, { status: 'na' })) });
@@ -247,5 +258,41 @@ test('after any edits and merges, two devices converge and no added note line is
         expectedLines.map((lines) => lines.sort()),
       );
     }),
+  );
+});
+
+test('merges of any older backups among three devices lose no check, note line or photo', () => {
+  const stepArbitrary = fc.record({
+    deviceIndex: fc.nat(2),
+    action: fc.constantFrom('check', 'note', 'photo', 'merge', 'merge', 'merge'),
+    backupAge: fc.nat(5),
+  });
+  fc.assert(
+    fc.property(fc.array(stepArbitrary, { maxLength: 25, size: 'max' }), (steps) => {
+      const devices = [createDevice(), createDevice(HOUR_MS), createDevice(-HOUR_MS)];
+      const backups = devices.map((device) => device.getState());
+      const expected = { status: 'open', lines: new Set(['']), photoFiles: new Set<string>() };
+      steps.forEach(({ deviceIndex, action, backupAge }, stepIndex) => {
+        const device = devices[deviceIndex] as typeof local;
+        const { note, photoFile } = device.getPoint(0) as IoPoint;
+        if (action === 'merge') device.mergeState(backups.at(-1 - backupAge) ?? device.getState());
+        else if (action === 'check') device.checkPoint(0, (expected.status = 'checked'));
+        else if (action === 'note') {
+          expected.lines.add(`Step ${stepIndex}`);
+          device.editPoint(0, { note: `${note}\nStep ${stepIndex}`.trim() });
+        } else if (!photoFile) {
+          expected.photoFiles.add(`${stepIndex}.jpg`);
+          device.editPoint(0, { photoFile: `${stepIndex}.jpg` });
+        }
+        backups.push(device.getState());
+      });
+      for (const device of devices) {
+        for (const otherDevice of devices) device.mergeState(otherDevice.getState());
+        const { status, note } = device.getPoint(0) as IoPoint;
+        const lines = new Set(['', ...note.split('\n')]);
+        expect({ status, lines, photoFiles: listMediaFiles(device.getState()) }).toEqual(expected);
+      }
+    }),
+    { numRuns: 40 },
   );
 });
