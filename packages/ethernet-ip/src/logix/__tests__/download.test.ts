@@ -161,3 +161,19 @@ test('a large poll without change detection never takes a member from element 0 
   controller.downloadProgram(() => defineTags(memory, { Subject: [pair, 2] }));
   expect((await readValues(paths))[0]).toEqual({ error: 'Subject is an array; add an index' });
 });
+
+test('a check that a busy controller refuses once is not taken for a download', async () => {
+  const { controller, listener, readValues } = await connectToController(
+    { profile: 'micro800' },
+    { Subject: [DINT, 2] },
+  );
+  const paths = ['Subject'];
+  await readValues(paths);
+  const answerCheck = jest.fn<{ status: number } | undefined, []>().mockReturnValueOnce({ status: 0x02 });
+  controller.setOptions({
+    onRequest: ({ service }) => (service === Service.listSymbols ? answerCheck() : undefined),
+  });
+  expect(await readValues(paths)).toEqual([[0, 0]]);
+  expect(listener.onProgramChanged).not.toHaveBeenCalled();
+  expect(answerCheck).toHaveBeenCalledTimes(2);
+});

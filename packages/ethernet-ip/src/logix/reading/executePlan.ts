@@ -59,7 +59,10 @@ export async function executePlan(
   if (hasUncheckedData && program.hasChangeDetection) await monitor.detectChange(priority);
   await Promise.all(
     Array.from(plan.checks, async (check) => {
-      if (!check.isSatisfied(await batcher.sendQuery(check, priority))) monitor.reportChange(program);
+      let reply = await batcher.sendQuery(check, priority);
+      // A failed check reloads every definition, which would add to the load of a busy controller.
+      if (isResourceShortage(reply)) reply = await batcher.sendQuery(check, priority);
+      if (!check.isSatisfied(reply)) monitor.reportChange(program);
     }),
   );
   return outcomes;
