@@ -1,3 +1,4 @@
+import { LIMIT_LEVELS } from '../domain/alarms/types';
 import { detectSettings } from './buildPreview';
 import { LIST_TYPES, type ListType } from './listTypes';
 import type { FileContent } from './read/types';
@@ -5,15 +6,19 @@ import { listMissingColumns } from './table/detectLayout';
 import type { Sheet } from './table/types';
 
 const SAMPLE_ROW_COUNT = 100;
-/** One extra column, such as a priority, also occurs in I/O lists. */
+/** One extra column, such as a priority, also occurs in I/O lists. So do the limits, which count as one. */
 const MIN_EXTRA_COLUMN_COUNT = 2;
+const LIMIT_COLUMNS: readonly string[] = LIMIT_LEVELS;
 
-function listMappedHeaders(sheets: Sheet[], type: ListType): Set<string | undefined> {
-  return new Set(
+/** Maps each header that `type` reads to the name of its column. */
+function indexColumnsByHeader(sheets: Sheet[], type: ListType): Map<string | undefined, string> {
+  return new Map(
     detectSettings('', { sheets }, type)
       .layouts.filter((layout) => layout.isIncluded && listMissingColumns(layout).length === 0)
       .flatMap(({ headers, columnIndexes }) =>
-        Object.values(columnIndexes).flatMap((index) => (index === undefined ? [] : headers[index])),
+        Object.entries(columnIndexes).flatMap(([column, index]) =>
+          index === undefined ? [] : [[headers[index], column] as const],
+        ),
       ),
   );
 }
@@ -22,12 +27,16 @@ function listMappedHeaders(sheets: Sheet[], type: ListType): Set<string | undefi
 export function detectListType(content: FileContent): ListType {
   if ('layouts' in content) return LIST_TYPES.find((type) => content.layouts[type]) ?? 'io';
   const sheets = content.sheets.map((sheet) => ({ ...sheet, rows: sheet.rows.slice(0, SAMPLE_ROW_COUNT) }));
-  const ioHeaders = [...listMappedHeaders(sheets, 'io')];
+  const ioHeaders = [...indexColumnsByHeader(sheets, 'io').keys()];
   const isBetterMatch = (type: ListType) => {
-    const headers = listMappedHeaders(sheets, type);
+    const columnsByHeader = indexColumnsByHeader(sheets, type);
+    const limitCount = [...columnsByHeader.values()].filter((column) =>
+      LIMIT_COLUMNS.includes(column),
+    ).length;
+    const columnCount = columnsByHeader.size - Math.max(0, limitCount - 1);
     return (
-      headers.size >= Math.max(ioHeaders.length, 1) + MIN_EXTRA_COLUMN_COUNT &&
-      ioHeaders.every((header) => headers.has(header))
+      columnCount >= Math.max(ioHeaders.length, 1) + MIN_EXTRA_COLUMN_COUNT &&
+      ioHeaders.every((header) => columnsByHeader.has(header))
     );
   };
   return LIST_TYPES.find((type) => type !== 'io' && isBetterMatch(type)) ?? 'io';

@@ -6,6 +6,8 @@ test.each([
   ['io', 'Tag,Description\nB1,Door'],
   ['io', 'Tag,Description,Priority\nB1,Door,1'],
   ['io', 'Tag,Description,Terminal,LL,L,H,HH\nLT1,Level,X1:1,1,2,3,4'],
+  ['io', 'Tag,Type,Description,Low,High\nLT1,AI,Level,0,100'],
+  ['faults', 'Tag,Text,Severity,L,H\nLT1,Level,Warning,5,95'],
   ['io', 'Oznaczenie,Zacisk\nB1,X1:1'],
   ['faults', 'Tag,Text,Severity,Kind,Trigger,H\nB1,Door open,Fault,Digital,1,'],
   ['faults', '<AlarmCollection></AlarmCollection>'],
