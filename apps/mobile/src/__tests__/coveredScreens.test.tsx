@@ -53,3 +53,16 @@ test('an uncovered screen shows at once an edit and a disconnection that happene
   expect(screen.getByText(valueText)).toBeOnTheScreen();
   expect(screen.getByText(/^stale/)).toBeOnTheScreen();
 });
+
+test('a covered trend holds no value, and its chart is marked as stale', async () => {
+  const { runtime, session } = await connectSampleProject();
+  session.simulator.memory.setValue('Batch_Target', 731);
+  session.trends.updateSetup({ tagPaths: ['Batch_Target'] });
+  await renderApp(runtime, '/live/trends');
+  await advanceTime(500);
+  expect(screen.getByText('731')).toBeOnTheScreen();
+  await selectTab('Settings');
+  await advanceTime(500);
+  expect(screen.queryByText('731', { includeHiddenElements: true })).toBeNull();
+  expect(screen.getAllByText('Stale', { includeHiddenElements: true })).toHaveLength(1);
+});

@@ -42,6 +42,7 @@ export function TrendsScreen() {
   const [isPicking, setIsPicking] = useState(false);
   const { tagPaths, intervalMs, updateSetup, checkCapacity, addTag } = useTrendSetup();
   const { data, readings, slowIntervalMs, isInGap, loggedSampleCount } = useTrendSnapshot();
+  const isStale = isInGap || readings.length === 0;
   const scrollView = useRef<ScrollView>(null);
   const navigation = useChartNavigation(data, intervalMs, getLiveDurationMs(intervalMs));
   const cursor = readCursor(data, navigation.cursorMs);
@@ -78,9 +79,9 @@ export function TrendsScreen() {
     >
       {navigation.isFollowing ? (
         <ToolbarPill
-          label={isInGap ? 'Stale' : 'Live'}
+          label={isStale ? 'Stale' : 'Live'}
           accessibilityLabel="Pause chart"
-          tone={isInGap ? 'warning' : 'success'}
+          tone={isStale ? 'warning' : 'success'}
           onPress={navigation.pauseFollowing}
         />
       ) : (

@@ -30,5 +30,7 @@ export function useTrendSnapshot(): TrendSnapshot {
   // Each redraw would restart the deferred render of the screen's body.
   const isRedrawing = useDeferredMount() && isVisible;
   const source = useMemo(() => createSnapshotSource(trends, isRedrawing), [trends, isRedrawing]);
-  return useSyncExternalStore(source.subscribe, source.getSnapshot);
+  const snapshot = useSyncExternalStore(source.subscribe, source.getSnapshot);
+  // A back swipe reveals a covered screen as it was last rendered, so it must hold no live value.
+  return isVisible ? snapshot : { ...snapshot, readings: [] };
 }
