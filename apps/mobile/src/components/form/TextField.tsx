@@ -1,5 +1,6 @@
 import { use, useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
+  Keyboard,
   StyleSheet,
   TextInput,
   View,
@@ -19,6 +20,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'value' |
   value: string;
   onChangeText: (text: string) => void;
   isLabelHidden?: boolean;
+  /** For one line of text that can be long, such as a tag path. The field grows instead of scrolling sideways. */
+  isWrapping?: boolean;
   error?: string;
   hint?: string;
   icon?: IconName;
@@ -28,11 +31,20 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'value' |
   ref?: Ref<TextInput>;
 }
 
+/** The return key ends the edit. For that, react-native-web needs `blurOnSubmit` and a submit handler. */
+const WRAPPING_PROPS: TextInputProps = {
+  multiline: true,
+  returnKeyType: 'done',
+  blurOnSubmit: true,
+  onSubmitEditing: () => Keyboard.dismiss(),
+};
+
 export function TextField({
   label,
   value,
   onChangeText,
   isLabelHidden,
+  isWrapping,
   error,
   hint,
   icon,
@@ -79,9 +91,11 @@ export function TextField({
           keyboardAppearance={theme.colorScheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={theme.colors.staleText}
+          {...(isWrapping && WRAPPING_PROPS)}
           {...props}
           value={text}
-          onChangeText={(nextText) => {
+          onChangeText={(inputText) => {
+            const nextText = isWrapping ? inputText.replace(/[\r\n]+/g, ' ') : inputText;
             setText(nextText);
             onChangeText(nextText);
           }}
@@ -93,7 +107,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, props.multiline && styles.multilineInput]}
+          style={[styles.input, isWrapping && styles.wrappingInput, props.multiline && styles.multilineInput]}
         />
         {accessory}
       </View>
@@ -160,5 +174,6 @@ const createStyles = ({ colors, tones, typography }: Theme) =>
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
+    wrappingInput: { paddingVertical: 14 },
     multilineInput: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },
   });

@@ -15,6 +15,7 @@ export function TagField({ acceptedKinds, onPick, ...props }: TagFieldProps) {
   return (
     <>
       <TextField
+        isWrapping
         {...props}
         accessory={<IconButton icon="search" label="Choose a tag" onPress={() => setIsPicking(true)} />}
       />

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow } from '../../components/Button';
+import { Section } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { NUMERIC_KEYBOARD } from '../../components/form/keyboardTypes';
 import { Sheet } from '../../components/overlay/Sheet';
@@ -87,19 +88,23 @@ export function DefinitionSheet({
         onPick={suggestFields}
         {...form.bindField('tagPath')}
       />
-      <TextField label="Fault text" autoCapitalize="sentences" {...form.bindField('text')} />
-      <SegmentedControl
-        label="Severity"
-        options={SEVERITY_OPTIONS}
-        value={severity}
-        onChange={(value) => form.setValue('severity', value)}
-      />
-      <SegmentedControl
-        label="Kind"
-        options={KIND_OPTIONS}
-        value={kind}
-        onChange={(value) => form.setValue('kind', value)}
-      />
+      <TextField isWrapping label="Fault text" autoCapitalize="sentences" {...form.bindField('text')} />
+      <Section title="Severity">
+        <SegmentedControl
+          label="Severity"
+          options={SEVERITY_OPTIONS}
+          value={severity}
+          onChange={(value) => form.setValue('severity', value)}
+        />
+      </Section>
+      <Section title="Kind">
+        <SegmentedControl
+          label="Kind"
+          options={KIND_OPTIONS}
+          value={kind}
+          onChange={(value) => form.setValue('kind', value)}
+        />
+      </Section>
       {kind === 'digital' ? (
         <TextField
           label="Active when the tag equals"

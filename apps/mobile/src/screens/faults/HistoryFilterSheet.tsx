@@ -1,7 +1,7 @@
 import { subHours } from 'date-fns/subHours';
 
 import { Button, ButtonRow } from '../../components/Button';
-import { RowGroup } from '../../components/Card';
+import { RowGroup, Section } from '../../components/Card';
 import { ChipFilter } from '../../components/form/ChipFilter';
 import { Sheet } from '../../components/overlay/Sheet';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
@@ -48,7 +48,7 @@ export function HistoryFilterSheet({ filter, matchCount, onChange, onClose }: Hi
       onClose={onClose}
       footer={
         <ButtonRow>
-          <Button isStretched label="Reset" onPress={() => onChange(EMPTY_HISTORY_FILTER)} />
+          <Button label="Reset" onPress={() => onChange(EMPTY_HISTORY_FILTER)} />
           <Button
             isStretched
             variant="primary"
@@ -63,24 +63,30 @@ export function HistoryFilterSheet({ filter, matchCount, onChange, onClose }: Hi
         value={filter.query}
         onChangeText={(query) => updateFilter({ query })}
       />
-      <ChipFilter
-        values={ALARM_SEVERITIES}
-        selectedValues={filter.severities}
-        getLabel={(severity) => ALARM_SEVERITY_LABELS[severity]}
-        onChange={(severities) => updateFilter({ severities })}
-      />
-      <SegmentedControl
-        label="Period"
-        options={PERIOD_OPTIONS}
-        value={filter.period?.hourCount}
-        onChange={selectPeriod}
-      />
-      <SegmentedControl
-        label="Source"
-        options={SOURCE_OPTIONS}
-        value={filter.isSimulated}
-        onChange={(isSimulated) => updateFilter({ isSimulated })}
-      />
+      <Section title="Severity">
+        <ChipFilter
+          values={ALARM_SEVERITIES}
+          selectedValues={filter.severities}
+          getLabel={(severity) => ALARM_SEVERITY_LABELS[severity]}
+          onChange={(severities) => updateFilter({ severities })}
+        />
+      </Section>
+      <Section title="Period">
+        <SegmentedControl
+          label="Period"
+          options={PERIOD_OPTIONS}
+          value={filter.period?.hourCount}
+          onChange={selectPeriod}
+        />
+      </Section>
+      <Section title="Source">
+        <SegmentedControl
+          label="Source"
+          options={SOURCE_OPTIONS}
+          value={filter.isSimulated}
+          onChange={(isSimulated) => updateFilter({ isSimulated })}
+        />
+      </Section>
       <RowGroup>
         <SwitchRow
           title="Only not acknowledged"

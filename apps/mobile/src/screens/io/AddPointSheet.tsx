@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow } from '../../components/Button';
+import { Section } from '../../components/Card';
 import { Sheet } from '../../components/overlay/Sheet';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { TagField } from '../../components/tags/TagField';
@@ -53,20 +54,22 @@ export function AddPointSheet({ query, onAdded, onClose }: AddPointSheetProps) {
       onClose={onClose}
       footer={<Button variant="primary" label="Add" onPress={addPoint} />}
     >
-      <TextField autoFocus {...bindField('tag')} />
-      <SegmentedControl
-        label="Kind"
-        options={IO_KIND_OPTIONS}
-        value={form.values.kind}
-        onChange={(kind) => form.setValue('kind', kind)}
-      />
+      <TextField autoFocus isWrapping {...bindField('tag')} />
+      <Section title="Kind">
+        <SegmentedControl
+          label="Kind"
+          options={IO_KIND_OPTIONS}
+          value={form.values.kind}
+          onChange={(kind) => form.setValue('kind', kind)}
+        />
+      </Section>
       <TagField hint="Leave empty if the tag is the controller's own name." {...bindField('address')} />
-      <TextField autoCapitalize="sentences" {...bindField('description')} />
+      <TextField autoCapitalize="sentences" isWrapping {...bindField('description')} />
       <ButtonRow>
         <TextField style={styles.column} {...bindField('terminal')} />
         <TextField style={styles.column} {...bindField('cable')} />
       </ButtonRow>
-      <TextField {...bindField('plantCode')} />
+      <TextField isWrapping {...bindField('plantCode')} />
     </Sheet>
   );
 }

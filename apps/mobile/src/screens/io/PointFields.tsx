@@ -58,20 +58,21 @@ export const PointFields = memo(function PointFields({ point }: PointFieldsProps
 
   return (
     <>
-      <AutosaveTextField key={`tag-${rejectionCounts.tag}`} {...bindField('tag')} />
+      <AutosaveTextField key={`tag-${rejectionCounts.tag}`} isWrapping {...bindField('tag')} />
       <AutosaveTextField multiline autoCapitalize="sentences" {...bindField('description')} />
       <View style={[styles.wiring, fitsInRow && styles.row]}>
-        <AutosaveTextField style={fitsInRow && styles.column} {...bindField('terminal')} />
-        <AutosaveTextField style={fitsInRow && styles.column} {...bindField('cable')} />
+        <AutosaveTextField style={fitsInRow && styles.column} isWrapping {...bindField('terminal')} />
+        <AutosaveTextField style={fitsInRow && styles.column} isWrapping {...bindField('cable')} />
       </View>
       <AutosaveTextField
         key={`address-${rejectionCounts.address}`}
         accessory={
           <IconButton icon="search" label="Choose a tag" onPress={() => setIsPickingAddress(true)} />
         }
+        isWrapping
         {...bindField('address')}
       />
-      <AutosaveTextField {...bindField('plantCode')} />
+      <AutosaveTextField isWrapping {...bindField('plantCode')} />
       <Section title={IO_FIELD_LABELS.kind}>
         <SegmentedControl
           label={IO_FIELD_LABELS.kind}

@@ -153,6 +153,7 @@ export function ElementInspector(props: ElementInspectorProps) {
         onPick={adaptAction}
       />
       <TextField
+        isWrapping
         label="Label"
         placeholder={tagPath}
         autoCapitalize="sentences"

@@ -24,7 +24,12 @@ export function ItemList({ editor }: EditorProps) {
   };
   return (
     <>
-      <SearchField label="Search name, IP or cable" value={query} onChangeText={setQuery} />
+      <SearchField
+        label="Search name, IP or cable"
+        placeholder="Name, IP or cable"
+        value={query}
+        onChangeText={setQuery}
+      />
       {items.length === 0 ? (
         <EmptyState
           icon={query ? 'search-outline' : 'list-outline'}

@@ -71,6 +71,7 @@ export function BlockInspector({ editor, block }: EditorProps & { block: Block }
         {NETWORK_FIELDS.map((field) => (
           <InspectorField
             key={field}
+            isWrapping={field === 'hostname' || field === 'location'}
             label={NETWORK_FIELD_LABELS[field]}
             keyboardType={ADDRESS_FIELDS.includes(field) ? NUMERIC_KEYBOARD : 'default'}
             value={block[field]}

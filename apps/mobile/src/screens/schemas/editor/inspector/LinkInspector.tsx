@@ -1,3 +1,4 @@
+import { Section } from '../../../../components/Card';
 import { SegmentedControl } from '../../../../components/form/SegmentedControl';
 import { parseLabel } from '../../../../domain/schema/blockForm';
 import { updateLink } from '../../../../domain/schema/edits/updateItems';
@@ -24,18 +25,21 @@ export function LinkInspector({ editor, topology, link }: LinkInspectorProps) {
   return (
     <>
       <InspectorField
+        isWrapping
         label="Cable label"
         autoCapitalize="characters"
         value={link.label}
         parseText={parseLabel}
         onSave={(label) => saveFields({ label })}
       />
-      <SegmentedControl
-        label="Medium"
-        options={MEDIUM_OPTIONS}
-        value={link.medium}
-        onChange={(medium) => saveFields({ medium })}
-      />
+      <Section title="Medium">
+        <SegmentedControl
+          label="Medium"
+          options={MEDIUM_OPTIONS}
+          value={link.medium}
+          onChange={(medium) => saveFields({ medium })}
+        />
+      </Section>
       <PortPicker
         topology={otherTopology}
         blockId={link.fromBlock}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '../../../../components/Button';
+import { Section } from '../../../../components/Card';
 import { Sheet } from '../../../../components/overlay/Sheet';
 import { SegmentedControl } from '../../../../components/form/SegmentedControl';
 import { TextField } from '../../../../components/form/TextField';
@@ -50,7 +51,9 @@ export function ConnectSheet({ editor, request }: ConnectSheetProps) {
         value={label}
         onChangeText={setLabel}
       />
-      <SegmentedControl label="Medium" options={MEDIUM_OPTIONS} value={medium} onChange={setMedium} />
+      <Section title="Medium">
+        <SegmentedControl label="Medium" options={MEDIUM_OPTIONS} value={medium} onChange={setMedium} />
+      </Section>
     </Sheet>
   );
 }
