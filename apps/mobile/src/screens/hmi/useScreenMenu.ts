@@ -34,7 +34,7 @@ export function useScreenMenu(onDeleted?: () => void) {
     const message = `The screen and its ${formatCount(elements.length, 'element')} are deleted for good.`;
     if (
       !(await confirmAction({
-        title: `Delete ${name}?`,
+        title: `Delete “${name}”?`,
         message,
         confirmLabel: 'Delete',
         isDestructive: true,
@@ -48,7 +48,7 @@ export function useScreenMenu(onDeleted?: () => void) {
   return (screen: HmiScreen) =>
     showMenu(screen.name, [
       { label: 'Show live', icon: 'pulse', onSelect: () => openLiveView(screen.id) },
-      { label: 'Rename screen', icon: 'create-outline', onSelect: () => renameScreen(screen) },
+      { label: 'Rename screen', icon: 'pencil-outline', onSelect: () => renameScreen(screen) },
       { label: 'Duplicate screen', icon: 'copy-outline', onSelect: () => duplicateScreen(screen) },
       {
         label: 'Print screen',

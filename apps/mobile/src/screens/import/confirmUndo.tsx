@@ -16,7 +16,7 @@ export async function confirmUndo(
   editedCount: number,
 ): Promise<EditedRecordPolicy | undefined> {
   if (editedCount === 0) {
-    const message = `What ${fileName} added is removed, and what it updated gets its earlier values back.`;
+    const message = `This removes what “${fileName}” added, and restores what it changed.`;
     return (await confirmAction({ title: TITLE, message, confirmLabel: 'Undo' })) ? 'keep' : undefined;
   }
   if (type === 'schema') {

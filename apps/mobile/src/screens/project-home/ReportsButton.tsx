@@ -57,6 +57,7 @@ export function ReportsButton() {
     ): MenuItem => ({
       label,
       icon,
+      description: records.length === 0 ? 'Nothing to print yet' : undefined,
       disabled: records.length === 0,
       onSelect,
     });

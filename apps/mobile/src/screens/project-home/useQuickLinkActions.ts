@@ -66,15 +66,18 @@ export function useQuickLinkActions() {
     const state = store.getState();
     if (state.quickLinks.length === 0) return showAddMenu();
     showMenu('Quick links', [
-      ...state.quickLinks.map((link) => ({
-        label: link.label,
-        description: joinDetails(
-          CHANGE_TARGET_LABELS[link.targetType],
-          getTargetName(state, link.targetType, link.targetId) ?? 'deleted',
-        ),
-        icon: QUICK_LINK_ICONS[link.targetType],
-        onSelect: () => showLinkMenu(link),
-      })),
+      ...state.quickLinks.map((link) => {
+        const targetName = getTargetName(state, link.targetType, link.targetId) ?? 'deleted';
+        return {
+          label: link.label,
+          description: joinDetails(
+            CHANGE_TARGET_LABELS[link.targetType],
+            targetName !== link.label && targetName,
+          ),
+          icon: QUICK_LINK_ICONS[link.targetType],
+          onSelect: () => showLinkMenu(link),
+        };
+      }),
       { label: 'Add a quick link', icon: 'add', onSelect: showAddMenu },
     ]);
   };

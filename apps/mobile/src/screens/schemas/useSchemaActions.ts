@@ -66,7 +66,7 @@ export function useSchemaActions() {
 
   const deleteSchema = async (schema: NetworkSchema) => {
     const isConfirmed = await confirmAction({
-      title: `Delete ${schema.name}?`,
+      title: `Delete “${schema.name}”?`,
       message: `This deletes the schema with its ${formatCount(schema.blocks.length, 'block')} and ${formatCount(schema.links.length, 'link')}. It cannot be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
@@ -95,11 +95,11 @@ export function useSchemaActions() {
     createQuickLinkItem('schema', schema),
     {
       label: 'Rename',
-      icon: 'create-outline',
+      icon: 'pencil-outline',
       onSelect: async () => {
         const name = await promptForName({
           title: 'Rename schema',
-          confirmLabel: 'Save',
+          confirmLabel: 'Rename',
           initialName: schema.name,
         });
         if (name && onRename) onRename(name);

@@ -5,7 +5,7 @@ import { RowGroup, Section } from '../../components/Card';
 import { confirmAction, runAction, showMessage } from '../../components/overlay/dialogs';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { formatDate, formatDateTime } from '../../domain/common/format';
+import { formatDate, formatDateTime, truncateText } from '../../domain/common/format';
 import { useRuntime } from '../../hooks/useRuntime';
 import { ProjectUsageList } from './ProjectUsageList';
 
@@ -50,7 +50,7 @@ export function StorageScreen() {
             <Row
               key={id}
               hasChevron
-              title={message.slice(0, MAX_TITLE_LENGTH)}
+              title={truncateText(message, MAX_TITLE_LENGTH)}
               subtitle={formatDateTime(at)}
               onPress={() => showMessage(formatDateTime(at), `${message}\n\n${stack}`)}
             />

@@ -1,6 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { navigateBack } from '../../components/actions/navigation';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -18,11 +19,9 @@ export function LogScreen() {
   if (!log) {
     return (
       <Screen title="Log" backHref={LIST_HREF}>
-        <EmptyState
-          icon="document-text-outline"
-          title="This log no longer exists"
-          message="Go back to the list of logs."
-        />
+        <EmptyState icon="trash-outline" title="This log has been deleted">
+          <Button variant="primary" label="Show all logs" onPress={() => router.dismissTo(LIST_HREF)} />
+        </EmptyState>
       </Screen>
     );
   }
