@@ -32,7 +32,7 @@ function expectListedTags(app: AppDriver, expectedTags: string[]): Promise<void>
       rows.evaluateAll((elements) =>
         elements
           .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
-          .map((element) => (element as HTMLElement).innerText.split('\n')[0]),
+          .map((element) => (element as HTMLElement).innerText.replaceAll('\u200b', '').split('\n')[0]),
       ),
     )
     .toEqual(expectedTags);

@@ -100,6 +100,8 @@ function createTypography(font: Settings['font']) {
   ): TextStyle => ({
     fontSize,
     lineHeight,
+    // The native default. In a browser, a long word would otherwise overflow its row.
+    minWidth: 0,
     ...(font === 'monospace'
       ? { fontFamily: MONOSPACE_FAMILIES[weight] }
       : { fontWeight: weight, fontVariant: ['tabular-nums'] }),
@@ -122,6 +124,11 @@ export function createTheme(colorScheme: ColorScheme, font: Settings['font']) {
 }
 
 export type Theme = ReturnType<typeof createTheme>;
+
+/** The tint alone is close to the colour of the light screen, so a selected row also has a bar at its edge. */
+export function createSelectedRowStyle(colors: Theme['colors']) {
+  return { backgroundColor: colors.selection, boxShadow: `inset 3px 0 0 ${colors.accent}` };
+}
 
 export const ThemeContext = createContext(createTheme('dark', 'monospace'));
 

@@ -40,12 +40,14 @@ export function ChipGroup({ children }: { children: ReactNode }) {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     chip: {
+      minWidth: TOUCH_TARGET,
       minHeight: TOUCH_TARGET,
       maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
+      justifyContent: 'center',
+      gap: spacing.xs,
+      paddingHorizontal: spacing.md,
       paddingVertical: spacing.xs,
       borderRadius: TOUCH_TARGET / 2,
       borderWidth: 1,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, useStyles, type Theme } from '../theme';
+import { createSelectedRowStyle, radius, spacing, useStyles, type Theme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text, type TextColor } from './Text';
 import { Touchable } from './Touchable';
@@ -14,7 +14,7 @@ interface RowProps {
   icon?: IconName;
   color?: TextColor;
   leading?: ReactNode;
-  /** Non-interactive content at the trailing edge. */
+  /** Non-interactive content at the trailing edge. It moves below the text if it needs over half the width. */
   trailing?: ReactNode;
   /** A control beside the pressable area, so that interactive elements are not nested. */
   action?: ReactNode;
@@ -29,6 +29,7 @@ interface RowProps {
 export function Row(props: RowProps) {
   const { title, subtitle, value, icon, color, leading, trailing, action, hasChevron, onPress } = props;
   const styles = useStyles(createStyles);
+  const contentStyle = [styles.content, Boolean(trailing) && !hasChevron && styles.wrapping];
   const content = (
     <>
       {leading}
@@ -58,12 +59,12 @@ export function Row(props: RowProps) {
           disabled={props.disabled}
           onPress={() => onPress()}
           onLongPress={props.onLongPress}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
@@ -73,7 +74,7 @@ export function Row(props: RowProps) {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     container: { flexDirection: 'row', alignItems: 'center' },
-    selected: { backgroundColor: colors.selection },
+    selected: createSelectedRowStyle(colors),
     content: {
       flex: 1,
       minHeight: 50,
@@ -83,6 +84,7 @@ const createStyles = ({ colors }: Theme) =>
       paddingHorizontal: spacing.md,
       paddingVertical: spacing.sm,
     },
+    wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
     iconFrame: {
       width: 32,
       height: 32,
@@ -91,7 +93,7 @@ const createStyles = ({ colors }: Theme) =>
       justifyContent: 'center',
       backgroundColor: colors.input,
     },
-    text: { flex: 1, minWidth: 0 },
+    text: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: 0 },
     value: { maxWidth: '58%', textAlign: 'right' },
     action: { paddingRight: spacing.xs },
   });

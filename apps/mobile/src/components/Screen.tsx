@@ -12,6 +12,8 @@ import { IconButton } from './IconButton';
 import { SaveErrorBanner } from './SaveErrorBanner';
 import { Text } from './Text';
 
+const MAX_LARGE_TITLE_LENGTH = 30;
+
 export interface ScreenProps {
   title: string;
   subtitle?: string;
@@ -74,7 +76,11 @@ export function Screen({
       <View style={styles.header}>
         {backHref && <IconButton icon="chevron-back" label="Back" onPress={() => navigateBack(backHref)} />}
         <View style={[styles.titles, !backHref && styles.rootTitles, !actions && styles.trailingTitles]}>
-          <Text role="heading" variant="header" numberOfLines={subtitle ? 1 : 2}>
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'bodyStrong' : 'header'}
+            numberOfLines={subtitle ? 1 : 2}
+          >
             {title}
           </Text>
           {subtitle ? (

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIDEBAR_WIDTH, spacing } from '../theme';
+
+const MAX_SIDEBAR_FRACTION = 0.4;
 
 interface SplitViewProps {
   sidebar: ReactNode;
@@ -12,11 +14,18 @@ interface SplitViewProps {
   children: ReactNode;
 }
 
+/** Grows with the font scale, so that the sidebar holds as many characters, up to `MAX_SIDEBAR_FRACTION` of the window. */
+export function useSidebarWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.max(SIDEBAR_WIDTH, Math.min(SIDEBAR_WIDTH * fontScale, width * MAX_SIDEBAR_FRACTION));
+}
+
 /** The tablet layout: a list in a fixed-width sidebar, and its detail beside it. Use it in a `fill` Screen. */
 export function SplitView({ sidebar, sidebarFooter, isCollapsed, children }: SplitViewProps) {
+  const width = useSidebarWidth();
   return (
     <View style={styles.container}>
-      <View style={isCollapsed ? styles.detail : styles.sidebar}>
+      <View style={isCollapsed ? styles.detail : [styles.sidebar, { width }]}>
         {sidebar}
         {sidebarFooter ? <View style={styles.footer}>{sidebarFooter}</View> : null}
       </View>
@@ -27,7 +36,7 @@ export function SplitView({ sidebar, sidebarFooter, isCollapsed, children }: Spl
 
 const styles = StyleSheet.create({
   container: { flex: 1, flexDirection: 'row', gap: spacing.lg },
-  sidebar: { width: SIDEBAR_WIDTH, gap: spacing.sm },
+  sidebar: { gap: spacing.sm },
   footer: { gap: spacing.sm, paddingBottom: spacing.sm },
   detail: { flex: 1, minWidth: 0, gap: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { addBreakOpportunities } from '../domain/common/format';
 import { useStyles, type Theme } from '../theme';
 
 const TEXT_COLORS = [
@@ -40,7 +41,7 @@ export function resolveTextColor({ colors, tones }: Theme, color: TextColor): st
   }
 }
 
-export function Text({ variant = 'body', color, style, ...props }: TextProps) {
+export function Text({ variant = 'body', color, style, children, ...props }: TextProps) {
   const styles = useStyles(createStyles);
   const defaultColor = variant === 'caption' || variant === 'label' ? 'muted' : 'main';
   return (
@@ -48,7 +49,9 @@ export function Text({ variant = 'body', color, style, ...props }: TextProps) {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[styles[variant], styles[color ?? defaultColor], style]}
-    />
+    >
+      {typeof children === 'string' && !props.selectable ? addBreakOpportunities(children) : children}
+    </NativeText>
   );
 }
 

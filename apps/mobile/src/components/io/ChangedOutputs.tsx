@@ -43,7 +43,9 @@ function ChangedOutputCard({ output, onRestore }: ChangedOutputCardProps) {
       <View style={styles.header}>
         <View style={styles.titles}>
           <Text variant="headline">{output.tag}</Text>
-          <Text variant="caption">{joinDetails(output.terminal, output.path)}</Text>
+          <Text variant="caption">
+            {joinDetails(output.terminal, output.path !== output.tag && output.path)}
+          </Text>
         </View>
         {isConnected && <LiveValue path={output.path} />}
       </View>
@@ -150,6 +152,6 @@ export function ChangedOutputsNotice() {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1, minWidth: 0 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  titles: { flexGrow: 1, flexBasis: '55%', minWidth: 0 },
 });

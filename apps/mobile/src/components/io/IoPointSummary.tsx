@@ -2,6 +2,7 @@ import type { IoPoint } from '../../domain/io/types';
 import { RowGroup } from '../Card';
 import { Row } from '../Row';
 import { Text } from '../Text';
+import { ValueRow } from '../ValueRow';
 import { AddPhotoButton } from './AddPhotoButton';
 import { IoPointPhoto } from './IoPointPhoto';
 
@@ -15,11 +16,11 @@ export function IoPointSummary({ point }: IoPointSummaryProps) {
     <>
       {point.description ? <Text color="secondary">{point.description}</Text> : null}
       <RowGroup>
-        <Row title="Tag" value={point.tag} />
-        {point.address ? <Row title="Address" value={point.address} /> : null}
-        <Row title="Terminal" value={point.terminal || '–'} />
-        <Row title="Cable" value={point.cable || '–'} />
-        {point.plantCode ? <Row title="Plant code" value={point.plantCode} /> : null}
+        <ValueRow label="Tag" value={point.tag} />
+        {point.address ? <ValueRow label="Address" value={point.address} /> : null}
+        <ValueRow label="Terminal" value={point.terminal || '–'} />
+        <ValueRow label="Cable" value={point.cable || '–'} />
+        {point.plantCode ? <ValueRow label="Plant code" value={point.plantCode} /> : null}
         {point.note ? <Row title="Note" subtitle={point.note} /> : null}
       </RowGroup>
       {point.photoFile ? (

@@ -41,6 +41,7 @@ export function ConnectionStrip() {
         aria-label={`Connection: ${status.label}`}
         accessibilityHint={joinDetails(title, detail)}
         onPress={() => setIsSheetOpen(true)}
+        style={styles.surface}
       >
         <BlurView tint={theme.colorScheme} intensity={24} style={styles.strip}>
           <View style={[styles.indicator, { backgroundColor: theme.tones[status.tone].solid }]} />
@@ -52,9 +53,7 @@ export function ConnectionStrip() {
             >
               {title}
             </Text>
-            <Text variant="caption" numberOfLines={1}>
-              {detail}
-            </Text>
+            <Text variant="caption">{detail}</Text>
           </View>
           {project.isReadOnly && <Icon name="lock-closed-outline" size={16} color="muted" />}
           {identity?.mode && <Pill label={MODE_LABELS[identity.mode]} tone={MODE_TONES[identity.mode]} />}
@@ -68,16 +67,17 @@ export function ConnectionStrip() {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    surface: { borderRadius: radius.md, backgroundColor: colors.sheet },
     strip: {
       minHeight: TOUCH_TARGET,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,
       paddingHorizontal: spacing.md,
+      paddingVertical: 2,
       borderRadius: radius.md,
       borderWidth: 1,
       borderColor: colors.hairline,
-      backgroundColor: colors.sheet,
       overflow: 'hidden',
     },
     indicator: { width: 8, height: 8, borderRadius: radius.pill },

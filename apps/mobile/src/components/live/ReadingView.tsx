@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextProps } from 'react-native';
 
-import { formatDuration } from '../../domain/common/format';
+import { formatAge } from '../../domain/common/format';
 import { formatTagValue, type Radix } from '../../domain/tags/formatTagValue';
 import type { TagReading } from '../../domain/tags/types';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -8,12 +8,26 @@ import { useTagReading } from '../../hooks/useTagReading';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
 
+const MAX_LARGE_VALUE_LENGTH = 14;
+
 /** The word "stale" with the age of the value. */
-export function StaleLabel({ readAtMs }: { readAtMs: number }) {
-  const ageMs = Math.max(1000, useCurrentTime() - readAtMs);
+export function StaleLabel({ readAtMs, ...props }: TextProps & { readAtMs: number }) {
+  const ageMs = useCurrentTime() - readAtMs;
   return (
-    <Text variant="caption" color="stale">
-      stale · {formatDuration(ageMs)}
+    <Text variant="caption" color="stale" {...props}>
+      stale · {formatAge(ageMs)}
+    </Text>
+  );
+}
+
+/** The value that a card is about. A long one gets a smaller font, so that a number stays on one line. */
+export function LargeValue({ text, isLive }: { text: string; isLive: boolean }) {
+  return (
+    <Text
+      variant={text.length > MAX_LARGE_VALUE_LENGTH ? 'header' : 'title'}
+      color={isLive ? 'main' : 'stale'}
+    >
+      {text}
     </Text>
   );
 }
@@ -48,7 +62,7 @@ function renderReading(reading: TagReading, radix?: Radix) {
   }
 }
 
-/** A value for the trailing edge of a row: live, stale, or unreadable with the reason. It wraps and is never cut. */
+/** A value for the end of a row that wraps: live, stale, or unreadable with the reason. It is never cut. */
 export function ReadingView({ reading, radix }: { reading: TagReading; radix?: Radix }) {
   return <View style={styles.container}>{renderReading(reading, radix)}</View>;
 }
@@ -59,6 +73,6 @@ export function LiveValue({ path, radix }: { path: string; radix?: Radix }) {
 }
 
 const styles = StyleSheet.create({
-  container: { maxWidth: '50%', alignItems: 'flex-end' },
+  container: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
   text: { maxWidth: '100%', textAlign: 'right' },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import type { WriteResult } from '../../controller/performWrite';
 import { joinDetails } from '../../domain/common/format';
@@ -7,18 +7,17 @@ import { MODE_LABELS } from '../../domain/diagnostics/modeLabels';
 import { formatTagValue } from '../../domain/tags/formatTagValue';
 import { parseTagInput } from '../../domain/tags/parseTagInput';
 import { WRITE_OUTCOMES } from '../../domain/tags/records';
+import type { TypedValue } from '../../domain/tags/types';
 import { useConnectionState } from '../../hooks/useConnection';
 import { useServices } from '../../hooks/useRuntime';
 import { useProjectState, useSession } from '../../hooks/useSession';
 import { useTagReading } from '../../hooks/useTagReading';
 import { getWriteBlockReason } from '../../runtime/TagWriter';
-import { spacing } from '../../theme';
 import { Button, ButtonRow } from '../Button';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
 import { Notice } from '../Notice';
 import { Sheet } from '../overlay/Sheet';
-import { Text, type TextColor } from '../Text';
+import { Text } from '../Text';
+import { ValueComparison } from './ValueComparison';
 import { WriteValueInput } from './WriteValueInput';
 
 /** Write stays disabled this long after the sheet opens, so that a double tap cannot confirm it. */
@@ -34,15 +33,8 @@ interface WriteSheetProps {
   onSent?: (result: WriteResult) => void;
 }
 
-function ValueColumn({ label, value, color }: { label: string; value: string; color: TextColor }) {
-  return (
-    <View style={styles.valueColumn}>
-      <Text variant="label">{label}</Text>
-      <Text variant={value.length > 7 ? 'bodyStrong' : 'title'} color={color} style={styles.value}>
-        {value}
-      </Text>
-    </View>
-  );
+function formatKnownValue(typedValue: TypedValue | undefined): string {
+  return typedValue ? formatTagValue(typedValue) : '–';
 }
 
 /** The confirmation step of every write. One opening sends at most one write. */
@@ -63,6 +55,8 @@ export function WriteSheet({ path, fixedText, onClose, onSent }: WriteSheetProps
   const { client, identity, target } = connectionState;
   const current = 'value' in reading ? reading : undefined;
   const input = current && text !== undefined ? parseTagInput(text, current.type) : undefined;
+  const newValue =
+    current && input?.value !== undefined ? { value: input.value, type: current.type } : undefined;
   const blockReason =
     getWriteBlockReason(project, connectionState) ??
     (reading.status === 'unreadable' ? reading.reason : undefined) ??
@@ -136,35 +130,18 @@ export function WriteSheet({ path, fixedText, onClose, onSent }: WriteSheetProps
           onChangeText={setText}
         />
       )}
-      <Card style={styles.comparison}>
-        {isFinished && result.previous ? (
-          <ValueColumn label="Before" value={formatTagValue(result.previous)} color="muted" />
-        ) : (
-          <ValueColumn
-            label={reading.status === 'stale' ? 'Now (stale)' : 'Now'}
-            value={current ? formatTagValue(current) : '–'}
-            color="muted"
-          />
-        )}
-        <Icon name="arrow-forward" />
-        {isFinished ? (
-          <ValueColumn
-            label="Read back"
-            value={result.readBack ? formatTagValue(result.readBack) : '–'}
-            color="main"
-          />
-        ) : (
-          <ValueColumn
-            label="New"
-            value={
-              current && input?.value !== undefined
-                ? formatTagValue({ value: input.value, type: current.type })
-                : '–'
-            }
-            color="main"
-          />
-        )}
-      </Card>
+      <ValueComparison
+        from={
+          isFinished && result.previous
+            ? { label: 'Before', text: formatTagValue(result.previous) }
+            : { label: reading.status === 'stale' ? 'Now (stale)' : 'Now', text: formatKnownValue(current) }
+        }
+        to={
+          isFinished
+            ? { label: 'Read back', text: formatKnownValue(result.readBack) }
+            : { label: 'New', text: formatKnownValue(newValue) }
+        }
+      />
       {result && <Notice {...WRITE_OUTCOMES[result.outcome]} message={result.detail} />}
       {result?.outcome === 'unknown' && reading.status === 'live' && (
         <Text color="secondary">The tag now reads {formatTagValue(reading)}.</Text>
@@ -172,9 +149,3 @@ export function WriteSheet({ path, fixedText, onClose, onSent }: WriteSheetProps
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  comparison: { flexDirection: 'row', alignItems: 'center' },
-  valueColumn: { flex: 1, minWidth: 0, alignItems: 'center', gap: spacing.xs },
-  value: { maxWidth: '100%', textAlign: 'center' },
-});

@@ -26,6 +26,8 @@ const SLIDE_ANIMATION = {
   animationTimingFunction: 'ease-out',
 } satisfies CSSAnimationProperties;
 
+const MAX_TITLE_LINE_COUNT = 8;
+
 interface SheetProps {
   /** The uppercase line above the title. */
   label?: string;
@@ -39,6 +41,11 @@ interface SheetProps {
   /** Stays visible above the keyboard. */
   footer?: ReactNode;
   children?: ReactNode;
+}
+
+/** A long title gets a smaller font, because a confirmation must show the whole tag path or name. */
+function getTitleVariant({ length }: string) {
+  return length <= 40 ? 'sheetTitle' : length <= 100 ? 'bodyStrong' : 'captionStrong';
 }
 
 function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', footer, children }: SheetProps) {
@@ -82,7 +89,12 @@ function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', foote
         <View style={styles.header}>
           <View style={styles.titles}>
             {label ? <Text variant="label">{label}</Text> : null}
-            <Text role="heading" variant="sheetTitle" numberOfLines={3}>
+            <Text
+              role="heading"
+              variant={getTitleVariant(title)}
+              color="main"
+              numberOfLines={MAX_TITLE_LINE_COUNT}
+            >
               {title}
             </Text>
           </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../domain/common/format';
 import { formatTagType, type Radix } from '../../domain/tags/formatTagValue';
 import { hasOwnValue, isExpandable, type TagNode } from '../../domain/tags/tagTree';
-import { spacing, TOUCH_TARGET, useStyles, type Theme } from '../../theme';
+import { createSelectedRowStyle, spacing, TOUCH_TARGET, useStyles, type Theme } from '../../theme';
 import { GroupedList } from '../list/GroupedList';
 import { Icon } from '../Icon';
 import { LiveValue } from '../live/ReadingView';
@@ -123,16 +123,18 @@ export function TagTreeList({ tree, selectedKey, radixByPath, onSelect }: TagTre
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    selected: { backgroundColor: colors.selection },
+    selected: createSelectedRowStyle(colors),
     row: {
       minHeight: 54,
       flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignContent: 'center',
       alignItems: 'center',
-      gap: spacing.sm,
+      columnGap: spacing.sm,
       paddingRight: spacing.md,
       paddingVertical: spacing.sm,
     },
     chevron: { position: 'absolute', top: 0, bottom: 0, left: 0, justifyContent: 'center' },
-    text: { flex: 1, minWidth: 0 },
+    text: { flexGrow: 1, flexBasis: '55%', minWidth: 0 },
     note: { padding: spacing.md },
   });

@@ -37,6 +37,11 @@ export function formatDuration(durationMs: number): string {
   return `${Math.floor(hours / 24)} d ${padNumber(hours % 24)} h`;
 }
 
+/** Formats the most significant unit, and at least a second: "1 s", "2 min", "3 d". */
+export function formatAge(ageMs: number): string {
+  return formatDuration(Math.max(1000, ageMs)).split(' ', 2).join(' ');
+}
+
 export function formatByteSize(byteCount: number): string {
   if (byteCount < 1e3) return `${byteCount} B`;
   if (byteCount < 1e6) return `${Math.floor(byteCount / 1e3)} kB`;
@@ -58,6 +63,19 @@ export function formatNameList(names: readonly string[], maxCount: number): stri
 /** Keeps `maxLength` characters, and appends an ellipsis if `text` has more. */
 export function truncateText(text: string, maxLength: number): string {
   return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+}
+
+/** A shorter word, such as `PE_204` in a sentence, moves to the next line whole. */
+const MIN_BREAKABLE_WORD_LENGTH = 18;
+const LONG_WORD_PATTERN = new RegExp(`\\S{${MIN_BREAKABLE_WORD_LENGTH},}`, 'g');
+
+/**
+ * Inserts a zero-width space after each underscore and member separator of a long word, so that a tag path wraps
+ * between its parts. A decimal point gets none. The result is for display only.
+ */
+export function addBreakOpportunities(text: string): string {
+  if (text.length < MIN_BREAKABLE_WORD_LENGTH) return text;
+  return text.replace(LONG_WORD_PATTERN, (word) => word.replace(/_(?=[^_])|\.(?=[a-z])/gi, '$&\u200b'));
 }
 
 export function getErrorMessage(error: unknown): string {

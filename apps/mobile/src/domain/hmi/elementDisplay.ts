@@ -1,7 +1,9 @@
 import { clampNumber } from '../common/clampNumber';
+import { joinDetails } from '../common/format';
 import { convertToNumber, formatTagValue } from '../tags/formatTagValue';
 import { isScalarValue } from '../tags/readings';
 import type { TagReading, TypedValue } from '../tags/types';
+import { describeButtonAction } from './buttonAction';
 import { LAMP_COLOURS, type HmiElement } from './types';
 
 /** What an element shows, on the screen and on paper. */
@@ -120,4 +122,19 @@ export function fitFontSize(
   const characterCount = text.length + (unit ? (unit.length + 1) * UNIT_FONT_RATIO : 0);
   const fontSize = Math.floor(Math.min(maxFontSize, width / (characterCount * CHARACTER_WIDTH_EM)));
   return fontSize >= MIN_FONT_SIZE ? fontSize : undefined;
+}
+
+/** Returns the line below a button's label. It omits an action that does not fit `width`, so that no value is cut. */
+export function fitButtonCaption(
+  element: HmiElement,
+  display: ElementDisplay,
+  width: number,
+  fontSize: number,
+): string {
+  const hasState =
+    display.status !== 'design' && (element.writeText === undefined || isValueUnknown(display));
+  const stateText = hasState && (display.status === 'stale' ? 'stale' : (display.note ?? display.text));
+  const caption = joinDetails(stateText, describeButtonAction(element));
+  if (caption.length * CHARACTER_WIDTH_EM * fontSize <= width) return caption;
+  return stateText || 'Write…';
 }

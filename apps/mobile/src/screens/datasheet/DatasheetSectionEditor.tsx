@@ -7,7 +7,8 @@ import { Chip, ChipGroup } from '../../components/Chip';
 import { pickPhoto } from '../../components/media/pickPhoto';
 import { runAction } from '../../components/overlay/dialogs';
 import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { ValueRow } from '../../components/ValueRow';
 import {
   createDatasheetTransaction,
   DATASHEET_SECTION_NAMES,
@@ -18,7 +19,7 @@ import {
 import type { DatasheetRow, DatasheetSection } from '../../domain/documents/types';
 import { useServices } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
-import { spacing, useStyles, type Theme } from '../../theme';
+import { createSelectedRowStyle, spacing, TOUCH_TARGET, useStyles, type Theme } from '../../theme';
 import { DatasheetImages } from './DatasheetImages';
 import { promptForRow } from './promptForRow';
 
@@ -65,26 +66,18 @@ export function DatasheetSectionEditor({ section, targetRowId }: DatasheetSectio
             <Row title="No rows yet" subtitle="Tap a suggestion, or add a row of your own." />
           )}
           {section.rows.map((row) => (
-            <View
+            <Touchable
               key={row.id}
-              style={row.id === targetRowId && styles.targetRow}
+              aria-label={`${row.label}: ${row.value || 'empty'}`}
+              onPress={() => editRow(row)}
+              style={[styles.row, row.id === targetRowId && styles.targetRow]}
               onLayout={({ nativeEvent }) => {
                 if (row.id === targetRowId)
                   scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
               }}
             >
-              <Row
-                title={row.label}
-                accessibilityLabel={`${row.label}: ${row.value || 'empty'}`}
-                isSelected={row.id === targetRowId}
-                trailing={
-                  <Text variant={row.value ? 'bodyStrong' : 'caption'} style={styles.value}>
-                    {row.value || 'empty'}
-                  </Text>
-                }
-                onPress={() => editRow(row)}
-              />
-            </View>
+              <ValueRow label={row.label} value={row.value || 'empty'} color={row.value ? 'main' : 'muted'} />
+            </Touchable>
           ))}
         </RowGroup>
         {section.imageFiles.length > 0 && (
@@ -114,8 +107,8 @@ export function DatasheetSectionEditor({ section, targetRowId }: DatasheetSectio
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    targetRow: { borderLeftWidth: 4, borderLeftColor: colors.accent },
+    row: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+    targetRow: createSelectedRowStyle(colors),
     container: { flex: 1, gap: spacing.sm, paddingBottom: spacing.sm },
     content: { gap: spacing.md, paddingBottom: spacing.sm },
-    value: { maxWidth: '55%', textAlign: 'right' },
   });

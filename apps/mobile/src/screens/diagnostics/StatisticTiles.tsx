@@ -10,6 +10,7 @@ import type { Diagnostics } from './useDiagnostics';
 
 const SPARKLINE_HEIGHT = 40;
 const SPARKLINE_WIDTH = 100;
+const MAX_NARROW_DETAIL_LENGTH = 48;
 
 interface SparklineProps {
   samples: readonly number[];
@@ -70,7 +71,10 @@ export function StatisticTiles({ description, latencySamplesMs, isStale }: Diagn
   return (
     <View style={styles.grid}>
       {description.tiles.map((item) => (
-        <Card key={item.label} style={styles.tile}>
+        <Card
+          key={item.label}
+          style={(item.detail?.length ?? 0) > MAX_NARROW_DETAIL_LENGTH ? styles.wideTile : styles.tile}
+        >
           <Statistic item={item} isStale={isStale} />
         </Card>
       ))}

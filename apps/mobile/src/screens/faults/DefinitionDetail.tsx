@@ -1,7 +1,7 @@
 import { Button, ButtonRow } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { ValueRow } from '../../components/ValueRow';
 import { listConditions } from '../../domain/alarms/alarmRules';
 import { describeHysteresis } from '../../domain/alarms/describeAlarms';
 import { ALARM_SEVERITY_LABELS, LIMIT_LABELS, type AlarmDefinition } from '../../domain/alarms/types';
@@ -17,17 +17,21 @@ export function DefinitionDetail({ definition, onEdit, onDelete }: DefinitionDet
     <>
       <Text variant="sheetTitle">{definition.text}</Text>
       <RowGroup>
-        <Row title="Tag" value={definition.tagPath} />
-        <Row title="Severity" value={ALARM_SEVERITY_LABELS[definition.severity]} />
+        <ValueRow label="Tag" value={definition.tagPath} />
+        <ValueRow label="Severity" value={ALARM_SEVERITY_LABELS[definition.severity]} />
         {listConditions(definition)
           .reverse()
           .map((condition) =>
             condition.level === 'digital' ? (
-              <Row key={condition.level} title="Active when the tag equals" value={String(condition.limit)} />
-            ) : (
-              <Row
+              <ValueRow
                 key={condition.level}
-                title={LIMIT_LABELS[condition.level]}
+                label="Active when the tag equals"
+                value={String(condition.limit)}
+              />
+            ) : (
+              <ValueRow
+                key={condition.level}
+                label={LIMIT_LABELS[condition.level]}
                 value={describeHysteresis(condition)}
               />
             ),

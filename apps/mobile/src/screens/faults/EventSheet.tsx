@@ -4,6 +4,7 @@ import { IoPointSummary } from '../../components/io/IoPointSummary';
 import { LiveValue } from '../../components/live/ReadingView';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Row } from '../../components/Row';
+import { ValueRow } from '../../components/ValueRow';
 import {
   describeCause,
   describeDuration,
@@ -53,17 +54,20 @@ export function EventSheet({ event, coverage, onShowHistory, onClose }: EventShe
         ) : (
           <Row title={event.tagPath} />
         )}
-        <Row title="State" value={describeState(event, isEventMonitored(event, coverage))} />
-        <Row
-          title={event.isRaisedAfterGap ? 'Found active' : 'Raised'}
+        <ValueRow label="State" value={describeState(event, isEventMonitored(event, coverage))} />
+        <ValueRow
+          label={event.isRaisedAfterGap ? 'Found active' : 'Raised'}
           value={formatDateTime(event.raisedAt)}
         />
-        <Row title="Value then" value={describeCause(event)} />
-        {event.ackAt ? <Row title="Acknowledged" value={formatDateTime(event.ackAt)} /> : null}
+        <ValueRow label="Value then" value={describeCause(event)} />
+        {event.ackAt ? <ValueRow label="Acknowledged" value={formatDateTime(event.ackAt)} /> : null}
         {event.clearedAt ? (
-          <Row title={event.isWithdrawn ? 'Edited' : clearedTitle} value={formatDateTime(event.clearedAt)} />
+          <ValueRow
+            label={event.isWithdrawn ? 'Edited' : clearedTitle}
+            value={formatDateTime(event.clearedAt)}
+          />
         ) : null}
-        {event.clearedAt ? <Row title="Lasted" value={describeDuration(event)} /> : null}
+        {event.clearedAt ? <ValueRow label="Lasted" value={describeDuration(event)} /> : null}
       </RowGroup>
       {point && (
         <Section title="I/O point">

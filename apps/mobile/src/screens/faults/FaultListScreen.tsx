@@ -100,7 +100,7 @@ export function FaultListScreen() {
   );
   const listButtons = (
     <ButtonRow>
-      <Button isStretched icon="pulse" label="Live faults" onPress={() => router.navigate('/live/faults')} />
+      <Button isStretched label="Live faults" onPress={() => router.navigate('/live/faults')} />
       <Button isStretched variant="primary" icon="add" label="Add fault" onPress={() => setEditor({})} />
     </ButtonRow>
   );

@@ -1,10 +1,10 @@
 import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { LiveScreen } from '../../components/live/LiveScreen';
-import { SplitView } from '../../components/SplitView';
 import { useExportList } from '../../components/actions/useExportList';
 import { usePrintReport } from '../../components/actions/usePrintReport';
 import { describeHistoryFilter, EMPTY_HISTORY_FILTER, filterHistory } from '../../domain/alarms/eventLists';
@@ -12,6 +12,7 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 import { useSession } from '../../hooks/useSession';
 import { createFaultHistoryTable } from '../../import-export/export/faultHistoryTable';
 import { buildFaultEventsReport } from '../../reports/faults/faultEventsReport';
+import { spacing } from '../../theme';
 import { ActiveHeader } from './ActiveHeader';
 import { CoverageNotice, openFaultList } from './CoverageNotice';
 import { EventList } from './EventList';
@@ -96,14 +97,15 @@ export function LiveFaultsScreen() {
         />
       )}
       {!isEmpty && isTablet && (
-        <SplitView sidebar={<EventList {...listProps} items={activeItems} header={activeHeader} />}>
+        <View style={styles.columns}>
+          <EventList {...listProps} items={activeItems} header={activeHeader} />
           <EventList
             {...listProps}
             items={historyItems}
             historyHeader={historyHeader}
             onEndReached={extendHistory}
           />
-        </SplitView>
+        </View>
       )}
       {isFilterOpen && (
         <HistoryFilterSheet
@@ -130,3 +132,5 @@ export function LiveFaultsScreen() {
     </LiveScreen>
   );
 }
+
+const styles = StyleSheet.create({ columns: { flex: 1, flexDirection: 'row', gap: spacing.xxl } });

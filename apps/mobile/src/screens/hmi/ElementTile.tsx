@@ -4,8 +4,8 @@ import { StaleLabel } from '../../components/live/ReadingView';
 import { Text } from '../../components/Text';
 import { joinDetails } from '../../domain/common/format';
 import type { Point } from '../../domain/common/geometry';
-import { describeButtonAction } from '../../domain/hmi/buttonAction';
 import {
+  fitButtonCaption,
   fitFontSize,
   getElementColour,
   isValueUnknown,
@@ -51,10 +51,8 @@ function ButtonContent({ element, display, scale }: ElementTileProps) {
   const styles = useStyles(createStyles);
   const labelProps = createTextProps(scale, 13);
   const noteProps = createTextProps(scale, 11);
-  const labelHeight = measureContent(element, scale).height - noteProps.style.lineHeight;
-  const stateText = display.status === 'stale' ? 'stale' : (display.note ?? display.text);
-  const hasState =
-    display.status !== 'design' && (element.writeText === undefined || isValueUnknown(display));
+  const { width, height } = measureContent(element, scale);
+  const labelHeight = height - noteProps.style.lineHeight;
   const color = isValueUnknown(display) ? 'stale' : 'main';
   return (
     <>
@@ -68,7 +66,7 @@ function ButtonContent({ element, display, scale }: ElementTileProps) {
         {getElementTitle(element)}
       </Text>
       <Text {...noteProps} color={color} style={[noteProps.style, styles.centeredText]}>
-        {joinDetails(hasState && stateText, describeButtonAction(element))}
+        {fitButtonCaption(element, display, width, noteProps.style.fontSize)}
       </Text>
     </>
   );
@@ -81,10 +79,11 @@ function IndicatorContent({ element, display, scale }: ElementTileProps) {
   const note = status === 'design' ? undefined : display.note;
   const { width, height } = measureContent(element, scale);
   const textProps = createTextProps(scale, 12);
+  const noteProps = createTextProps(scale, 11);
   const substituteProps = createTextProps(scale, 10);
   const { lineHeight } = textProps.style;
   const valueHeight = Math.max(MIN_VALUE_HEIGHT * scale.y, Math.min(height * 0.38, width * 0.3));
-  const freeHeight = height - valueHeight - (note || readAtMs !== undefined ? lineHeight : 0);
+  const freeHeight = height - valueHeight - (note || readAtMs !== undefined ? noteProps.style.lineHeight : 0);
   const hasBar = barFraction !== undefined && freeHeight >= lineHeight + BAR_HEIGHT;
   const lampSize = element.kind === 'lamp' ? Math.round(valueHeight - 2) : 0;
   const fontSize =
@@ -150,12 +149,10 @@ function IndicatorContent({ element, display, scale }: ElementTileProps) {
           </View>
         )}
         {readAtMs !== undefined && (
-          <Text numberOfLines={1} style={{ lineHeight, marginRight: -PADDING_X }}>
-            <StaleLabel readAtMs={readAtMs} />
-          </Text>
+          <StaleLabel {...noteProps} readAtMs={readAtMs} style={[noteProps.style, styles.staleLabel]} />
         )}
         {note ? (
-          <Text {...textProps} color={status === 'unreadable' ? 'error' : 'stale'}>
+          <Text {...noteProps} color={status === 'unreadable' ? 'error' : 'stale'}>
             {note}
           </Text>
         ) : null}
@@ -219,6 +216,7 @@ const createStyles = ({ colors }: Theme) =>
       borderColor: colors.staleText,
       backgroundColor: colors.screen,
     },
+    staleLabel: { marginRight: -PADDING_X },
     substituteText: { flex: 1, minWidth: 0 },
     centeredText: { textAlign: 'center' },
     reading: { paddingBottom: 2 },

@@ -18,6 +18,9 @@ import { ElementTile } from './ElementTile';
 import { createFrameStyle } from './HmiCanvas';
 import type { ElementActions } from './useElementActions';
 
+/** In points. In a narrower button, the link to its I/O point would leave no room for the label. */
+const MIN_LINKED_BUTTON_WIDTH = 130;
+
 interface LiveElementProps {
   element: HmiElement;
   scale: Point;
@@ -52,7 +55,7 @@ export const LiveElement = memo(function LiveElement({ element, scale, actions }
       >
         <ElementTile element={element} display={display} scale={scale} />
       </Touchable>
-      {buttonPoint && (
+      {buttonPoint && element.w * scale.x >= MIN_LINKED_BUTTON_WIDTH && (
         <IconButton
           icon="information-circle-outline"
           label={`I/O point ${buttonPoint.tag}`}

@@ -75,7 +75,7 @@ export function PointPickerSheet({ capacity, onSelect, onClose }: PointPickerShe
     >
       <SearchField
         label="Search I/O points"
-        placeholder="Tag, text or plant code"
+
         value={query}
         onChangeText={setQuery}
       />

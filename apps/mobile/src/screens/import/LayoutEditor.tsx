@@ -115,7 +115,7 @@ export function LayoutEditor({ layout, definitions, isOnlySheet, onChange }: Lay
                   key={field}
                   title={label}
                   color={columnIndex !== undefined ? 'main' : isRequired ? 'error' : 'muted'}
-                  value={columnIndex === undefined ? emptyValue : describeColumn(layout, columnIndex)}
+                  subtitle={columnIndex === undefined ? emptyValue : describeColumn(layout, columnIndex)}
                   hasChevron
                   onPress={() => chooseColumn(field, label)}
                 />

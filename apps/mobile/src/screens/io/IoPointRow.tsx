@@ -10,7 +10,7 @@ import { joinDetails } from '../../domain/common/format';
 import { getLivePath } from '../../domain/io/livePath';
 import { IO_STATUS_LABELS, type IoPoint } from '../../domain/io/types';
 import { useTagReading } from '../../hooks/useTagReading';
-import { spacing, useStyles, type Theme } from '../../theme';
+import { createSelectedRowStyle, spacing, useStyles, type Theme } from '../../theme';
 
 interface IoPointRowProps {
   point: IoPoint;
@@ -43,7 +43,7 @@ export const IoPointRow = memo(function IoPointRow({
     >
       <View style={styles.text}>
         <View style={styles.header}>
-          <Text variant="bodyStrong" style={styles.text}>
+          <Text variant="bodyStrong" style={styles.tag}>
             {point.tag}
           </Text>
           {'value' in reading && <ReadingView reading={reading} />}
@@ -85,8 +85,16 @@ const createStyles = ({ colors }: Theme) =>
       paddingHorizontal: spacing.md,
       paddingVertical: spacing.sm,
     },
-    selected: { backgroundColor: colors.selection },
+    selected: createSelectedRowStyle(colors),
     status: { alignItems: 'center' },
-    header: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    header: {
+      minHeight: 22,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignContent: 'center',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+    },
+    tag: { flexGrow: 1, flexBasis: '50%' },
     text: { flex: 1, minWidth: 0 },
   });

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IoPointSummary } from '../../components/io/IoPointSummary';
 import { IoStatusPill } from '../../components/io/IoStatusIcon';
-import { StaleLabel } from '../../components/live/ReadingView';
+import { LargeValue, StaleLabel } from '../../components/live/ReadingView';
 import { Sheet } from '../../components/overlay/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -46,14 +46,12 @@ function ExpectedValue({ point }: ExpectedPointProps) {
     case 'stale':
       return (
         <>
-          <Text variant="title" color="stale">
-            {formatTagValue(reading)}
-          </Text>
+          <LargeValue text={formatTagValue(reading)} isLive={false} />
           <StaleLabel readAtMs={reading.readAtMs} />
         </>
       );
     case 'live':
-      return <Text variant="title">{formatTagValue(reading)}</Text>;
+      return <LargeValue isLive text={formatTagValue(reading)} />;
   }
 }
 

@@ -10,7 +10,7 @@ import { ConnectionStrip } from '../../components/live/ConnectionStrip';
 import { Sheet } from '../../components/overlay/Sheet';
 import { showToast } from '../../components/overlay/Toast';
 import { Screen, ScrollColumn } from '../../components/Screen';
-import { SplitView } from '../../components/SplitView';
+import { SplitView, useSidebarWidth } from '../../components/SplitView';
 import type { CheckSequence } from '../../domain/io/loop-check/checkSequence';
 import { DEFAULT_IO_QUERY } from '../../domain/io/pointQuery';
 import { IO_STATUS_LABELS } from '../../domain/io/types';
@@ -18,7 +18,7 @@ import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { useIsScreenFocused } from '../../hooks/useScreenVisibility';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useSession } from '../../hooks/useSession';
-import { SIDEBAR_WIDTH, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { ExpectedPointCard } from './ExpectedPointCard';
 import { SequenceEnd } from './SequenceEnd';
 import { SequenceList } from './SequenceList';
@@ -75,6 +75,7 @@ function UndoButton() {
 export function LoopCheckScreen() {
   const { loopCheck } = useSession();
   const isTablet = useIsTablet();
+  const sidebarWidth = useSidebarWidth();
   const sequence = useCheckSequence();
   const [openSheet, setOpenSheet] = useState<'filter' | 'points'>();
   if (!sequence) {
@@ -114,7 +115,7 @@ export function LoopCheckScreen() {
         <>
           {point && (
             <View key={point.id} style={[styles.controls, isTablet && styles.wideControls]}>
-              <View style={isTablet && styles.wideSignalControl}>
+              <View style={isTablet && [styles.wideSignalControl, { width: sidebarWidth }]}>
                 <SignalControl point={point} />
               </View>
               <View style={isTablet && styles.wideVerdicts}>
@@ -164,6 +165,6 @@ export function LoopCheckScreen() {
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm },
   wideControls: { flexDirection: 'row', gap: spacing.lg },
-  wideSignalControl: { width: SIDEBAR_WIDTH, justifyContent: 'flex-end' },
+  wideSignalControl: { justifyContent: 'flex-end' },
   wideVerdicts: { flex: 1 },
 });

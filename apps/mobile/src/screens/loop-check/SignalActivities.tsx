@@ -5,7 +5,7 @@ import { IoStatusPill } from '../../components/io/IoStatusIcon';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { formatCount, formatDuration, joinDetails } from '../../domain/common/format';
+import { formatAge, formatCount, joinDetails } from '../../domain/common/format';
 import { findPointByPathKey, isAwaitingInputChange } from '../../domain/io/loop-check/checkEvidence';
 import { formatTrace, isToggling } from '../../domain/io/loop-check/signalTrace';
 import { listUnexpectedActivities, type SignalActivity } from '../../domain/io/loop-check/watchState';
@@ -57,14 +57,7 @@ export function UnexpectedChangeNotice({ expectedPoint }: UnexpectedChangeNotice
 }
 
 function ChangeAge({ changedAtMs }: { changedAtMs: number }) {
-  return (
-    <Text variant="caption">
-      {formatDuration(Math.max(1000, useCurrentTime() - changedAtMs))
-        .split(' ', 2)
-        .join(' ')}{' '}
-      ago
-    </Text>
-  );
+  return <Text variant="caption">{formatAge(useCurrentTime() - changedAtMs)} ago</Text>;
 }
 
 function ActivityRow({

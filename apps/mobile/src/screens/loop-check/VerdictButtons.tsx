@@ -53,7 +53,12 @@ export function VerdictButtons({ point }: VerdictButtonsProps) {
         style={styles.button}
         onPress={() => setIsReportingProblem(true)}
       />
-      <Button isStretched label="Skip" style={styles.button} onPress={() => loopCheck.selectNextPoint()} />
+      <Button
+        isStretched
+        label="Skip"
+        style={[styles.button, styles.skipButton]}
+        onPress={() => loopCheck.selectNextPoint()}
+      />
       <Button
         isStretched
         variant="primary"
@@ -73,4 +78,8 @@ export function VerdictButtons({ point }: VerdictButtonsProps) {
   );
 }
 
-const styles = StyleSheet.create({ button: { minHeight: 60 }, mainButton: { flex: 1.4 } });
+const styles = StyleSheet.create({
+  button: { minHeight: 60 },
+  skipButton: { flex: 0.7 },
+  mainButton: { flex: 1.2 },
+});

@@ -9,6 +9,8 @@ import { ProjectTile, setSwipedTile, TilePlaceholder, type ProjectTileProps } fr
 import { listRowHeights, MIN_CONTENT_HEIGHT } from './useRowHeight';
 
 const TILE_TARGET_WIDTH = 230;
+/** Two tiles that each hold the longest IP address. */
+const TWO_COLUMN_MIN_WIDTH = 312;
 const OVERSCAN_ROW_COUNT = 2;
 /** The gap between rows and a tile's two borders. */
 const ROW_SPACING = spacing.md + 2;
@@ -21,6 +23,11 @@ function GridCell({ index, ...props }: ProjectTileProps & { index: number }) {
   const { startIndex, endIndex, draggedId } = use(MountedTilesContext);
   const isMounted = (index >= startIndex && index < endIndex) || props.projectId === draggedId;
   return isMounted ? <ProjectTile {...props} /> : <TilePlaceholder projectId={props.projectId} />;
+}
+
+/** `width` is the window width divided by the font scale. */
+function computeColumnCount(width: number): number {
+  return width < TWO_COLUMN_MIN_WIDTH ? 1 : Math.max(2, Math.floor(width / TILE_TARGET_WIDTH));
 }
 
 /** Counts from the end of the content, which makes the header's height irrelevant. */
@@ -54,10 +61,10 @@ export function ProjectGrid({
   const isFocused = useIsFocused();
   useEffect(() => setSwipedTile(undefined), [isFocused]);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const [scrolledRowIndex, setScrolledRowIndex] = useState(0);
   const [draggedId, setDraggedId] = useState('');
-  const columnCount = Math.max(2, Math.floor(width / TILE_TARGET_WIDTH));
+  const columnCount = computeColumnCount(width / fontScale);
   const visibleRowCount = Math.ceil(height / (MIN_CONTENT_HEIGHT + ROW_SPACING));
   const rowCount = Math.ceil(projectIds.length / columnCount);
   // A deletion or a rotation can shorten the content without a scroll event.

@@ -143,7 +143,7 @@ export function TagBrowserScreen() {
         </>
       }
     >
-      <SplitView sidebar={list} isCollapsed={!isTablet}>
+      <SplitView sidebar={list} isCollapsed={!isTablet || tree.tagCount + tree.rows.length === 0}>
         <ScrollColumn>
           {selectedNode ? (
             <Text variant="sheetTitle">{selectedNode.path}</Text>

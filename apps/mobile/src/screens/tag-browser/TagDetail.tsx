@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { StaleLabel } from '../../components/live/ReadingView';
+import { LargeValue, StaleLabel } from '../../components/live/ReadingView';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/overlay/Toast';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
@@ -48,9 +48,10 @@ export function TagDetail({
     <>
       <Card>
         <Text variant="caption">{joinDetails(type.name, description) || 'Typed path'}</Text>
-        <Text variant="title" color={reading.status === 'live' ? 'main' : 'stale'}>
-          {'value' in reading ? formatTagValue(reading, radix) : '–'}
-        </Text>
+        <LargeValue
+          text={'value' in reading ? formatTagValue(reading, radix) : '–'}
+          isLive={reading.status === 'live'}
+        />
         {reading.status === 'stale' && <StaleLabel readAtMs={reading.readAtMs} />}
       </Card>
       {reading.status === 'unreadable' && (

@@ -17,7 +17,7 @@ import { formatCount, formatDateTime } from '../../domain/common/format';
 import type { TrendSession } from '../../domain/trends/types';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useProjectState, useSession } from '../../hooks/useSession';
-import { spacing, useStyles, type Theme } from '../../theme';
+import { createSelectedRowStyle, spacing, useStyles, type Theme } from '../../theme';
 import { describeLogSize, getLogStatus } from './logText';
 import { LogViewer } from './LogViewer';
 import { useLogActions } from './useLogActions';
@@ -119,7 +119,7 @@ export function LogListScreen() {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
-    selectedRow: { backgroundColor: colors.selection },
+    selectedRow: createSelectedRowStyle(colors),
     content: { flex: 1, gap: 2, paddingLeft: spacing.md, paddingVertical: spacing.sm },
     details: {
       flexDirection: 'row',

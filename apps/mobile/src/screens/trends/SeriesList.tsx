@@ -6,7 +6,7 @@ import { ReadingView } from '../../components/live/ReadingView';
 import { showMenu, showMessage, type MenuItem } from '../../components/overlay/dialogs';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { formatDateTime, joinDetails } from '../../domain/common/format';
+import { formatDateTime, joinDetails, truncateText } from '../../domain/common/format';
 import { selectDescriptionIndex } from '../../domain/io/tagDescriptionIndex';
 import type { CursorReadout } from '../../domain/trends/chart/viewport';
 import type { SeriesSummary } from '../../domain/trends/SeriesAnalyzer';
@@ -21,6 +21,8 @@ import type { TagReading } from '../../domain/tags/types';
 import type { TimeRange } from '../../domain/trends/types';
 import { useProjectState } from '../../hooks/useSession';
 import { radius, useTheme } from '../../theme';
+
+const MAX_DESCRIPTION_LENGTH = 60;
 
 interface SeriesListProps {
   data: TrendData;
@@ -85,7 +87,9 @@ export function SeriesList({ data, cursor, readings, onFocusEvent, onRemove }: S
           <Row
             key={series.path}
             title={series.path}
-            subtitle={[description, describeSeries(series)].filter(Boolean).join('\n')}
+            subtitle={[truncateText(description ?? '', MAX_DESCRIPTION_LENGTH), describeSeries(series)]
+              .filter(Boolean)
+              .join('\n')}
             leading={<View style={[styles.swatch, { backgroundColor: seriesColors[index] }]} />}
             trailing={
               cursor ? (
@@ -118,5 +122,5 @@ export function SeriesList({ data, cursor, readings, onFocusEvent, onRemove }: S
 
 const styles = StyleSheet.create({
   swatch: { width: 10, height: 10, borderRadius: radius.pill },
-  cursorValue: { maxWidth: '50%', alignItems: 'flex-end' },
+  cursorValue: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
 });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { formatByteSize, formatCount, formatDuration } from '../format';
+import { addBreakOpportunities, formatAge, formatByteSize, formatCount, formatDuration } from '../format';
 import { computeResizeGeometry } from '../imageGeometry';
 import { createSortedEntries, mergeSortedEntries, sortNaturally } from '../naturalSort';
 import { parseDecimal } from '../parseDecimal';
@@ -19,6 +19,19 @@ test('parseDecimal reads any finite number with a decimal point or comma', () =>
 
 test.each(['', '-', '1.000,5', '0x10', '1 000', '1e999', '5 bar'])('parseDecimal rejects %j', (text) => {
   expect(parseDecimal(text)).toBeUndefined();
+});
+
+test.each([
+  ['PE_204 is at Local:1:I.Data.4', 'PE_204 is at Local:1:I.Data.4'],
+  ['Infeed_Conveyor[3].Photo_Eye.7', 'Infeed_|Conveyor[3].|Photo_|Eye.7'],
+  ['2#0000_0001_1111_0100', '2#0000_|0001_|1111_|0100'],
+  ['-1.7976931348623157e308', '-1.7976931348623157e308'],
+])('%s may wrap as %s', (text, expectedText) => {
+  expect(addBreakOpportunities(text).replaceAll('\u200b', '|')).toBe(expectedText);
+});
+
+test('formatAge gives one unit and at least a second', () => {
+  expect([-5, 59_999, 124_000, 90_000_000].map(formatAge)).toEqual(['1 s', '59 s', '2 min', '1 d']);
 });
 
 test('natural order compares digit runs as numbers and ignores letter case', () => {

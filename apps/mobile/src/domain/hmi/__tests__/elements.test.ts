@@ -6,7 +6,7 @@ import { BOOL, REAL } from '../../../controller/simulator/dataTypes';
 import { doRectanglesIntersect } from '../../common/geometry';
 import type { TagReading, TagValue } from '../../tags/types';
 import { resolveButtonWrite } from '../buttonAction';
-import { createReadingDisplay } from '../elementDisplay';
+import { createReadingDisplay, fitButtonCaption } from '../elementDisplay';
 import { appendElements, createPointTemplate, MAX_ELEMENT_COUNT, resolveTagPaths } from '../elements';
 import {
   CANVAS_WIDTH,
@@ -29,6 +29,20 @@ function createReading(value: TagValue, status: 'live' | 'stale' = 'live'): TagR
     type: typeof value === 'boolean' ? BOOL.type : REAL.type,
   };
 }
+
+test.each([
+  ['24000', 'live', 'Write 24000'],
+  ['2400000000', 'live', 'Write…'],
+  ['24000', 'stale', 'stale'],
+] as const)(
+  'a small button that writes %s has no cut value while %s',
+  (writeText, status, expectedCaption) => {
+    const button: HmiElement = { ...LAMP, kind: 'button', writeText };
+    expect(fitButtonCaption(button, createReadingDisplay(button, createReading(1, status)), 84, 11)).toBe(
+      expectedCaption,
+    );
+  },
+);
 
 test('moving and resizing keep an element on the canvas and above its minimum size', () => {
   const offset = fc.integer({ min: -500, max: 500 });
