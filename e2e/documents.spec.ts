@@ -36,10 +36,15 @@ test('plan pages come from a PDF range, and are named, annotated, reordered, pri
     buffer: Buffer.from('Tag;Kind'),
   });
   await expect(app.getSheet()).toContainText('list.csv is not a PDF file.');
+  // The progress sheet stays open while the request for the PDF renderer is pending.
+  await page.route('**/pdfjs.mjs', () => undefined);
   await app.chooseFile(() => app.pressButtons('OK', 'From a PDF'), {
     ...pdf,
     buffer: pdf.buffer.subarray(0, 200),
   });
+  await expect(app.getByRole('dialog', 'Opening the PDF')).toBeVisible();
+  await inspectScreen(page, 'task-progress');
+  await page.unroute('**/pdfjs.mjs');
   await expect(app.getSheet()).toContainText('has a password or is damaged');
 
   await app.chooseFile(() => app.pressButtons('OK', 'From a PDF'), pdf);

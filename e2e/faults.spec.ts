@@ -99,6 +99,7 @@ test('the live view reports coverage, filters, exports and prints, and separates
   await expect(app.getButton(/^Line is running.*Not monitored.*Simulator/)).toBeVisible();
   await app.pressButtons(/^1 of 5 faults not monitored/);
   await expect(app.getText(/The tag is not in the controller/)).toBeVisible();
+  await inspectScreen(page, 'faults-unmonitored');
   await app.pressButtons('Close');
 
   controller.line.memory.setValue('Fault_Bits[0]', true);

@@ -119,9 +119,13 @@ test('a live screen documents its points, writes only after confirmation and mar
   await inspectScreen(page, 'hmi-stale');
   await app.pressButtons(/^Work light/);
   await expect(app.getText(/^A toggle needs the live state/)).toBeVisible();
+  await inspectScreen(page, 'message');
   expect(controller.receivedWrites.map(({ path }) => path)).toEqual(['Batch_Target', 'Work_Light']);
   await app.pressButtons('OK', 'Screen: Filler', 'Capper', 'Add elements');
-  await expect(app.getButton('Add lamp')).toBeVisible();
+  await app.pressButtons('Add lamp');
+  await inspectScreen(page, 'hmi-lamp-inspector');
+  await app.pressButtons('Done', 'Done', 'Add button');
+  await inspectScreen(page, 'hmi-button-inspector');
 });
 
 test('the editor adds, drags, resizes, duplicates, deletes and undoes', async ({ app, page }) => {

@@ -8,6 +8,7 @@ test('an evaluator without a licence tries the sample project, then replaces it'
   await inspectScreen(page, 'sample-home');
   await app.pressButtons('Infeed logic');
   await expect(page.getByRole('img', { name: /Infeed logic/ }).first()).toBeVisible();
+  await inspectScreen(page, 'logic-page');
   await app.pressButtons('Back', 'Line network');
   await expect(app.getText('Line PLC')).toBeVisible();
   await inspectScreen(page, 'sample-schema');

@@ -152,6 +152,7 @@ test('a network of 15 devices is drawn and printed', async ({ app, page }) => {
   await app.getField('Ports').fill('65');
   await app.pressButtons('Add block');
   await expect(app.getText('Enter 1 to 64.')).toBeVisible();
+  await inspectScreen(page, 'schema-custom-block');
   await app.getField('Ports').fill('2');
   await app.pressButtons('Add block', 'Add custom block', 'Add block', 'Add switch', 'Done');
   await canvas.tapBlock('Switch 2');

@@ -45,7 +45,9 @@ test('the inspector validates, shows and hides fields, warns, and names the link
   await app.getField('IP').fill('192.0.2.300');
   await app.getField('MAC').fill('00-1d-9c-c7-b0-70');
   await expect(app.getText('Enter an IP address such as 192.168.1.10.')).toBeVisible();
-  await app.pressButtons('Close', 'Keep editing');
+  await app.pressButtons('Close');
+  await inspectScreen(page, 'discard-question');
+  await app.pressButtons('Keep editing');
   await app.getField('IP').fill('192.0.2.10');
   await app.getField('Subnet').fill('255.255.255.0');
   await app.getField('Gateway').fill('198.51.100.1');
@@ -132,6 +134,7 @@ test('a photo and a cropped plan clip are inserted, and undo restores a deleted 
 
   await app.pressButtons('Add image', 'Clip of the distribution plan');
   await app.getField('Search pages').fill('feed');
+  await inspectScreen(page, 'schema-clip-pages');
   await app.pressButtons('Feeder');
   await expect(page.getByTestId('crop-frame')).toBeVisible();
   await app.pressButtons('Zoom to the frame');

@@ -61,6 +61,7 @@ test('a scanned licence activates, and another QR code does not', async ({ app, 
   await scanQrCode(app, TEST_LICENCE_CODE);
   await expect(app.getText('Licence active')).toBeVisible();
   await expect(page.locator('body')).not.toContainText('TEST');
+  await inspectScreen(page, 'licence-active');
   await app.pressButtons('Done');
   await expect(app.getButton('Licence: active')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { PHONE_VIEWPORT, TABLET_VIEWPORT } from './browser';
+import { listLayoutFaults } from './listLayoutFaults';
 
 const LAYOUT_DELAY_MS = 350;
 
@@ -21,8 +22,8 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 }
 
 /**
- * Asserts that axe finds nothing serious in light or dark. If SCREENSHOT_DIRECTORY is set, it also saves the
- * screen there as `NAME-{phone,tablet}-{light,dark}.png`.
+ * Asserts that axe finds nothing serious in light or dark, and that the layout has no fault. If
+ * SCREENSHOT_DIRECTORY is set, it also saves the screen there as `NAME-{phone,tablet}-{light,dark}.png`.
  */
 export async function inspectScreen(page: Page, name: string): Promise<void> {
   const outputDirectory = process.env.SCREENSHOT_DIRECTORY;
@@ -40,6 +41,7 @@ export async function inspectScreen(page: Page, name: string): Promise<void> {
       if (viewport.width === originalViewport.width)
         expect.soft(await listSeriousViolations(page), `axe on ${name}, ${colorScheme}`).toEqual([]);
     }
+    expect.soft(await listLayoutFaults(page), `layout of ${name}`).toEqual([]);
   }
   await page.setViewportSize(originalViewport);
 }
