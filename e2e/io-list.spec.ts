@@ -165,6 +165,19 @@ test('a long list keeps its position and few mounted rows behind the detail', as
   await expect(app.getButton(/^PE_21 .*N\/A$/)).toBeInViewport();
 });
 
+test('600 points are edited, restored and deleted at once', async ({ app }) => {
+  await app.openProject('/project/io', { collections: { ioPoints: createPoints(600) } });
+  await app.pressButtons('Select', 'Select all', 'Set status', 'Checked');
+  await enterCheckerName(app);
+  await expect(app.getText('600 of 600 checked')).toBeVisible();
+  await app.pressButtons('Undo');
+  await expect(app.getText('0 of 600 checked')).toBeVisible();
+  await app.pressButtons('Select', 'Select all', 'Delete');
+  await expect(app.getText('Delete 600 points?')).toBeVisible();
+  await app.pressButtons('Delete');
+  await expect(app.getText('No I/Os yet')).toBeVisible();
+});
+
 test('acceptance 11: the I/O report has landscape pages, statistics and a change log', async ({
   app,
   page,

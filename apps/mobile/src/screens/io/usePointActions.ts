@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { requestCheckerName } from '../../components/io/requestCheckerName';
 import { confirmAction } from '../../components/overlay/dialogs';
+import { runTask } from '../../components/overlay/runTask';
 import { showToast } from '../../components/overlay/Toast';
 import { formatCount } from '../../domain/common/format';
 import {
@@ -18,6 +19,9 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { getLastQuery } from './queryCache';
 
+/** Saving more points than this takes long enough to need a progress sheet. */
+const MAX_IMMEDIATE_POINT_COUNT = 100;
+
 function describePoints(points: readonly IoPoint[]): string {
   return points.length === 1 && points[0] ? points[0].tag : formatCount(points.length, 'point');
 }
@@ -28,7 +32,7 @@ export function usePointActions() {
   const { store, loopCheck } = useSession();
   const { context } = store;
 
-  const findPoints = (pointIds: Iterable<string>) => {
+  const findPoints = (pointIds: readonly string[]) => {
     const ids = new Set(pointIds);
     return store.getState().ioPoints.filter(({ id }) => ids.has(id));
   };
@@ -47,28 +51,49 @@ export function usePointActions() {
     return result.error?.issues[0]?.message;
   };
 
-  const setStatus = async (pointIds: Iterable<string>, status: IoStatus) => {
+  /** Resolves with the points as they were before the edit, or with undefined if nothing changed. */
+  const editPoints = async (
+    pointIds: readonly string[],
+    createTransaction: (points: readonly IoPoint[]) => Transaction | undefined,
+  ) => {
+    const applyEdit = () => {
+      const points = findPoints(pointIds);
+      const transaction = createTransaction(points);
+      commitEdit(transaction);
+      return transaction && points;
+    };
+    if (pointIds.length <= MAX_IMMEDIATE_POINT_COUNT) return applyEdit();
+    return runTask(
+      { title: `Changing ${formatCount(pointIds.length, 'point')}`, failureTitle: 'Nothing was changed' },
+      (monitor) => monitor.reportProgress(0).then(applyEdit),
+    );
+  };
+
+  const setStatus = async (pointIds: readonly string[], status: IoStatus) => {
     const checker = hasCheckRecord(status) ? await requestCheckerName(settings) : '';
-    const points = findPoints(pointIds);
-    const transaction = createStatusTransaction(context, points, status, checker);
-    if (!transaction) return;
-    store.commitTransaction(transaction);
-    showToast(`${describePoints(points)}: ${IO_STATUS_LABELS[status]}`, {
+    const previousPoints = await editPoints(pointIds, (points) =>
+      createStatusTransaction(context, points, status, checker),
+    );
+    if (!previousPoints) return;
+    showToast(`${describePoints(previousPoints)}: ${IO_STATUS_LABELS[status]}`, {
       label: 'Undo',
-      onPress: () => commitEdit(createRestoreResultsTransaction(context, findPoints(pointIds), points)),
+      onPress: () =>
+        editPoints(pointIds, (points) => createRestoreResultsTransaction(context, points, previousPoints)),
     });
   };
 
   /** Resolves with true if the points were deleted. */
-  const deletePoints = async (pointIds: Iterable<string>) => {
+  const deletePoints = async (pointIds: readonly string[]) => {
     const isConfirmed = await confirmAction({
       title: `Delete ${describePoints(findPoints(pointIds))}?`,
       message: 'Check records, notes and photos are deleted too. This cannot be undone.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) commitEdit(createDeleteTransaction(context, findPoints(pointIds)));
-    return isConfirmed;
+    return (
+      isConfirmed &&
+      (await editPoints(pointIds, (points) => createDeleteTransaction(context, points))) !== undefined
+    );
   };
 
   const removePhoto = async (pointId: string) => {
