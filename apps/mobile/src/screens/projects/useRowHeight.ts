@@ -37,8 +37,7 @@ export function useRowHeight(projectId: string, columnCount: number) {
     return rowHeight > (heights[projectId] ?? Infinity) ? rowHeight : undefined;
   });
   const measureContent = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    // A screen that is covered by another one can report a height of 0.
-    if (layout.height > 0 && layout.height !== contentHeightStore.getState()[projectId])
+    if (layout.height !== contentHeightStore.getState()[projectId])
       contentHeightStore.setState({ [projectId]: layout.height });
   };
   return { minHeight, measureContent };

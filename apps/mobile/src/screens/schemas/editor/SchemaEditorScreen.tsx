@@ -50,10 +50,7 @@ function Workspace({ editor }: EditorProps) {
   return (
     <View
       style={styles.workspace}
-      // A screen on an inactive tab may report an empty layout.
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setSize({ width: layout.width, height: layout.height })
-      }
+      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
       {size && <SchemaCanvas key={size.width} editor={editor} size={size} />}
       {isEmpty && (

@@ -8,3 +8,8 @@
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* On a phone, a multiline input without `numberOfLines` grows with its text. */
+textarea:not([rows]) {
+  field-sizing: content;
+}
