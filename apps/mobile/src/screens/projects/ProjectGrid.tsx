@@ -1,9 +1,17 @@
-import { useIsFocused } from 'expo-router';
-import { createContext, startTransition, use, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  startTransition,
+  use,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, useWindowDimensions, type NativeScrollEvent } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
+import { useIsScreenVisible } from '../../hooks/useScreenVisibility';
 import { spacing } from '../../theme';
 import { ProjectTile, setSwipedTile, TilePlaceholder, type ProjectTileProps } from './ProjectTile';
 import { listRowHeights, MIN_CONTENT_HEIGHT } from './useRowHeight';
@@ -11,7 +19,7 @@ import { listRowHeights, MIN_CONTENT_HEIGHT } from './useRowHeight';
 const TILE_TARGET_WIDTH = 230;
 /** Two tiles that each hold the longest IP address. */
 const TWO_COLUMN_MIN_WIDTH = 312;
-const OVERSCAN_ROW_COUNT = 2;
+const OVERSCAN_ROW_COUNT = 1;
 /** The gap between rows and a tile's two borders. */
 const ROW_SPACING = spacing.md + 2;
 
@@ -58,8 +66,9 @@ export function ProjectGrid({
   onShowMenu,
   onDelete,
 }: ProjectGridProps) {
-  const isFocused = useIsFocused();
-  useEffect(() => setSwipedTile(undefined), [isFocused]);
+  // Deferred, because enabling auto-scroll restarts the animation callbacks of every cell.
+  const isVisible = useDeferredValue(useIsScreenVisible());
+  useEffect(() => setSwipedTile(undefined), [isVisible]);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const { width, height, fontScale } = useWindowDimensions();
   const [scrolledRowIndex, setScrolledRowIndex] = useState(0);
@@ -91,7 +100,7 @@ export function ProjectGrid({
           dragActivationDelay={350}
           activeItemScale={1.04}
           // Auto-scroll runs a callback on every frame while it is enabled.
-          autoScrollEnabled={isFocused}
+          autoScrollEnabled={isVisible}
           scrollableRef={scrollRef}
           itemEntering={null}
           itemExiting={null}

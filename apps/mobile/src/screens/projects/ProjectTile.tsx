@@ -1,7 +1,6 @@
-import { useRef, type RefObject } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useStore } from 'zustand';
 
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -13,6 +12,7 @@ import { getStatusPercentage, getTotalCount } from '../../domain/io/statusCounts
 import { IO_STATUS_LABELS, IO_STATUSES, type IoStatusCounts } from '../../domain/io/types';
 import type { Project } from '../../domain/project/types';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useVisibleStore } from '../../hooks/useScreenVisibility';
 import { radius, spacing, useStyles, useTheme, type Theme } from '../../theme';
 import { MIN_CONTENT_HEIGHT, useContentHeight, useRowHeight } from './useRowHeight';
 
@@ -57,15 +57,14 @@ export function TilePlaceholder({ projectId }: Pick<ProjectTileProps, 'projectId
 
 export function ProjectTile({ projectId, columnCount, onOpen, onShowMenu, onDelete }: ProjectTileProps) {
   const styles = useStyles(createStyles);
-  // A pointer that ends a swipe over the tile also produces a press.
-  const isSwipedRef = useRef(false);
+  const [isSwiped, setIsSwiped] = useState(false);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const { minHeight, measureContent } = useRowHeight(projectId, columnCount);
   const { projects } = useRuntime();
-  const summary = useStore(projects.state, (state) =>
+  const summary = useVisibleStore(projects.state, (state) =>
     state.summaries.find(({ project }) => project.id === projectId),
   );
-  const isOpen = useStore(
+  const isOpen = useVisibleStore(
     projects.state,
     (state) => state.session?.store.getState().project.id === projectId,
   );
@@ -77,31 +76,36 @@ export function ProjectTile({ projectId, columnCount, onOpen, onShowMenu, onDele
       ref={swipeableRef}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => {
-        isSwipedRef.current = true;
+        setIsSwiped(true);
         setSwipedTile(swipeableRef);
       }}
-      onSwipeableClose={() => (isSwipedRef.current = false)}
+      onSwipeableClose={() => setIsSwiped(false)}
       containerStyle={styles.container}
-      renderRightActions={(_progress, _translation, swipeable) => (
-        <Touchable
-          aria-label={`Delete ${project.name}`}
-          style={styles.deleteAction}
-          onPress={() => {
-            swipeable.close();
-            onDelete(project);
-          }}
-        >
-          <Icon name="trash-outline" color="error" />
-          <Text variant="captionStrong" color="error">
-            Delete
-          </Text>
-        </Touchable>
-      )}
+      renderRightActions={(_progress, _translation, swipeable) =>
+        isSwiped ? (
+          <Touchable
+            aria-label={`Delete ${project.name}`}
+            style={styles.deleteAction}
+            onPress={() => {
+              swipeable.close();
+              onDelete(project);
+            }}
+          >
+            <Icon name="trash-outline" color="error" />
+            <Text variant="captionStrong" color="error">
+              Delete
+            </Text>
+          </Touchable>
+        ) : (
+          <View style={styles.deleteAction} />
+        )
+      }
     >
       <View style={[styles.tile, isOpen && styles.openTile]}>
         <Touchable
           aria-label={`Open ${project.name}`}
-          onPress={() => !isSwipedRef.current && onOpen(projectId)}
+          // A pointer that ends a swipe over the tile also produces a press.
+          onPress={() => !isSwiped && onOpen(projectId)}
           onLongPress={() => undefined}
           delayLongPress={350}
           style={{ minHeight }}
