@@ -88,3 +88,15 @@ test('each list of the sample project has its detail beside it on a tablet', asy
     await app.pressButtons('Back');
   }
 });
+
+test('a sheet slides in unless the system reduces motion', async ({ app, page }) => {
+  for (const [reducedMotion, expectedDuration] of [
+    ['no-preference', '0.14s'],
+    ['reduce', '0s'],
+  ] as const) {
+    await page.emulateMedia({ reducedMotion });
+    await page.goto('/');
+    await app.pressButtons('New project');
+    await expect(app.getSheet()).toHaveCSS('animation-duration', expectedDuration);
+  }
+});

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { css, type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { css, useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
@@ -53,6 +53,7 @@ function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', foote
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isCompact = useWindowDimensions().height < REGULAR_MIN_WINDOW_HEIGHT || isKeyboardVisible;
+  const isMotionReduced = useReducedMotion();
   const margin = isCompact ? spacing.xs : spacing.md;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -82,7 +83,7 @@ function SheetContent({ label, title, onClose, isDirty, layout = 'scroll', foote
           layout !== 'scroll' && styles.fill,
           layout === 'fullscreen' && styles.fullscreen,
           isCompact && styles.compact,
-          SLIDE_ANIMATION,
+          !isMotionReduced && SLIDE_ANIMATION,
         ]}
       >
         {!isCompact && <View style={styles.handle} />}
