@@ -1,3 +1,4 @@
+import { createIoPoint } from '@ferrule/dev/testing/createIoPoint';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import {
@@ -119,6 +120,21 @@ test.each(['launch', 'navigation'])(
     expect(session.connection.state.getState().status).toBe('connected');
   },
 );
+
+test('holding a narrow HMI button opens its I/O point', async () => {
+  const { runtime, store } = await connectSampleProject();
+  const point = createIoPoint(0, { address: 'Work_Light', kind: 'DO', terminal: 'X9:9' });
+  const fields = { id: 'button', label: 'Light', tagPath: point.address, ioPointId: point.id };
+  const elements = [{ ...fields, kind: 'button' as const, x: 0, y: 0, w: 48, h: 48 }];
+  store.commitTransaction({
+    ioPoints: { put: [point] },
+    hmiScreens: { put: store.getState().hmiScreens.map((hmiScreen) => ({ ...hmiScreen, elements })) },
+  });
+  await renderApp(runtime, '/live/hmi');
+  fireEvent(screen.getByLabelText(/^Light: /), 'longPress');
+  await advanceTime(500);
+  expect(screen.getByText('X9:9')).toBeOnTheScreen();
+});
 
 if (Platform.OS === 'android') {
   test('the back button closes the top sheet, then ends the selection, then leaves the screen', async () => {

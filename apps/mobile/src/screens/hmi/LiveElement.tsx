@@ -43,6 +43,7 @@ export const LiveElement = memo(function LiveElement({ element, scale, actions }
   const reading = useTagReading(isSimulating ? undefined : element.tagPath);
   const display = isSimulating ? createSimulatedDisplay(element) : createReadingDisplay(element, reading);
   const isButton = element.kind === 'button';
+  const hasLinkIcon = element.w * scale.x >= MIN_LINKED_BUTTON_WIDTH;
   const buttonPoint = useProjectState((state) =>
     isButton ? findBoundPoint(element, state.ioPoints) : undefined,
   );
@@ -51,11 +52,12 @@ export const LiveElement = memo(function LiveElement({ element, scale, actions }
       <Touchable
         aria-label={describeElement(element, display)}
         onPress={() => (isButton ? requestWrite(element, reading) : showDetails(element))}
+        onLongPress={buttonPoint && !hasLinkIcon ? () => showDetails(element) : undefined}
         style={styles.tile}
       >
         <ElementTile element={element} display={display} scale={scale} />
       </Touchable>
-      {buttonPoint && element.w * scale.x >= MIN_LINKED_BUTTON_WIDTH && (
+      {buttonPoint && hasLinkIcon && (
         <IconButton
           icon="information-circle-outline"
           label={`I/O point ${buttonPoint.tag}`}
