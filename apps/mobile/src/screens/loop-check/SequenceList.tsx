@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 
 import { GroupedList } from '../../components/list/GroupedList';
 import { IoStatusIcon } from '../../components/io/IoStatusIcon';
@@ -14,7 +14,9 @@ interface SequenceListProps {
 }
 
 /** The points of the loop check. It keeps the current one in view. */
-export function SequenceList({ sequence: { points, index }, onSelect }: SequenceListProps) {
+export function SequenceList({ sequence, onSelect }: SequenceListProps) {
+  // The next point's card appears without waiting for this list.
+  const { points, index } = useDeferredValue(sequence);
   const listRef = useRef<VirtualListRef<IoPoint>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const hasCurrentPoint = index < points.length;
