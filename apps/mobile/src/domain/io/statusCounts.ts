@@ -1,10 +1,13 @@
+import { memoizeByReference } from '../common/memoizeByReference';
 import type { IoStatus, IoStatusCounts } from './types';
 
-export function countIoStatuses(points: readonly { status: IoStatus }[]): IoStatusCounts {
-  const counts = { checked: 0, open: 0, na: 0, problem: 0 };
-  for (const point of points) counts[point.status] += 1;
-  return counts;
-}
+export const countIoStatuses = memoizeByReference(
+  (points: readonly { status: IoStatus }[]): IoStatusCounts => {
+    const counts = { checked: 0, open: 0, na: 0, problem: 0 };
+    for (const point of points) counts[point.status] += 1;
+    return counts;
+  },
+);
 
 export function getTotalCount(counts: IoStatusCounts): number {
   return counts.checked + counts.open + counts.na + counts.problem;

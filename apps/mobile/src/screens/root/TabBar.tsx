@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
@@ -15,38 +16,46 @@ export const TABS = [
   { routeName: 'settings', title: 'Settings', icon: 'settings' },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  routeKey: string | undefined;
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton({ tab, routeKey, isSelected, navigation }: TabButtonProps) {
   const styles = useStyles(createStyles);
   const session = useOptionalSession();
+  const color = isSelected ? 'main' : 'muted';
+  const selectTab = () => {
+    // A stack listens for this event and returns to its first screen when its tab is already selected.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(tab.routeName);
+  };
+  return (
+    <Touchable role="tab" aria-selected={isSelected} onPress={selectTab} style={styles.tab}>
+      <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} size={22} color={color} />
+      <Text variant={isSelected ? 'captionStrong' : 'caption'} color={color} maxFontSizeMultiplier={1.3}>
+        {tab.title}
+      </Text>
+      {tab.routeName === 'live' && session && <AlarmBadge store={session.store} />}
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles(createStyles);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ routeName, title, icon }) => {
-        const route = state.routes.find(({ name }) => name === routeName);
-        const isSelected = route === state.routes[state.index];
-        const color = isSelected ? 'main' : 'muted';
-        const selectTab = () => {
-          // A stack listens for this event and returns to its first screen when its tab is already selected.
-          navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
-          if (!isSelected) navigation.navigate(routeName);
-        };
+      {TABS.map((tab) => {
+        const route = state.routes.find(({ name }) => name === tab.routeName);
         return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
-            <Text
-              variant={isSelected ? 'captionStrong' : 'caption'}
-              color={color}
-              maxFontSizeMultiplier={1.3}
-            >
-              {title}
-            </Text>
-            {routeName === 'live' && session && <AlarmBadge store={session.store} />}
-          </Touchable>
+          <TabButton
+            key={tab.routeName}
+            tab={tab}
+            routeKey={route?.key}
+            isSelected={route === state.routes[state.index]}
+            navigation={navigation}
+          />
         );
       })}
     </View>
