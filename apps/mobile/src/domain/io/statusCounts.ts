@@ -2,7 +2,7 @@ import { memoizeByReference } from '../common/memoizeByReference';
 import type { IoStatus, IoStatusCounts } from './types';
 
 export const countIoStatuses = memoizeByReference(
-  (points: readonly { status: IoStatus }[]): IoStatusCounts => {
+  (points: readonly { status: IoStatus }[]): Readonly<IoStatusCounts> => {
     const counts = { checked: 0, open: 0, na: 0, problem: 0 };
     for (const point of points) counts[point.status] += 1;
     return counts;

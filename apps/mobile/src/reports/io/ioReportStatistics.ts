@@ -59,7 +59,7 @@ function buildStatusChart(counts: IoStatusCounts): ReportBlock {
 function buildPlantCodeTable(points: readonly IoPoint[]): ReportBlock {
   const countsByPlantCode = new Map<string, IoStatusCounts>();
   for (const { plantCode, status } of points) {
-    const counts = countsByPlantCode.get(plantCode) ?? countIoStatuses([]);
+    const counts = countsByPlantCode.get(plantCode) ?? { ...countIoStatuses([]) };
     counts[status] += 1;
     countsByPlantCode.set(plantCode, counts);
   }
