@@ -66,6 +66,11 @@ test('the Tag Browser lists, reads and writes the variables of an Omron NJ', asy
   await app.pressButtons('Write');
   await expect(app.getText(/^Read back: .*主軸/)).toBeVisible();
   expect(device.memory.readValue('Axes[0].Label').value).toBe('主軸');
+
+  device.memory.setValue('Axes[2].Home.Y', 7.5);
+  await app.pressButtons('Done');
+  await app.getField('Search tags').fill('home y');
+  await expect(app.getButton('Axes[3].Home.Y REAL 7.5')).toBeVisible();
 });
 
 test('the Tag Browser says that a generic device has no tags', async ({ app, page, connectToServer }) => {
