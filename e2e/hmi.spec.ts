@@ -126,6 +126,10 @@ test('a live screen documents its points, writes only after confirmation and mar
   await inspectScreen(page, 'hmi-lamp-inspector');
   await app.pressButtons('Done', 'Done', 'Add button');
   await inspectScreen(page, 'hmi-button-inspector');
+  await app.pressButtons('Choose a tag');
+  await app.getField('Search or type a path').fill('Work_Light');
+  await app.pressButtons(/^Work_Light/);
+  await expect(app.getField('Label')).toHaveValue('Conveyor 1 photo eye 2');
 });
 
 test('the editor adds, drags, resizes, duplicates, deletes and undoes', async ({ app, page }) => {

@@ -2,6 +2,7 @@ import type { EditContext } from '../common/EditContext';
 import { indexById } from '../common/lists';
 import { memoizeByReference } from '../common/memoizeByReference';
 import { findPointByPath, getLivePath } from '../io/livePath';
+import { getPointLabel } from '../io/pointLabel';
 import type { IoPoint } from '../io/types';
 import { findFreeRectangle, GRID_SIZE } from './layout';
 import { HMI_KIND_LABELS, type HmiElement } from './types';
@@ -39,7 +40,7 @@ export function createPointTemplate(point: IoPoint): ElementTemplate {
     kind: point.kind === 'DI' || point.kind === 'DO' ? 'lamp' : 'value',
     tagPath: getLivePath(point) ?? '',
     ioPointId: point.id,
-    label: point.description || point.tag,
+    label: getPointLabel(point),
   };
 }
 

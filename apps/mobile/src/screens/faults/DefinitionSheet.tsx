@@ -17,6 +17,7 @@ import {
   type AlarmDefinitionFields,
 } from '../../domain/alarms/types';
 import { findPointByPath } from '../../domain/io/livePath';
+import { suggestLabel } from '../../domain/io/pointLabel';
 import { NUMERIC_TAG_KINDS, type TagType } from '../../domain/tags/types';
 import { useForm } from '../../hooks/useForm';
 import { useSession } from '../../hooks/useSession';
@@ -49,14 +50,17 @@ export function DefinitionSheet({
 }: DefinitionSheetProps) {
   const { store } = useSession();
   const form = useForm(definitionFormSchema, createDefinitionForm(initialFields));
-  const { kind, severity, text } = form.values;
+  const { kind, severity, tagPath, text } = form.values;
   // The field with the error can be scrolled out of view.
   const hasErrors = (Object.keys(form.values) as (keyof typeof form.values)[]).some(form.getError);
   const suggestFields = (path: string, type: TagType | undefined) => {
     if (type?.kind === 'float') form.setValue('kind', 'analog');
     if (type?.kind === 'boolean') form.setValue('kind', 'digital');
-    if (text === '')
-      form.setValue('text', findPointByPath(store.getState().ioPoints, path)?.description ?? '');
+    const { ioPoints } = store.getState();
+    form.setValue(
+      'text',
+      suggestLabel(text, findPointByPath(ioPoints, tagPath), findPointByPath(ioPoints, path)),
+    );
   };
   return (
     <Sheet

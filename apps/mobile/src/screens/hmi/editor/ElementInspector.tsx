@@ -15,6 +15,8 @@ import {
   LAMP_COLOURS,
   type HmiElement,
 } from '../../../domain/hmi/types';
+import { findPointByPath } from '../../../domain/io/livePath';
+import { suggestLabel } from '../../../domain/io/pointLabel';
 import { MAX_NAME_LENGTH } from '../../../domain/project/types';
 import { parseTagInput } from '../../../domain/tags/parseTagInput';
 import type { TagType } from '../../../domain/tags/types';
@@ -138,7 +140,8 @@ export function ElementInspector(props: ElementInspectorProps) {
   const { kind, tagPath, ioPointId, writeText } = element;
   const points = useProjectState((state) => state.ioPoints);
   const point = findBoundPoint({ tagPath, ioPointId }, points);
-  const adaptAction = (_path: string, type: TagType | undefined) => {
+  const suggestFields = (path: string, type: TagType | undefined) => {
+    onChange({ label: suggestLabel(element.label, point, findPointByPath(points, path)) }, 'tagPath');
     if (kind === 'button' && type && type.kind !== 'boolean')
       onChange({ writeText: writeText ?? '' }, 'tagPath');
   };
@@ -150,7 +153,7 @@ export function ElementInspector(props: ElementInspectorProps) {
         hint={point && `I/O point ${point.tag}`}
         value={tagPath}
         onChangeText={(text) => onChange({ tagPath: text.trim(), ioPointId: undefined }, 'tagPath')}
-        onPick={adaptAction}
+        onPick={suggestFields}
       />
       <TextField
         isWrapping
