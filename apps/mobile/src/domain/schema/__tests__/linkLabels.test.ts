@@ -1,7 +1,24 @@
+import { getBlockBounds } from '../blockGeometry';
 import { createBlock, createLink } from '../createItems';
 import { getLinkLabels } from '../drawing/linkLabels';
 import { doRectanglesIntersect, measureDistance } from '../../common/geometry';
 import { routeSchema } from '../routing/Router';
+
+test('a label that is longer than its link covers no block', () => {
+  const blocks = [0, 1].map((index) => createBlock({ id: `b${index}`, name: 'B', y: 144 * index }));
+  const links = [
+    createLink({
+      id: 'l',
+      label: '=L3+CAB12-W2045.17 12G1.5',
+      fromBlock: 'b0',
+      fromPort: 1,
+      toBlock: 'b1',
+      toPort: 1,
+    }),
+  ];
+  const [label] = getLinkLabels({ blocks, links }, routeSchema({ blocks, links }));
+  expect(blocks.filter((block) => doRectanglesIntersect(label!, getBlockBounds(block)))).toEqual([]);
+});
 
 test('labels of parallel and crossing links cover neither each other nor a bridge', () => {
   const blocks = [0, 1].map((index) =>
@@ -19,7 +36,7 @@ test('labels of parallel and crossing links cover neither each other nor a bridg
   );
   const routes = routeSchema({ blocks, links });
   const bridges = [...routes.values()].flatMap((route) => route.bridges);
-  const labels = getLinkLabels(links, routes);
+  const labels = getLinkLabels({ blocks, links }, routes);
   expect(labels).toHaveLength(6);
   expect(bridges.length).toBeGreaterThanOrEqual(3);
   for (const label of labels) {

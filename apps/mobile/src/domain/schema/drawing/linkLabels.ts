@@ -1,9 +1,9 @@
 import type { Rectangle } from '../../common/fields';
-import type { Point } from '../../common/geometry';
-import { measureText } from '../blockGeometry';
+import { doRectanglesIntersect, inflateRectangle, type Point } from '../../common/geometry';
+import { getBlockBounds, measureText } from '../blockGeometry';
 import type { Routes } from '../routing/RouteTable';
 import { createSegmentSpan, SpanIndex } from '../routing/SpanIndex';
-import type { Link } from '../types';
+import type { Topology } from '../types';
 import { MAX_BRIDGE_RADIUS } from './drawLink';
 import { createRectanglePath, type DrawingPalette, type Shape } from './shapes';
 
@@ -21,9 +21,13 @@ export interface LinkLabel extends Rectangle {
   isVertical: boolean;
 }
 
+function measureLabel(text: string): number {
+  return measureText(text, FONT_SIZE) + 2 * LABEL_PADDING;
+}
+
 /** Yields positions on horizontal segments, then beside vertical ones. `overhang` is the length that does not fit. */
 function* generateCandidates(text: string, points: readonly Point[]) {
-  const length = measureText(text, FONT_SIZE) + 2 * LABEL_PADDING;
+  const length = measureLabel(text);
   for (const isVertical of [false, true]) {
     const axis = isVertical ? 'y' : 'x';
     for (let index = points.length - (isVertical ? 1 : 2); index > 0; index -= 2) {
@@ -41,7 +45,17 @@ function* generateCandidates(text: string, points: readonly Point[]) {
   }
 }
 
-function positionLabels(links: readonly Link[], routes: Routes): LinkLabel[] {
+/** Lists horizontal positions to the right and left of each vertical segment. */
+function listSidewaysCandidates(text: string, points: readonly Point[]): LinkLabel[] {
+  const w = measureLabel(text);
+  return points.flatMap(({ x, y: endY }, index) => {
+    if (index % 2 === 0) return [];
+    const y = (points[index - 1]!.y + endY - LABEL_HEIGHT) / 2;
+    return [x + 2, x - 2 - w].map((left) => ({ text, isVertical: false, x: left, y, w, h: LABEL_HEIGHT }));
+  });
+}
+
+function positionLabels({ blocks, links }: Topology, routes: Routes): LinkLabel[] {
   const labelledLinks = links.filter(({ id, label }) => label && routes.has(id));
   if (labelledLinks.length === 0) return [];
   const [rows, columns, labels] = [new SpanIndex(), new SpanIndex(), new SpanIndex()];
@@ -51,35 +65,48 @@ function positionLabels(links: readonly Link[], routes: Routes): LinkLabel[] {
         createSegmentSpan(points[index - 1]!, points[index]!, linkId),
       );
   });
+  const coversBlock = (area: Rectangle) =>
+    blocks.some((block) => doRectanglesIntersect(area, getBlockBounds(block)));
   return labelledLinks.flatMap(({ id, label: text }) => {
-    let best: { label?: LinkLabel; cost: number } = { cost: Infinity };
-    for (const { label, overhang } of generateCandidates(text, routes.get(id)!.points)) {
-      const { x, y, w, h } = label;
+    const { points } = routes.get(id)!;
+    const computeCollisionCost = ({ x, y, w, h }: LinkLabel) => {
       const segments = rows
         .findSpans(y, y + h, x, x + w)
         .concat(columns.findSpans(x - MAX_BRIDGE_RADIUS, x + w + MAX_BRIDGE_RADIUS, y, y + h));
-      const cost =
-        overhang +
+      return (
         SEGMENT_COLLISION_COST * segments.filter(({ ownerId }) => ownerId !== id).length +
-        LABEL_COLLISION_COST * labels.findSpans(y, y + h, x, x + w).length;
-      if (cost < best.cost) best = { label, cost };
+        LABEL_COLLISION_COST * labels.findSpans(y, y + h, x, x + w).length
+      );
+    };
+    let best: { label?: LinkLabel; cost: number; overhang: number } = { cost: Infinity, overhang: 0 };
+    for (const { label, overhang } of generateCandidates(text, points)) {
+      const cost = overhang + computeCollisionCost(label);
+      if (cost < best.cost) best = { label, cost, overhang };
       if (cost === 0) break;
     }
     if (!best.label) return [];
-    const { x, y, w, h } = best.label;
+    const sidewaysLabel =
+      best.overhang > 0 && coversBlock(best.label)
+        ? listSidewaysCandidates(text, points).find(
+            (label) =>
+              computeCollisionCost(label) === 0 && !coversBlock(inflateRectangle(label, SEGMENT_INSET)),
+          )
+        : undefined;
+    const label = sidewaysLabel ?? best.label;
+    const { x, y, w, h } = label;
     labels.addSpan({ low: y, high: y + h, start: x, end: x + w, ownerId: id });
-    return best.label;
+    return label;
   });
 }
 
-const labelCache = new WeakMap<Routes, { links: readonly Link[]; labels: LinkLabel[] }>();
+const labelCache = new WeakMap<Routes, Topology & { labels: LinkLabel[] }>();
 
-/** Positions each cable label clear of other labels and links, wherever its route has room for that. */
-export function getLinkLabels(links: readonly Link[], routes: Routes): LinkLabel[] {
+/** Positions each cable label clear of other labels, links and blocks, wherever its route has room for that. */
+export function getLinkLabels({ blocks, links }: Topology, routes: Routes): LinkLabel[] {
   const cached = labelCache.get(routes);
-  if (cached?.links === links) return cached.labels;
-  const labels = positionLabels(links, routes);
-  labelCache.set(routes, { links, labels });
+  if (cached?.links === links && cached.blocks === blocks) return cached.labels;
+  const labels = positionLabels({ blocks, links }, routes);
+  labelCache.set(routes, { blocks, links, labels });
   return labels;
 }
 

@@ -43,7 +43,7 @@ export function cullScene(schema: NetworkSchema, routes: Routes, region: Rectang
     images: schema.images.filter((image) => doRectanglesIntersect(image, area)),
     zones: schema.zones.filter((zone) => doRectanglesIntersect(getZoneExtent(zone), area)),
     links,
-    labels: getLinkLabels(schema.links, routes).filter((label) => doRectanglesIntersect(label, area)),
+    labels: getLinkLabels(schema, routes).filter((label) => doRectanglesIntersect(label, area)),
     blocks: [...getBlockLayouts(schema).values()].filter(({ bounds }) => doRectanglesIntersect(bounds, area)),
   };
 }
@@ -54,7 +54,7 @@ export function computeDrawingBounds(schema: NetworkSchema, routes: Routes): Rec
     ...schema.blocks.map(getBlockBounds),
     ...schema.zones.map(getZoneExtent),
     ...schema.images,
-    ...getLinkLabels(schema.links, routes),
+    ...getLinkLabels(schema, routes),
     ...[...routes.values()].flatMap(({ points }) => points),
   ]);
   return bounds && inflateRectangle(bounds, PORT_SIZE);
