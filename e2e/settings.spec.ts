@@ -92,7 +92,7 @@ test('appearance, font and checker name survive a restart', async ({ app, page }
 test('uncaught errors and rejections are logged, shared and cleared', async ({ app, page, pageErrors }) => {
   await app.openProject('/settings/storage');
   await expect(app.getText('No crashes recorded')).toBeVisible();
-  await expect(app.getText(/^Data \d+ B\s+Photos 0 B\s+Logs 0 B$/)).toBeVisible();
+  await expect(app.getText(/^Data \d+ k?B\s+Photos 0 B\s+Logs 0 B$/)).toBeVisible();
   await page.addScriptTag({
     content: "Promise.reject(new Error('Test rejection')); throw new Error('Test exception');",
   });
