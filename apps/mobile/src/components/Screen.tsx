@@ -79,6 +79,7 @@ export function Screen({
           <Text
             role="heading"
             variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'bodyStrong' : 'header'}
+            maxFontSizeMultiplier={1.15}
             numberOfLines={subtitle ? 1 : 2}
           >
             {title}

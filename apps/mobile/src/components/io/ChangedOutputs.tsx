@@ -13,7 +13,7 @@ import { spacing } from '../../theme';
 import { Button, ButtonRow } from '../Button';
 import { Card } from '../Card';
 import { ConnectionStrip } from '../live/ConnectionStrip';
-import { LiveValue } from '../live/ReadingView';
+import { getNameStyle, LiveValue } from '../live/ReadingView';
 import { Notice } from '../Notice';
 import { confirmAction } from '../overlay/dialogs';
 import { presentOverlay } from '../overlay/Portal';
@@ -41,7 +41,7 @@ function ChangedOutputCard({ output, onRestore }: ChangedOutputCardProps) {
   return (
     <Card>
       <View style={styles.header}>
-        <View style={styles.titles}>
+        <View style={getNameStyle(output.tag)}>
           <Text variant="headline">{output.tag}</Text>
           <Text variant="caption">
             {joinDetails(output.terminal, output.path !== output.tag && output.path)}
@@ -153,5 +153,4 @@ export function ChangedOutputsNotice() {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  titles: { flexGrow: 1, flexBasis: '55%', minWidth: 0 },
 });

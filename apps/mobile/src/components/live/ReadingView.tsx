@@ -9,6 +9,7 @@ import { Pill } from '../Pill';
 import { Text } from '../Text';
 
 const MAX_LARGE_VALUE_LENGTH = 14;
+const MAX_SHORT_NAME_LENGTH = 24;
 
 /** The word "stale" with the age of the value. */
 export function StaleLabel({ readAtMs, ...props }: TextProps & { readAtMs: number }) {
@@ -67,12 +68,19 @@ export function ReadingView({ reading, radix }: { reading: TagReading; radix?: R
   return <View style={styles.container}>{renderReading(reading, radix)}</View>;
 }
 
+/** Lays out the name that precedes a ReadingView. A long name leaves room beside it only for a short value. */
+export function getNameStyle(name: string) {
+  return name.length > MAX_SHORT_NAME_LENGTH ? styles.longName : styles.shortName;
+}
+
 /** Polls `path` and shows its value. A change re-renders this component only. */
 export function LiveValue({ path, radix }: { path: string; radix?: Radix }) {
   return <ReadingView reading={useTagReading(path)} radix={radix} />;
 }
 
 const styles = StyleSheet.create({
+  shortName: { flexGrow: 1, flexBasis: '50%' },
+  longName: { flexGrow: 1, flexBasis: '75%' },
   container: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
   text: { maxWidth: '100%', textAlign: 'right' },
 });

@@ -7,7 +7,7 @@ import { hasOwnValue, isExpandable, type TagNode } from '../../domain/tags/tagTr
 import { createSelectedRowStyle, spacing, TOUCH_TARGET, useStyles, type Theme } from '../../theme';
 import { GroupedList } from '../list/GroupedList';
 import { Icon } from '../Icon';
-import { LiveValue } from '../live/ReadingView';
+import { getNameStyle, LiveValue } from '../live/ReadingView';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { isPinnedRoot, type TagTree } from './useTagTree';
@@ -59,7 +59,7 @@ const TagRow = memo(function TagRow({
         style={[styles.row, { paddingLeft: TEXT_OFFSET + indent }]}
       >
         {!isLeaf && <View style={chevronStyle}>{chevron}</View>}
-        <View style={styles.text}>
+        <View style={getNameStyle(node.name)}>
           <Text>{node.name}</Text>
           <Text variant="caption" numberOfLines={2}>
             {details || 'Typed path'}
@@ -135,6 +135,6 @@ const createStyles = ({ colors }: Theme) =>
       paddingVertical: spacing.sm,
     },
     chevron: { position: 'absolute', top: 0, bottom: 0, left: 0, justifyContent: 'center' },
-    text: { flexGrow: 1, flexBasis: '55%', minWidth: 0 },
+
     note: { padding: spacing.md },
   });

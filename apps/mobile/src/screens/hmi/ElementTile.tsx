@@ -23,6 +23,8 @@ const PADDING_Y = 5;
 const BAR_HEIGHT = 6;
 const MIN_VALUE_HEIGHT = 24;
 const MAX_TILE_FONT_SCALE = 1.3;
+/** Holds "stale · 59 min", which also uses the right padding. */
+const NOTE_WIDTH_EM = 7.7;
 
 interface ElementTileProps {
   element: HmiElement;
@@ -31,13 +33,10 @@ interface ElementTileProps {
 }
 
 /** A tile has a fixed size, so it applies the system font scale itself and budgets its lines. */
-function createTextProps(scale: Point, fontSize: number) {
+function createTextProps(scale: Point, baseFontSize: number, maxFontSize = Infinity) {
   const factor = scale.y * Math.min(PixelRatio.getFontScale(), MAX_TILE_FONT_SCALE);
-  return {
-    allowFontScaling: false,
-    numberOfLines: 1,
-    style: { fontSize: fontSize * factor, lineHeight: fontSize * factor * 1.25 },
-  };
+  const fontSize = Math.min(baseFontSize * factor, maxFontSize);
+  return { allowFontScaling: false, numberOfLines: 1, style: { fontSize, lineHeight: fontSize * 1.25 } };
 }
 
 function measureContent({ w, h }: HmiElement, scale: Point) {
@@ -79,7 +78,7 @@ function IndicatorContent({ element, display, scale }: ElementTileProps) {
   const note = status === 'design' ? undefined : display.note;
   const { width, height } = measureContent(element, scale);
   const textProps = createTextProps(scale, 12);
-  const noteProps = createTextProps(scale, 11);
+  const noteProps = createTextProps(scale, 11, width / NOTE_WIDTH_EM);
   const substituteProps = createTextProps(scale, 10);
   const { lineHeight } = textProps.style;
   const valueHeight = Math.max(MIN_VALUE_HEIGHT * scale.y, Math.min(height * 0.38, width * 0.3));

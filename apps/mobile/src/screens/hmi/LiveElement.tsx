@@ -14,6 +14,7 @@ import { findBoundPoint, getElementTitle } from '../../domain/hmi/elements';
 import type { HmiElement } from '../../domain/hmi/types';
 import { useProjectState } from '../../hooks/useSession';
 import { useTagReading } from '../../hooks/useTagReading';
+import { TOUCH_TARGET } from '../../theme';
 import { ElementTile } from './ElementTile';
 import { createFrameStyle } from './HmiCanvas';
 import type { ElementActions } from './useElementActions';
@@ -47,6 +48,8 @@ export const LiveElement = memo(function LiveElement({ element, scale, actions }
   const buttonPoint = useProjectState((state) =>
     isButton ? findBoundPoint(element, state.ioPoints) : undefined,
   );
+  const tileElement =
+    buttonPoint && hasLinkIcon ? { ...element, w: element.w - TOUCH_TARGET / scale.x } : element;
   return (
     <View style={[createFrameStyle(element, scale), styles.frame]}>
       <Touchable
@@ -55,7 +58,7 @@ export const LiveElement = memo(function LiveElement({ element, scale, actions }
         onLongPress={buttonPoint && !hasLinkIcon ? () => showDetails(element) : undefined}
         style={styles.tile}
       >
-        <ElementTile element={element} display={display} scale={scale} />
+        <ElementTile element={tileElement} display={display} scale={scale} />
       </Touchable>
       {buttonPoint && hasLinkIcon && (
         <IconButton

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { IoStatusIcon } from '../../components/io/IoStatusIcon';
-import { ReadingView } from '../../components/live/ReadingView';
+import { getNameStyle, ReadingView } from '../../components/live/ReadingView';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { joinDetails } from '../../domain/common/format';
@@ -43,7 +43,7 @@ export const IoPointRow = memo(function IoPointRow({
     >
       <View style={styles.text}>
         <View style={styles.header}>
-          <Text variant="bodyStrong" style={styles.tag}>
+          <Text variant="bodyStrong" style={getNameStyle(point.tag)}>
             {point.tag}
           </Text>
           {'value' in reading && <ReadingView reading={reading} />}
@@ -95,6 +95,5 @@ const createStyles = ({ colors }: Theme) =>
       alignItems: 'center',
       columnGap: spacing.sm,
     },
-    tag: { flexGrow: 1, flexBasis: '50%' },
     text: { flex: 1, minWidth: 0 },
   });

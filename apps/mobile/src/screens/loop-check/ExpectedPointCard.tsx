@@ -27,6 +27,9 @@ const INSTRUCTIONS: Record<IoKind, string> = {
   AO: 'Set a value and measure it',
 };
 
+/** A higher card would push the warning about swapped wires out of view. */
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 interface ExpectedPointProps {
   point: IoPoint;
 }
@@ -65,6 +68,7 @@ export function ExpectedPointCard({ point }: ExpectedPointProps) {
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);
   // The change of an output bit says nothing about its wiring, so only an input is presented as a success.
   const isChangeSeen = point.kind === 'DI' && observation.trace !== undefined;
+  const title = point.description || point.tag;
   const instruction = isWatched ? INSTRUCTIONS[point.kind] : 'Check by hand';
   return (
     <>
@@ -78,8 +82,11 @@ export function ExpectedPointCard({ point }: ExpectedPointProps) {
             {point.status !== 'open' && <IoStatusPill status={point.status} />}
             <Icon name={point.photoFile ? 'image-outline' : 'information-circle-outline'} color="muted" />
           </View>
-          <Text variant="sheetTitle" numberOfLines={3}>
-            {point.description || point.tag}
+          <Text
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'bodyStrong' : 'sheetTitle'}
+            numberOfLines={3}
+          >
+            {title}
           </Text>
           <Text color="secondary">
             {joinDetails(
@@ -89,7 +96,7 @@ export function ExpectedPointCard({ point }: ExpectedPointProps) {
             )}
           </Text>
           {point.note ? (
-            <Text variant="caption" numberOfLines={2}>
+            <Text variant="caption" numberOfLines={1}>
               {point.note}
             </Text>
           ) : null}

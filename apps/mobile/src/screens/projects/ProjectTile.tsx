@@ -161,7 +161,7 @@ const createStyles = ({ colors, tones }: Theme) =>
     placeholder: { boxSizing: 'content-box' },
     openTile: { borderColor: colors.accent },
     content: { minHeight: MIN_CONTENT_HEIGHT, gap: spacing.sm, padding: spacing.md },
-    name: { marginRight: spacing.xl },
+    name: { marginRight: spacing.xxl },
     menuButton: { position: 'absolute', top: 0, right: 0 },
     legendRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     legendMarker: { width: 8, height: 8, borderRadius: radius.pill },
