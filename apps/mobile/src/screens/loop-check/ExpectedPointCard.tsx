@@ -69,6 +69,7 @@ export function ExpectedPointCard({ point }: ExpectedPointProps) {
   // The change of an output bit says nothing about its wiring, so only an input is presented as a success.
   const isChangeSeen = point.kind === 'DI' && observation.trace !== undefined;
   const title = point.description || point.tag;
+  const isTitleLong = title.length > MAX_LARGE_TITLE_LENGTH;
   const instruction = isWatched ? INSTRUCTIONS[point.kind] : 'Check by hand';
   return (
     <>
@@ -82,10 +83,7 @@ export function ExpectedPointCard({ point }: ExpectedPointProps) {
             {point.status !== 'open' && <IoStatusPill status={point.status} />}
             <Icon name={point.photoFile ? 'image-outline' : 'information-circle-outline'} color="muted" />
           </View>
-          <Text
-            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'bodyStrong' : 'sheetTitle'}
-            numberOfLines={3}
-          >
+          <Text variant={isTitleLong ? 'bodyStrong' : 'sheetTitle'} numberOfLines={3}>
             {title}
           </Text>
           <Text color="secondary">
@@ -96,7 +94,7 @@ export function ExpectedPointCard({ point }: ExpectedPointProps) {
             )}
           </Text>
           {point.note ? (
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" numberOfLines={isTitleLong ? 1 : 2}>
               {point.note}
             </Text>
           ) : null}
