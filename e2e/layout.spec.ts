@@ -60,7 +60,7 @@ test('the longest tag path and number are shown whole, also in the write confirm
   await app.pressButtons('Close', 'Loop check from here', 'Go to a point');
   await inspectScreen(page, 'loop-points');
   await app.pressButtons('Close', /^Set a value/i);
-  await inspectScreen(page, 'loop-point-summary');
+  await inspectScreen(page, 'loop-point-summary', { isPhoneOnly: true });
   await app.pressButtons('Close');
   await inspectScreen(page, 'long-loop-check');
   await app.pressButtons('Set output…');
@@ -87,6 +87,11 @@ test('each list of the sample project has its detail beside it on a tablet', asy
     await inspectScreen(page, name);
     await app.pressButtons('Back');
   }
+  await app.selectTab('Schemas');
+  await app.pressButtons('Open Line network', 'Add PLC', 'Back');
+  await inspectScreen(page, 'split-schemas');
+  await app.pressButtons(/Added PLC/);
+  await expect(app.getByRole('toolbar', /^Selected: PLC/)).toBeVisible();
 });
 
 test('a sheet slides in unless the system reduces motion', async ({ app, page }) => {

@@ -46,7 +46,7 @@ test('the inspector validates, shows and hides fields, warns, and names the link
   await app.getField('MAC').fill('00-1d-9c-c7-b0-70');
   await expect(app.getText('Enter an IP address such as 192.168.1.10.')).toBeVisible();
   await app.pressButtons('Close');
-  await inspectScreen(page, 'discard-question');
+  await inspectScreen(page, 'discard-question', { isPhoneOnly: true });
   await app.pressButtons('Keep editing');
   await app.getField('IP').fill('192.0.2.10');
   await app.getField('Subnet').fill('255.255.255.0');

@@ -24,12 +24,13 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 /**
  * Asserts that axe finds nothing serious in light or dark, and that the layout has no fault. If
  * SCREENSHOT_DIRECTORY is set, it also saves the screen there as `NAME-{phone,tablet}-{light,dark}.png`.
+ * `isPhoneOnly` is for a state that ends when the layout changes to the tablet's.
  */
-export async function inspectScreen(page: Page, name: string): Promise<void> {
+export async function inspectScreen(page: Page, name: string, { isPhoneOnly = false } = {}): Promise<void> {
   const outputDirectory = process.env.SCREENSHOT_DIRECTORY;
   const originalViewport = page.viewportSize() ?? PHONE_VIEWPORT;
   const viewports = outputDirectory
-    ? { phone: PHONE_VIEWPORT, tablet: TABLET_VIEWPORT }
+    ? { phone: PHONE_VIEWPORT, ...(!isPhoneOnly && { tablet: TABLET_VIEWPORT }) }
     : { current: originalViewport };
   for (const [device, viewport] of Object.entries(viewports)) {
     await page.setViewportSize(viewport);
@@ -44,4 +45,5 @@ export async function inspectScreen(page: Page, name: string): Promise<void> {
     expect.soft(await listLayoutFaults(page), `layout of ${name}`).toEqual([]);
   }
   await page.setViewportSize(originalViewport);
+  if (outputDirectory) await page.waitForTimeout(LAYOUT_DELAY_MS);
 }

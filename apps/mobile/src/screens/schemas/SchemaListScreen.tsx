@@ -1,21 +1,23 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Button } from '../../components/Button';
+import { Section } from '../../components/Card';
+import { RecentChanges } from '../../components/changes/ChangeList';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/list/GroupedList';
 import { IconButton } from '../../components/IconButton';
 import { showMenu } from '../../components/overlay/dialogs';
 import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
+import { Screen, ScrollColumn } from '../../components/Screen';
+import { SplitView } from '../../components/SplitView';
 import { formatCount, joinDetails } from '../../domain/common/format';
 import type { NetworkSchema } from '../../domain/schema/types';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useProjectState } from '../../hooks/useSession';
-import { CONTENT_MAX_WIDTH, spacing } from '../../theme';
 import { openSchema, openSchemaImport, useSchemaActions } from './useSchemaActions';
 
 export function SchemaListScreen() {
   const projectName = useProjectState((state) => state.project.name);
   const schemas = useProjectState((state) => state.schemas);
+  const isTablet = useIsTablet();
   const { createSchema, duplicateSchema, deleteSchema, createOutputItems, createManagementItems } =
     useSchemaActions();
 
@@ -32,6 +34,7 @@ export function SchemaListScreen() {
       },
     ]);
 
+  const createButton = <Button variant="primary" icon="add" label="New schema" onPress={createSchema} />;
   if (schemas.length === 0) {
     return (
       <Screen title="Schemas" subtitle={projectName}>
@@ -40,12 +43,37 @@ export function SchemaListScreen() {
           title="No schemas yet"
           message="Draw the plant network with its switches, PLCs and cables, or import it from a spreadsheet."
         >
-          <Button variant="primary" icon="add" label="New schema" onPress={createSchema} />
+          {createButton}
           <Button icon="download-outline" label="Import schema" onPress={openSchemaImport} />
         </EmptyState>
       </Screen>
     );
   }
+  const list = (
+    <GroupedList
+      data={schemas}
+      keyExtractor={({ id }) => id}
+      renderRow={(schema) => (
+        <Row
+          icon="git-network-outline"
+          title={schema.name}
+          subtitle={joinDetails(
+            formatCount(schema.blocks.length, 'block'),
+            formatCount(schema.links.length, 'link'),
+          )}
+          accessibilityLabel={`Open ${schema.name}`}
+          onPress={() => openSchema(schema.id)}
+          action={
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={`Actions for ${schema.name}`}
+              onPress={() => showSchemaMenu(schema)}
+            />
+          }
+        />
+      )}
+    />
+  );
   return (
     <Screen
       title="Schemas"
@@ -53,43 +81,13 @@ export function SchemaListScreen() {
       layout="fill"
       actions={<IconButton icon="download-outline" label="Import schema" onPress={openSchemaImport} />}
     >
-      <View style={styles.column}>
-        <GroupedList
-          data={schemas}
-          keyExtractor={({ id }) => id}
-          renderRow={(schema) => (
-            <Row
-              icon="git-network-outline"
-              title={schema.name}
-              subtitle={joinDetails(
-                formatCount(schema.blocks.length, 'block'),
-                formatCount(schema.links.length, 'link'),
-              )}
-              accessibilityLabel={`Open ${schema.name}`}
-              onPress={() => openSchema(schema.id)}
-              action={
-                <IconButton
-                  icon="ellipsis-horizontal"
-                  label={`Actions for ${schema.name}`}
-                  onPress={() => showSchemaMenu(schema)}
-                />
-              }
-            />
-          )}
-        />
-        <Button variant="primary" icon="add" label="New schema" onPress={createSchema} />
-      </View>
+      <SplitView sidebar={list} sidebarFooter={createButton} isCollapsed={!isTablet}>
+        <ScrollColumn>
+          <Section title="Latest changes">
+            <RecentChanges targetType="schema" />
+          </Section>
+        </ScrollColumn>
+      </SplitView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: CONTENT_MAX_WIDTH,
-    alignSelf: 'center',
-    gap: spacing.sm,
-    paddingBottom: spacing.sm,
-  },
-});
