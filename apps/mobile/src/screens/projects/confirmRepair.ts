@@ -29,10 +29,10 @@ export function confirmRepair({ damagedParts, restoredParts }: RepairPlan): Prom
   const lostParts = damagedParts.filter((part) => !restoredParts.includes(part));
   const paragraphs: string[] = [];
   if (restoredParts.length > 0)
-    paragraphs.push('This is damaged, and a repair restores all of it:', listParts(restoredParts));
+    paragraphs.push('Damaged, but a repair restores it in full:', listParts(restoredParts));
   if (lostParts.length > 0)
     paragraphs.push(
-      'This is damaged and cannot be fully restored:',
+      'Damaged, and cannot be restored in full:',
       listParts(lostParts),
       'A repair opens the project with everything that can still be read. If you have a backup, you can also import that as a copy.',
     );
