@@ -1,6 +1,6 @@
 import { joinDetails } from '../common/format';
 import { sortNaturally } from '../common/naturalSort';
-import { splitSearchWords } from '../common/textSearch';
+import { containsWords, splitSearchWords } from '../common/textSearch';
 import { findDuplicatePointIds } from './duplicateAddresses';
 import { getLivePath } from './livePath';
 import { memoizeByReference } from '../common/memoizeByReference';
@@ -55,7 +55,7 @@ export function filterPoints(
       acceptsValue(query.kinds, point.kind) &&
       acceptsValue(query.plantCodes, point.plantCode) &&
       (!duplicateIds || duplicateIds.has(point.id) || isPathMissing(point, missingPaths)) &&
-      words.every((word) => getSearchableText(point).includes(word)),
+      (words.length === 0 || containsWords(getSearchableText(point), words)),
   );
 }
 

@@ -1,5 +1,5 @@
 import { splitSearchWords } from '../common/textSearch';
-import { findTypeInstances } from './structureTypes';
+import { findTypeInstances, listStructures } from './structureTypes';
 import { formatSubscript, getElementCount, getElementPath, type MembersByPath } from './tagTree';
 import type { TagInfo } from './types';
 
@@ -77,9 +77,8 @@ export function searchMembers(
     } else if (isValidSubscript(requestedSubscript, tag)) visitElement(requestedSubscript);
   };
 
-  for (const tag of tags) {
+  for (const tag of listStructures(tags)) {
     if (isFull()) break;
-    if (tag.type.kind !== 'structure') continue;
     const words = removeMatchedWords(queryWords, tag.path);
     if (words.length > 0) visitTag(tag, words, querySubscripts);
   }

@@ -1,5 +1,5 @@
 import { memoizeByReference } from '../common/memoizeByReference';
-import { splitSearchWords } from '../common/textSearch';
+import { containsWords, splitSearchWords } from '../common/textSearch';
 import type { TagDescription } from './records';
 import { createRootNode, type TagNode } from './tagTree';
 import type { TagInfo } from './types';
@@ -55,17 +55,20 @@ export function searchTags(
   const trimmedQuery = query.trim().replace(INCOMPLETE_SEGMENT_PATTERN, '$1');
   if (trimmedQuery === '') return { nodes: index.map(({ node }) => node), describedPaths: [] };
   const words = splitSearchWords(trimmedQuery);
-  const containsWords = (text: string) => words.every((word) => text.includes(word));
 
   const describedMatches = new Map<string, TagDescription>();
   for (const entry of descriptionsByPath.values()) {
     const { id, description } = entry;
-    if (!containsWords(id) && containsWords(`${id} ${description.toLowerCase()}`))
+    if (!containsWords(id, words) && containsWords(`${id} ${description.toLowerCase()}`, words))
       describedMatches.set(id, entry);
   }
   const nodes: TagNode[] = [];
   for (const { node, lowerCasePath } of index) {
-    if (containsWords(lowerCasePath) || describedMatches.delete(lowerCasePath)) nodes.push(node);
+    if (
+      containsWords(lowerCasePath, words) ||
+      (describedMatches.size > 0 && describedMatches.delete(lowerCasePath))
+    )
+      nodes.push(node);
   }
   const isListed = nodes.some(
     ({ path }) => path.length === trimmedQuery.length && path.toLowerCase() === words[0],
