@@ -38,7 +38,9 @@ test('a drag is one change entry, and ends with the routes of a reopened schema'
 
 test('a cancelled drag restores the routes and saves nothing', () => {
   const { store, editor } = openEditor(createHallNetwork());
+  jest.runOnlyPendingTimers();
   const { routes } = editor.routing.state.getState();
+  expect(routes.size).toBe(3);
   editor.showPreview(moveItems(editor.getState().schema, ['switch'], { x: 0, y: 640 })?.schema);
   editor.cancelPreview();
   jest.advanceTimersByTime(100);
