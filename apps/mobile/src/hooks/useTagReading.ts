@@ -1,4 +1,4 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useDeferredValue, useMemo, useSyncExternalStore } from 'react';
 
 import { areReadingsEquivalent, PENDING_READING } from '../domain/tags/readings';
 import type { TagReading } from '../domain/tags/types';
@@ -45,7 +45,8 @@ function createReadingSource(
  */
 export function useTagReading(path: string | undefined, intervalMs?: number): TagReading {
   const session = useSession();
-  const isVisible = useIsScreenVisible();
+  // Deferred, so that an uncovered screen appears without waiting for its values.
+  const isVisible = useDeferredValue(useIsScreenVisible());
   const effectiveIntervalMs = useProjectState((state) => intervalMs ?? state.project.refreshIntervalMs);
   const source = useMemo(
     () => createReadingSource(session, path, effectiveIntervalMs, isVisible),

@@ -4,6 +4,7 @@ import { navigateBack } from '../../../components/actions/navigation';
 import { Button } from '../../../components/Button';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { UndoRedoButtons } from '../../../components/editor/UndoRedoButtons';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { runAction } from '../../../components/overlay/dialogs';
@@ -103,7 +104,7 @@ export function ScreenEditor({ screen }: ScreenEditorProps) {
           message="Tap an element to edit, move or resize it."
         />
       )}
-      {inspector}
+      <DeferredContent key={selectedId}>{inspector}</DeferredContent>
     </ScrollColumn>
   );
 
@@ -129,30 +130,39 @@ export function ScreenEditor({ screen }: ScreenEditorProps) {
         </>
       }
       toolbar={
-        <ChipGroup>
-          <Chip
-            icon="grid-outline"
-            label="Snap"
-            isSelected={isSnapping}
-            onPress={() => setIsSnapping(!isSnapping)}
-          />
-          <Chip icon="bulb-outline" label="Simulation" isSelected={isSimulating} onPress={toggleSimulation} />
-          <Chip icon="pulse" label="Live" onPress={() => openLiveView(screen.id)} />
-        </ChipGroup>
+        <DeferredContent>
+          <ChipGroup>
+            <Chip
+              icon="grid-outline"
+              label="Snap"
+              isSelected={isSnapping}
+              onPress={() => setIsSnapping(!isSnapping)}
+            />
+            <Chip
+              icon="bulb-outline"
+              label="Simulation"
+              isSelected={isSimulating}
+              onPress={toggleSimulation}
+            />
+            <Chip icon="pulse" label="Live" onPress={() => openLiveView(screen.id)} />
+          </ChipGroup>
+        </DeferredContent>
       }
       footer={
         !isSimulating && (
-          <EditorToolbar
-            key={selectedId}
-            selected={selected}
-            snapStep={snapStep}
-            onAdd={(template) => addElements([template])}
-            onAddPoints={() => setOpenSheet('points')}
-            onEdit={isTablet ? undefined : () => setOpenSheet('inspector')}
-            onChangeSelected={changeSelected}
-            onDelete={editor.deleteElement}
-            onDeselect={() => setSelectedId(undefined)}
-          />
+          <DeferredContent>
+            <EditorToolbar
+              key={selectedId}
+              selected={selected}
+              snapStep={snapStep}
+              onAdd={(template) => addElements([template])}
+              onAddPoints={() => setOpenSheet('points')}
+              onEdit={isTablet ? undefined : () => setOpenSheet('inspector')}
+              onChangeSelected={changeSelected}
+              onDelete={editor.deleteElement}
+              onDeselect={() => setSelectedId(undefined)}
+            />
+          </DeferredContent>
         )
       }
     >
