@@ -78,8 +78,9 @@ export function ProjectGrid({
   const rowCount = Math.ceil(projectIds.length / columnCount);
   // A deletion or a rotation can shorten the content without a scroll event.
   const firstRowIndex = Math.min(scrolledRowIndex, rowCount - visibleRowCount);
-  const startIndex = (firstRowIndex - OVERSCAN_ROW_COUNT) * columnCount;
-  const endIndex = (firstRowIndex + visibleRowCount + OVERSCAN_ROW_COUNT) * columnCount;
+  const overscanRowCount = isVisible ? OVERSCAN_ROW_COUNT : 0;
+  const startIndex = (firstRowIndex - overscanRowCount) * columnCount;
+  const endIndex = (firstRowIndex + visibleRowCount + overscanRowCount) * columnCount;
   return (
     <Animated.ScrollView
       ref={scrollRef}

@@ -41,9 +41,9 @@ function StatusLegend({ counts }: { counts: IoStatusCounts }) {
       <View key={status} style={styles.legendRow}>
         <View style={[styles.legendMarker, { backgroundColor: getIoStatusColor(theme, status) }]} />
         <Text variant="caption" color={isProblem ? 'error' : 'muted'} style={styles.legendLabel}>
-          {IO_STATUS_LABELS[status]}{' '}
+          {`${IO_STATUS_LABELS[status]} `}
         </Text>
-        <Text variant="captionStrong">{getStatusPercentage(counts, status)} %</Text>
+        <Text variant="captionStrong">{`${getStatusPercentage(counts, status)} %`}</Text>
       </View>
     );
   });
