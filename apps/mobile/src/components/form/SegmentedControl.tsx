@@ -4,7 +4,7 @@ import { radius, spacing, TOUCH_TARGET, useStyles, type Theme } from '../../them
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
   label: string;
   options: readonly { value: Value; label: string }[];

@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow } from '../../components/Button';
-import { Section } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { NUMERIC_KEYBOARD } from '../../components/form/keyboardTypes';
 import { Sheet } from '../../components/overlay/Sheet';
-import { SegmentedControl } from '../../components/form/SegmentedControl';
+import { SegmentedField } from '../../components/form/SegmentedField';
 import { TagField } from '../../components/tags/TagField';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/form/TextField';
@@ -93,22 +92,18 @@ export function DefinitionSheet({
         {...form.bindField('tagPath')}
       />
       <TextField isWrapping label="Fault text" autoCapitalize="sentences" {...form.bindField('text')} />
-      <Section title="Severity">
-        <SegmentedControl
-          label="Severity"
-          options={SEVERITY_OPTIONS}
-          value={severity}
-          onChange={(value) => form.setValue('severity', value)}
-        />
-      </Section>
-      <Section title="Kind">
-        <SegmentedControl
-          label="Kind"
-          options={KIND_OPTIONS}
-          value={kind}
-          onChange={(value) => form.setValue('kind', value)}
-        />
-      </Section>
+      <SegmentedField
+        label="Severity"
+        options={SEVERITY_OPTIONS}
+        value={severity}
+        onChange={(value) => form.setValue('severity', value)}
+      />
+      <SegmentedField
+        label="Kind"
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={(value) => form.setValue('kind', value)}
+      />
       {kind === 'digital' ? (
         <TextField
           label="Active when the tag equals"

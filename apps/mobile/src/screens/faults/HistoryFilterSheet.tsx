@@ -4,7 +4,7 @@ import { Button, ButtonRow } from '../../components/Button';
 import { RowGroup, Section } from '../../components/Card';
 import { ChipFilter } from '../../components/form/ChipFilter';
 import { Sheet } from '../../components/overlay/Sheet';
-import { SegmentedControl } from '../../components/form/SegmentedControl';
+import { SegmentedField } from '../../components/form/SegmentedField';
 import { SwitchRow } from '../../components/form/SwitchRow';
 import { SearchField } from '../../components/form/TextField';
 import { EMPTY_HISTORY_FILTER, type HistoryFilter } from '../../domain/alarms/eventLists';
@@ -71,22 +71,18 @@ export function HistoryFilterSheet({ filter, matchCount, onChange, onClose }: Hi
           onChange={(severities) => updateFilter({ severities })}
         />
       </Section>
-      <Section title="Period">
-        <SegmentedControl
-          label="Period"
-          options={PERIOD_OPTIONS}
-          value={filter.period?.hourCount}
-          onChange={selectPeriod}
-        />
-      </Section>
-      <Section title="Source">
-        <SegmentedControl
-          label="Source"
-          options={SOURCE_OPTIONS}
-          value={filter.isSimulated}
-          onChange={(isSimulated) => updateFilter({ isSimulated })}
-        />
-      </Section>
+      <SegmentedField
+        label="Period"
+        options={PERIOD_OPTIONS}
+        value={filter.period?.hourCount}
+        onChange={selectPeriod}
+      />
+      <SegmentedField
+        label="Source"
+        options={SOURCE_OPTIONS}
+        value={filter.isSimulated}
+        onChange={(isSimulated) => updateFilter({ isSimulated })}
+      />
       <RowGroup>
         <SwitchRow
           title="Only not acknowledged"

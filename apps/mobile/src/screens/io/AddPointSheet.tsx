@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow } from '../../components/Button';
-import { Section } from '../../components/Card';
 import { Sheet } from '../../components/overlay/Sheet';
-import { SegmentedControl } from '../../components/form/SegmentedControl';
+import { SegmentedField } from '../../components/form/SegmentedField';
 import { TagField } from '../../components/tags/TagField';
 import { TextField } from '../../components/form/TextField';
 import { createAddTransaction } from '../../domain/io/pointEdits';
@@ -55,14 +54,12 @@ export function AddPointSheet({ query, onAdded, onClose }: AddPointSheetProps) {
       footer={<Button variant="primary" label="Add" onPress={addPoint} />}
     >
       <TextField autoFocus isWrapping {...bindField('tag')} />
-      <Section title="Kind">
-        <SegmentedControl
-          label="Kind"
-          options={IO_KIND_OPTIONS}
-          value={form.values.kind}
-          onChange={(kind) => form.setValue('kind', kind)}
-        />
-      </Section>
+      <SegmentedField
+        label="Kind"
+        options={IO_KIND_OPTIONS}
+        value={form.values.kind}
+        onChange={(kind) => form.setValue('kind', kind)}
+      />
       <TagField hint="Leave empty if the tag is the controller's own name." {...bindField('address')} />
       <TextField autoCapitalize="sentences" isWrapping {...bindField('description')} />
       <ButtonRow>

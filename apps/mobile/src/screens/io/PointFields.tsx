@@ -2,10 +2,9 @@ import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AutosaveTextField } from '../../components/form/AutosaveTextField';
-import { Section } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../components/overlay/Toast';
-import { SegmentedControl } from '../../components/form/SegmentedControl';
+import { SegmentedField } from '../../components/form/SegmentedField';
 import { TagPicker } from '../../components/tags/TagPicker';
 import {
   IO_FIELD_LABELS,
@@ -73,14 +72,12 @@ export const PointFields = memo(function PointFields({ point }: PointFieldsProps
         {...bindField('address')}
       />
       <AutosaveTextField isWrapping {...bindField('plantCode')} />
-      <Section title={IO_FIELD_LABELS.kind}>
-        <SegmentedControl
-          label={IO_FIELD_LABELS.kind}
-          options={IO_KIND_OPTIONS}
-          value={point.kind}
-          onChange={(kind) => setField(point.id, 'kind', kind)}
-        />
-      </Section>
+      <SegmentedField
+        label={IO_FIELD_LABELS.kind}
+        options={IO_KIND_OPTIONS}
+        value={point.kind}
+        onChange={(kind) => setField(point.id, 'kind', kind)}
+      />
       <AutosaveTextField multiline autoCapitalize="sentences" {...bindField('note')} />
       {isPickingAddress && (
         <TagPicker

@@ -13,6 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import { joinDetails } from '../../domain/common/format';
 import { getLivePath } from '../../domain/io/livePath';
 import { describeObservation } from '../../domain/io/loop-check/checkEvidence';
+import { getPointLabel } from '../../domain/io/pointLabel';
 import { IO_KIND_LABELS, type IoKind, type IoPoint } from '../../domain/io/types';
 import { formatTagValue } from '../../domain/tags/formatTagValue';
 import { useIsLive } from '../../hooks/useConnection';
@@ -68,7 +69,7 @@ export function ExpectedPointCard({ point }: ExpectedPointProps) {
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);
   // The change of an output bit says nothing about its wiring, so only an input is presented as a success.
   const isChangeSeen = point.kind === 'DI' && observation.trace !== undefined;
-  const title = point.description || point.tag;
+  const title = getPointLabel(point);
   const isTitleLong = title.length > MAX_LARGE_TITLE_LENGTH;
   const instruction = isWatched ? INSTRUCTIONS[point.kind] : 'Check by hand';
   return (

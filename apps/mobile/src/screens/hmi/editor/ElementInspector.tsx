@@ -5,6 +5,7 @@ import { ButtonRow } from '../../../components/Button';
 import { Section } from '../../../components/Card';
 import { NUMERIC_KEYBOARD } from '../../../components/form/keyboardTypes';
 import { SegmentedControl } from '../../../components/form/SegmentedControl';
+import { SegmentedField } from '../../../components/form/SegmentedField';
 import { TagField } from '../../../components/tags/TagField';
 import { TextField } from '../../../components/form/TextField';
 import { parseDecimal } from '../../../domain/common/parseDecimal';
@@ -72,14 +73,12 @@ function LampFields(props: ElementInspectorProps) {
   } as const;
   return (
     <>
-      <Section title="Colour">
-        <SegmentedControl
-          label="Colour"
-          options={COLOUR_OPTIONS}
-          value={props.element.colour ?? 'green'}
-          onChange={(colour) => props.onChange({ colour })}
-        />
-      </Section>
+      <SegmentedField
+        label="Colour"
+        options={COLOUR_OPTIONS}
+        value={props.element.colour ?? 'green'}
+        onChange={(colour) => props.onChange({ colour })}
+      />
       <ButtonRow>
         <TextField label="Text when on" placeholder="On" {...fieldProps} {...bindText(props, 'onText')} />
         <TextField label="Text when off" placeholder="Off" {...fieldProps} {...bindText(props, 'offText')} />
@@ -92,14 +91,12 @@ function ValueFields(props: ElementInspectorProps) {
   return (
     <>
       <TextField label="Unit" maxLength={MAX_SHORT_TEXT_LENGTH} {...bindText(props, 'unit')} />
-      <Section title="Decimals">
-        <SegmentedControl
-          label="Decimals"
-          options={DECIMAL_OPTIONS}
-          value={props.element.decimalCount}
-          onChange={(decimalCount) => props.onChange({ decimalCount })}
-        />
-      </Section>
+      <SegmentedField
+        label="Decimals"
+        options={DECIMAL_OPTIONS}
+        value={props.element.decimalCount}
+        onChange={(decimalCount) => props.onChange({ decimalCount })}
+      />
       <ButtonRow>
         <BarLimitField {...props} name="barMin" />
         <BarLimitField {...props} name="barMax" />

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Section } from '../../../../components/Card';
 import { NUMERIC_KEYBOARD } from '../../../../components/form/keyboardTypes';
 import { Notice } from '../../../../components/Notice';
-import { SegmentedControl } from '../../../../components/form/SegmentedControl';
+import { SegmentedField } from '../../../../components/form/SegmentedField';
 import { SwitchIndicator } from '../../../../components/form/SwitchRow';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
@@ -91,14 +91,12 @@ export function BlockInspector({ editor, block }: EditorProps & { block: Block }
           />
         ))}
       </Section>
-      <Section title="Type">
-        <SegmentedControl
-          label="Type"
-          options={TYPE_OPTIONS}
-          value={block.type}
-          onChange={(type) => saveFields({ type })}
-        />
-      </Section>
+      <SegmentedField
+        label="Type"
+        options={TYPE_OPTIONS}
+        value={block.type}
+        onChange={(type) => saveFields({ type })}
+      />
     </>
   );
 }

@@ -1,5 +1,4 @@
-import { Section } from '../../../../components/Card';
-import { SegmentedControl } from '../../../../components/form/SegmentedControl';
+import { SegmentedField } from '../../../../components/form/SegmentedField';
 import { parseLabel } from '../../../../domain/schema/blockForm';
 import { updateLink } from '../../../../domain/schema/edits/updateItems';
 import { MEDIUM_LABELS, type Link, type Topology } from '../../../../domain/schema/types';
@@ -32,14 +31,12 @@ export function LinkInspector({ editor, topology, link }: LinkInspectorProps) {
         parseText={parseLabel}
         onSave={(label) => saveFields({ label })}
       />
-      <Section title="Medium">
-        <SegmentedControl
-          label="Medium"
-          options={MEDIUM_OPTIONS}
-          value={link.medium}
-          onChange={(medium) => saveFields({ medium })}
-        />
-      </Section>
+      <SegmentedField
+        label="Medium"
+        options={MEDIUM_OPTIONS}
+        value={link.medium}
+        onChange={(medium) => saveFields({ medium })}
+      />
       <PortPicker
         topology={otherTopology}
         blockId={link.fromBlock}

@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '../../../../components/Button';
-import { Section } from '../../../../components/Card';
 import { Sheet } from '../../../../components/overlay/Sheet';
-import { SegmentedControl } from '../../../../components/form/SegmentedControl';
+import { SegmentedField } from '../../../../components/form/SegmentedField';
 import { TextField } from '../../../../components/form/TextField';
 import { MAX_NAME_LENGTH } from '../../../../domain/project/types';
 import { addLink, suggestMedium } from '../../../../domain/schema/edits/addItems';
@@ -51,9 +50,7 @@ export function ConnectSheet({ editor, request }: ConnectSheetProps) {
         value={label}
         onChangeText={setLabel}
       />
-      <Section title="Medium">
-        <SegmentedControl label="Medium" options={MEDIUM_OPTIONS} value={medium} onChange={setMedium} />
-      </Section>
+      <SegmentedField label="Medium" options={MEDIUM_OPTIONS} value={medium} onChange={setMedium} />
     </Sheet>
   );
 }
